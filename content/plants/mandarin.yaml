@@ -34,7 +34,7 @@ text:
     name: Mandarine
     synonyms: [Clementine, Satsuma, Tangerine]
     care: Übervollen Behang früh ausdünnen, sonst fällt die nächste Ernte mager aus. Abschneiden statt ziehen, weil die lose Schale reißt, und nicht hängen lassen, bis die Früchte strohig werden.
-    sowing: Im Frühjahr pflanzen; Satsumas auf Bitterorange Poncirus vertragen die meiste Kälte. Clementinen bleiben ohne Fremdpollen kernlos.
+    sowing: Im Frühjahr pflanzen; Satsumas auf Poncirus vertragen die meiste Kälte. Clementinen bleiben ohne Fremdpollen kernlos.
     soil: Leichter, schwach saurer Lehm mit Mulch über den flachen Feinwurzeln.
   pt:
     name: Tangerineira

@@ -63,7 +63,7 @@ text:
     toxic: Kök ve gövde kabuğundaki alkaloitler, çok kemiren geviş getirenleri ve atları zehirleyebilir.
   ar:
     name: الرمان
-    synonyms: [جلنار]
+    synonyms: []
     care: أبقِ ثلاث سيقان إلى خمس وأزل السرطانات وانتظم في الري، فالعطش ثم الإغراق يفلق الثمار. يحتاج إلى صيف طويل حار وحماية من الصقيع الشديد.
     sowing: كاثره بالعقل الخشبية لأن البذور لا تحفظ الصنف، واغرسه ربيعًا في أدفأ موضع.
     soil: يجود في الطمي العميق، ويتحمل الكلس وبعض الملوحة.
