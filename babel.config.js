@@ -1,4 +1,8 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'], plugins: ['@lingui/babel-plugin-lingui-macro'] };
+  return {
+    presets: ['babel-preset-expo'],
+    // English stays beside its code: it loads with the screen that shows it and needs no catalog.
+    plugins: [['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }]],
+  };
 };

@@ -1,0 +1,3 @@
+const { compile } = require('./compile.cjs');
+
+exports.process = (source, filename) => ({ code: compile(source, filename) });
