@@ -1,0 +1,68 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { species } from '../animals/species';
+import { fold, searchKey, sortKey } from '../text';
+import { choice, day, dayOrYear, flag, instant, link, notes, optional, photo, text } from './field';
+import { defineKind, notInFuture, type EntryOf } from './kind';
+
+export const sexes = ['female', 'male', 'unknown'] as const;
+export type Sex = (typeof sexes)[number];
+
+export const sexLabels: Record<Sex, MessageDescriptor> = {
+  female: msg`Female`,
+  male: msg`Male`,
+  unknown: msg`Unknown`,
+};
+
+export const statuses = ['healthy', 'sick', 'injured', 'pregnant', 'sold', 'deceased'] as const;
+export type Status = (typeof statuses)[number];
+
+export const statusLabels: Record<Status, MessageDescriptor> = {
+  healthy: msg`Healthy`,
+  sick: msg`Sick`,
+  injured: msg`Injured`,
+  pregnant: msg`Pregnant`,
+  sold: msg`Sold`,
+  deceased: msg`Deceased`,
+};
+
+export const hasLeft = (status: Status): boolean => status === 'sold' || status === 'deceased';
+
+export const animalLabel = (it: { name: string | null; tag: string | null }): string =>
+  it.name ?? it.tag ?? '';
+
+export const animal = defineKind({
+  title: msg`Animals`,
+  fields: {
+    name: optional(text(40)),
+    tag: optional(text(40)),
+    species: choice(species),
+    breed: optional(text(60)),
+    sex: choice(sexes, 'unknown'),
+    birthDate: optional(dayOrYear),
+    motherId: optional(link('animal')),
+    fatherId: optional(link('animal')),
+    status: choice(statuses, 'healthy'),
+    /** When it was sold or died, if known. */
+    leftOn: optional(day),
+    groupId: optional(link('animalGroup')),
+    /** A flock is one record for many head, counted by its flock changes. */
+    isFlock: flag(),
+    photo,
+    notes,
+    createdAt: instant,
+    updatedAt: instant,
+  },
+  rules: (it, today) => [
+    animalLabel(it) === '' && { field: 'name', message: msg`Enter a name or a tag.` },
+    notInFuture('birthDate', it.birthDate, today),
+    notInFuture('leftOn', it.leftOn, today),
+  ],
+  keys: (it) => ({
+    sortKey: sortKey(animalLabel(it)),
+    searchKey: searchKey(it.name, it.tag),
+    tagKey: it.tag && fold(it.tag),
+    notesKey: searchKey(it.notes),
+  }),
+});
+export type Animal = EntryOf<typeof animal>;

@@ -1,0 +1,55 @@
+import { addDays, laterDay, type Day, type Time } from '../days';
+import type { Toggle } from '../settings';
+
+interface Traits {
+  /** The notification toggle that silences it. */
+  toggle: Toggle;
+  canSnooze: boolean;
+}
+
+export const taskTraits = {
+  water: { toggle: 'tasks', canSnooze: true },
+  harvest: { toggle: 'tasks', canSnooze: true },
+  feed: { toggle: 'feeding', canSnooze: false },
+  vaccinateSoon: { toggle: 'vaccination', canSnooze: true },
+  vaccinate: { toggle: 'vaccination', canSnooze: true },
+  followUp: { toggle: 'vaccination', canSnooze: true },
+  vet: { toggle: 'vet', canSnooze: false },
+  custom: { toggle: 'tasks', canSnooze: true },
+} satisfies Record<string, Traits>;
+
+export type TaskKind = keyof typeof taskTraits;
+export const taskKinds = Object.keys(taskTraits) as TaskKind[];
+
+export const VACCINATION_NOTICE_DAYS = 3;
+
+/** Enough to find a task again, from a notification or a link. */
+export interface TaskRef {
+  kind: TaskKind;
+  /** The batch of records that were entered together, or else the one record's id. */
+  batchKey: string;
+  /** The due day, or the day that it was snoozed to. */
+  showOn: Day;
+}
+
+/** One row of Today. With a `count` above 1, the ids and the subject are those of one member. */
+export interface Task extends TaskRef {
+  refId: string;
+  dueOn: Day;
+  time: Time | null;
+  count: number;
+  plantId: string | null;
+  animalId: string | null;
+  /** The plant's or the animal's name. */
+  subject: string | null;
+  /** The user's own words: the vaccine, the reason, the feed or the custom title. */
+  detail: string | null;
+  /** The bed's name. */
+  place: string | null;
+}
+
+export const taskKey = ({ kind, batchKey, showOn }: TaskRef): string =>
+  `${kind}/${batchKey}/${showOn}`;
+
+export const snoozedTo = (task: TaskRef, today: Day): Day =>
+  addDays(laterDay(task.showOn, today), 1);
