@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { pick, recoverPicked } from './picker';
+import type { Photos } from './port';
+
+const temporary = {
+  read: (uri: string) => new File(uri).bytes(),
+  discard(uri: string) {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  },
+};
+
+export const photos: Photos = {
+  pick: (source) => pick(source, temporary),
+  recoverPicked: () => recoverPicked(temporary),
+  folder(folderName) {
+    const directory = () => new Directory(Paths.document, folderName);
+    const existing = (name: string) => {
+      const file = new File(directory(), name);
+      return file.exists ? file : null;
+    };
+    return {
+      uri: async (name) => existing(name)?.uri ?? null,
+      read: async (name) => existing(name)?.bytes() ?? null,
+      async write(name, bytes) {
+        directory().create({ idempotent: true });
+        new File(directory(), name).write(bytes);
+      },
+      list: async () => (directory().exists ? directory().list() : []).map((it) => it.name),
+      remove: async (name) => existing(name)?.delete(),
+    };
+  },
+};

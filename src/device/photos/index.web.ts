@@ -1,0 +1,32 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import type { Photos } from './port';
+
+const temporary = {
+  read: async (uri: string) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  discard: (uri: string) => URL.revokeObjectURL(uri),
+};
+
+export const photos: Photos = {
+  pick: async (source) => (await import('./picker')).pick(source, temporary),
+  recoverPicked: async () => 'cancelled',
+  folder(folderName) {
+    const store = createStore(folderName, 'files');
+    const read = async (name: string) => (await get<Uint8Array<ArrayBuffer>>(name, store)) ?? null;
+    const shown = new Map<string, string>();
+    return {
+      async uri(name) {
+        const bytes = shown.has(name) ? null : await read(name);
+        if (bytes) shown.set(name, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
+        return shown.get(name) ?? null;
+      },
+      read,
+      write: (name, bytes) => set(name, bytes, store),
+      list: () => keys<string>(store),
+      remove(name) {
+        URL.revokeObjectURL(shown.get(name) ?? '');
+        shown.delete(name);
+        return del(name, store);
+      },
+    };
+  },
+};

@@ -1,0 +1,12 @@
+import type { Clock } from './clock/port';
+import type { NewId } from './ids/port';
+import type { Photos } from './photos/port';
+import type { Sqlite } from './sqlite/port';
+
+/** All that the engine knows of the outside. */
+export interface Device {
+  clock: Clock;
+  newId: NewId;
+  photos: Photos;
+  sqlite: Sqlite;
+}

@@ -1,0 +1,6 @@
+import { feedingTimes } from '../tasks/feeding-times';
+import { taskTable } from '../tasks/task-table';
+import type { Projection } from './projection';
+
+/** Filled in this order, so one may read those before it. */
+export const projections: Projection[] = [taskTable, feedingTimes];

@@ -1,0 +1,18 @@
+import type { Entry, KindName, kinds } from '@/core/records/registry';
+import type { FeedingTimeRow } from './tasks/feeding-times';
+import type { TaskRow } from './tasks/task-table';
+
+type KeysOf<Name extends KindName> = ReturnType<NonNullable<(typeof kinds)[Name]['keys']>>;
+type RecordTables = { [Name in KindName]: Entry<Name> & KeysOf<Name> };
+
+interface JsonByKey {
+  key: string;
+  value: string;
+}
+
+export interface Tables extends RecordTables {
+  setting: JsonByKey;
+  localState: JsonByKey;
+  task: TaskRow;
+  feedingTime: FeedingTimeRow;
+}

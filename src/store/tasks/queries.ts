@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import type { Task, TaskKind, TaskRef } from '@/core/tasks/task';
+import type { Db } from '../connection';
+import { beyond, PAGE_SIZE } from '../page';
+import { listOf } from '../records';
+
+export interface TaskWindow {
+  today: Day;
+  /** Without it the window reaches back to the oldest overdue task. */
+  from?: Day;
+  to: Day;
+  kinds?: readonly TaskKind[];
+}
+
+const order = ['showOn', 'time', 'kind', 'batchKey'] as const;
+
+const inWindow = (db: Db, { today, from = '', to, kinds }: TaskWindow) =>
+  db
+    .selectFrom('task')
+    .where('showOn', '>=', from)
+    .where('showOn', '<=', to)
+    .where((eb) => eb.or([eb('endsOn', 'is', null), eb('endsOn', '>', today)]))
+    .$if(kinds !== undefined, (it) => it.where(sql`+kind`, 'in', listOf(kinds ?? [])))
+    .groupBy(order);
+
+/** A page of tasks by day and time, a batch as one. Feeding has its own list. */
+export function listTasks(
+  db: Db,
+  window: TaskWindow,
+  after?: Task,
+  limit = PAGE_SIZE,
+): Promise<Task[]> {
+  const rows = inWindow(db, window)
+    .select((eb) => ['kind', eb.fn.min('refId').as('refId'), eb.fn.countAll<number>().as('count')])
+    .orderBy(sql.raw(order.join(', ')))
+    .limit(limit);
+  const page = after
+    ? rows.where(beyond([...order], [after.showOn, after.time ?? '', after.kind, after.batchKey]))
+    : rows;
+  return db
+    .selectFrom(page.as('page'))
+    .innerJoin('task', (on) =>
+      on.onRef('task.refId', '=', 'page.refId').onRef('task.kind', '=', 'page.kind'),
+    )
+    .leftJoin('plant', 'plant.id', 'task.plantId')
+    .leftJoin('animal', 'animal.id', 'task.animalId')
+    .leftJoin('bed', (on) => on.on('bed.id', '=', sql`coalesce(task.bedId, plant.bedId)`))
+    .select(['task.kind', 'task.refId', 'batchKey', 'dueOn', 'plantId', 'animalId', 'detail'])
+    .select([
+      'page.count',
+      'bed.name as place',
+      sql<Day>`showOn`.as('showOn'),
+      sql<string | null>`nullif(time, '')`.as('time'),
+      sql<string | null>`coalesce(plant.name, animal.name, animal.tag)`.as('subject'),
+    ])
+    .orderBy(sql.raw(order.map((column) => `task.${column}`).join(', ')))
+    .execute();
+}
+
+/** Days without a task are absent. */
+export function countTasksByDay(db: Db, window: TaskWindow) {
+  return db
+    .selectFrom(
+      inWindow(db, window)
+        .select(sql<Day>`showOn`.as('day'))
+        .as('batch'),
+    )
+    .select((eb) => ['day', eb.fn.countAll<number>().as('count')])
+    .groupBy('day')
+    .execute();
+}
+
+/** The records that one row of Today stands for. None, if it was closed meanwhile. */
+export const taskMembers = (db: Db, { kind, batchKey, showOn }: TaskRef) =>
+  db
+    .selectFrom('task')
+    .select(['kind', 'refId', 'dueOn', 'plantId', 'animalId'])
+    .where('showOn', '=', showOn)
+    .where('kind', '=', kind)
+    .where('batchKey', '=', batchKey)
+    .execute();
+
+export type TaskMember = Awaited<ReturnType<typeof taskMembers>>[number];
+
+export const marksOf = (db: Db, kind: TaskKind, refIds: string[]) =>
+  db
+    .selectFrom('taskMark')
+    .selectAll()
+    .where('refId', 'in', listOf(refIds))
+    .where('kind', '=', kind)
+    .execute();
