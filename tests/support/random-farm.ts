@@ -21,15 +21,17 @@ function valueOf(name: string, field: Field): fc.Arbitrary<unknown> {
   if (byName[name]) return byName[name];
   if (field.target) return idOf(field.target);
   if (field.options) return fc.constantFrom(...field.options);
-  return {
-    day: nearDay,
-    dayOrYear: nearDay,
-    time: fc.constantFrom('07:00', '18:30'),
-    instant: fc.constant('2027-04-01T00:00:00.000Z'),
-    number: fc.integer({ min: 1, max: 5 }),
-    flag: fc.boolean(),
-    photo: fc.constant(null),
-  }[field.type as string] ?? fc.constantFrom('a', 'b');
+  return (
+    {
+      day: nearDay,
+      dayOrYear: nearDay,
+      time: fc.constantFrom('07:00', '18:30'),
+      instant: fc.constant('2027-04-01T00:00:00.000Z'),
+      number: fc.integer({ min: 1, max: 5 }),
+      flag: fc.boolean(),
+      photo: fc.constant(null),
+    }[field.type as string] ?? fc.constantFrom('a', 'b')
+  );
 }
 
 const draftOf = (kind: KindName) =>
@@ -47,7 +49,9 @@ const draftOf = (kind: KindName) =>
 export const randomWrites = fc.array(
   fc
     .constantFrom(...kindNames)
-    .chain((kind) => fc.record({ kind: fc.constant(kind), draft: draftOf(kind), roll: fc.nat(19) })),
+    .chain((kind) =>
+      fc.record({ kind: fc.constant(kind), draft: draftOf(kind), roll: fc.nat(19) }),
+    ),
   { minLength: 150, maxLength: 250 },
 );
 

@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { searchKey } from '../text';
-import { choice, coded, day, link, notes, optional, text, time, whole } from './field';
+import { choice, coded, day, flag, link, notes, optional, text, time, whole } from './field';
 import { defineKind, type EntryOf } from './kind';
 
 export const repeatUnits = ['day', 'week', 'month', 'year'] as const;
@@ -21,6 +21,8 @@ export const customTask = defineKind({
     repeatMonths: optional(coded((months) => /^([1-9]|1[0-2])( ([1-9]|1[0-2]))*$/.test(months))),
     /** Repeats count from here, so that the 31st comes back after a short month. */
     startOn: optional(day),
+    /** A task that repeats is never done: its due date moves on. */
+    done: flag(),
     notes,
   },
   keys: (it) => ({ notesKey: searchKey(it.title, it.notes) }),

@@ -11,6 +11,7 @@ import { journalEntry } from './journal-entry';
 import { movement } from './movement';
 import { plant } from './plant';
 import { production } from './production';
+import { taskDone } from './task-done';
 import { taskMark } from './task-mark';
 import { vetVisit } from './vet-visit';
 import { watering } from './watering';
@@ -35,6 +36,7 @@ export const kinds = {
   movement,
   production,
   customTask,
+  taskDone,
   taskMark,
   journalEntry,
 };

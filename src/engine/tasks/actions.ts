@@ -3,6 +3,7 @@ import { taskMembers, type TaskMember } from '@/store/tasks/queries';
 import type { Changes } from '../changes';
 import type { Engine, Undo } from '../engine';
 import { logWatering } from '../plants/watering';
+import { completeCustomTasks } from './custom';
 import { markTasks } from './marks';
 
 type Completion = (changes: Changes, members: TaskMember[]) => Promise<unknown>;
@@ -16,7 +17,7 @@ const completions: Partial<Record<TaskKind, Completion>> = {
   water: (changes, members) => logWatering(changes, refIds(members)),
   feed: markDone,
   vet: (changes, members) => changes.patch('vetVisit', refIds(members), { done: true }),
-  custom: markDone,
+  custom: (changes, members) => completeCustomTasks(changes, refIds(members)),
 };
 
 export const closesWithOneTick = (kind: TaskKind): boolean => kind in completions;

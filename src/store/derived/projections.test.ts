@@ -7,7 +7,9 @@ import { buildDerived, dropDerived } from './rebuild';
 
 async function derivedRows(db) {
   const tables = await sql`
-    select name from sqlite_schema where type = 'table' and instr(sql, ${DERIVED_MARK})`.execute(db);
+    select name from sqlite_schema where type = 'table' and instr(sql, ${DERIVED_MARK})`.execute(
+    db,
+  );
   const rows = {};
   for (const { name } of tables.rows) rows[name] = await db.selectFrom(name).selectAll().execute();
   return rows;

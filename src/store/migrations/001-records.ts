@@ -1,5 +1,7 @@
 const owner = (table: string) => `references ${table} on delete cascade`;
 const link = (table: string) => `references ${table} on delete set null`;
+const notesIndex = (table: string) =>
+  `create index ${table}Notes on ${table} (id, notesKey) where notesKey is not null;`;
 
 /** Only what users entered. Totals, tasks and their triggers are in ../derived. */
 export const records = `
@@ -127,11 +129,17 @@ create table customTask (
   plantId text ${owner('plant')}, bedId text ${owner('bed')},
   animalId text ${owner('animal')},
   repeatEvery integer, repeatUnit text not null, repeatFrom text not null, repeatMonths text,
-  startOn text, notes text, notesKey text
+  startOn text, done integer not null, notes text, notesKey text
 ) without rowid;
 create index customTaskByPlant on customTask (plantId) where plantId is not null;
 create index customTaskByBed on customTask (bedId) where bedId is not null;
 create index customTaskByAnimal on customTask (animalId) where animalId is not null;
+create index customTaskInOrder on customTask (done, dueOn);
+
+create table taskDone (
+  id text primary key, customTaskId text not null ${owner('customTask')}, date text not null
+) without rowid;
+create index taskDoneByTask on taskDone (customTaskId, date);
 
 create table taskMark (
   id text primary key, kind text not null, refId text not null, dueOn text not null,
@@ -146,4 +154,6 @@ create table journalEntry (
 create index journalEntryByPlant on journalEntry (plantId, date) where plantId is not null;
 create index journalEntryByAnimal on journalEntry (animalId, date) where animalId is not null;
 create index journalEntryPhotos on journalEntry (photo) where photo is not null;
+
+${['plant', 'animal', 'healthEvent', 'vetVisit', 'breeding', 'movement', 'production', 'customTask', 'journalEntry'].map(notesIndex).join('\n')}
 `;

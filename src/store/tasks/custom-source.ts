@@ -10,7 +10,7 @@ export const customSource: TaskSource = {
   kind: 'custom',
   from: `customTask custom
     left join plant on plant.id = custom.plantId left join animal on animal.id = custom.animalId
-    where plant.archivedOn is null and (animal.id is null or ${isPresent('animal')})`,
+    where not custom.done and plant.archivedOn is null and (animal.id is null or ${isPresent('animal')})`,
   ownerId: 'custom.id',
   refId: 'custom.id',
   dueOn: 'custom.dueOn',
@@ -20,7 +20,7 @@ export const customSource: TaskSource = {
   bedId: 'custom.bedId',
   detail: 'custom.title',
   watches: [
-    watch('customTask', 'id', ['title', 'dueOn', 'time', 'plantId', 'animalId', 'bedId']),
+    watch('customTask', 'id', ['title', 'dueOn', 'time', 'done', 'plantId', 'animalId', 'bedId']),
     watchSubject('plant', 'archivedOn'),
     watchSubject('animal', 'status'),
   ],

@@ -1,0 +1,11 @@
+import { msg } from '@lingui/core/macro';
+import { day, link } from './field';
+import { defineKind, notInFuture, type EntryOf } from './kind';
+
+/** One time that a custom task was done. */
+export const taskDone = defineKind({
+  title: msg`Tasks done`,
+  fields: { customTaskId: link('customTask'), date: day },
+  rules: ({ date }, today) => [notInFuture('date', date, today)],
+});
+export type TaskDone = EntryOf<typeof taskDone>;

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import type { Db } from '../connection';
+import { beyond, PAGE_SIZE } from '../page';
+
+/** Open tasks soonest first, or finished ones latest first. */
+export function listCustomTasks(
+  db: Db,
+  { done }: { done: boolean },
+  after?: { dueOn: Day; id: string },
+) {
+  const direction = done ? 'desc' : 'asc';
+  const tasks = db
+    .selectFrom('customTask')
+    .leftJoin('plant', 'plant.id', 'customTask.plantId')
+    .leftJoin('bed', 'bed.id', 'customTask.bedId')
+    .leftJoin('animal', 'animal.id', 'customTask.animalId')
+    .select(['customTask.id', 'title', 'dueOn', 'repeatEvery', 'repeatUnit'])
+    .select(
+      sql<string | null>`coalesce(plant.name, bed.name, animal.name, animal.tag)`.as('subject'),
+    )
+    .where('done', '=', done)
+    .orderBy('dueOn', direction)
+    .orderBy('customTask.id', direction)
+    .limit(PAGE_SIZE);
+  return (
+    after
+      ? tasks.where(beyond(['dueOn', 'customTask.id'], [after.dueOn, after.id], direction))
+      : tasks
+  ).execute();
+}
+
+export const recentlyDone = (db: Db, customTaskId: string) =>
+  db
+    .selectFrom('taskDone')
+    .select(['id', 'date'])
+    .where('customTaskId', '=', customTaskId)
+    .orderBy('date', 'desc')
+    .limit(10)
+    .execute();
