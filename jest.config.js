@@ -44,7 +44,6 @@ const unit = {
 };
 
 module.exports = {
-  globalSetup: '<rootDir>/scripts/toolchain/content.cjs',
   testTimeout: 60_000,
   // Field tests read data that is not in the repository, so they run only where it is named.
   projects: [unit, phone('ios'), phone('android'), ...(process.env.FIELD_DATA ? [field] : [])],

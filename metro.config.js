@@ -1,7 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-require('./scripts/toolchain/content.cjs')();
-
 const config = getDefaultConfig(__dirname);
 
 config.transformer.babelTransformerPath =

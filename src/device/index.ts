@@ -1,5 +1,7 @@
 import { clock } from './clock';
+import { files } from './files';
 import { newId } from './ids';
+import { locate } from './location';
 import { photos } from './photos';
 import type { Device } from './port';
 import { sqlite } from './sqlite';
@@ -7,6 +9,8 @@ import { sqlite } from './sqlite';
 /** The bundler picks each capability's native or web twin. */
 export const device: Device = {
   clock,
+  files,
+  locate,
   newId,
   photos,
   sqlite,

@@ -1,11 +1,15 @@
 import type { Clock } from './clock/port';
+import type { Files } from './files/port';
 import type { NewId } from './ids/port';
+import type { Locate } from './location/port';
 import type { Photos } from './photos/port';
 import type { Sqlite } from './sqlite/port';
 
 /** All that the engine knows of the outside. */
 export interface Device {
   clock: Clock;
+  files: Files;
+  locate: Locate;
   newId: NewId;
   photos: Photos;
   sqlite: Sqlite;

@@ -1,5 +1,5 @@
+import { fieldData } from '../support/field-data';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import Papa from 'papaparse';
 import { inbreedingById } from '@/core/animals/inbreeding';
 
@@ -9,7 +9,7 @@ test.each([
   ['hinterwald_clean', 1179],
   ['holstein_pedcows', 6547],
 ])('every coefficient in %s matches to 1e-6', (name, count) => {
-  const text = readFileSync(join(process.env.FIELD_DATA, 'pedigree', `${name}.csv`), 'utf8');
+  const text = readFileSync(fieldData('pedigree', `${name}.csv`), 'utf8');
   const rows = Papa.parse(text, { header: true, skipEmptyLines: true }).data;
   const found = inbreedingById(
     rows.map(({ id, dam, sire }) => ({ id, motherId: dam || null, fatherId: sire || null })),

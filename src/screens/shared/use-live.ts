@@ -17,7 +17,7 @@ function idOf(read: object): number {
 export interface Live<Data> {
   /** Undefined until the first answer. After that, the last answer stays while the next loads. */
   data: Data | undefined;
-  /** Whether `data` is missing, or still answers earlier arguments. */
+  /** Whether `data` is missing, or is left over from other arguments or an earlier visit. */
   isLoading: boolean;
   error: Error | null;
   retry: () => void;
@@ -32,13 +32,14 @@ export function useLive<Args extends unknown[], Data>(
   ...args: Args
 ): Live<Data> {
   const { db } = useEngine();
-  const { data, isPlaceholderData, error, refetch } = useQuery({
+  const { data, isFetchedAfterMount, error, refetch } = useQuery({
+    refetchOnMount: 'always',
     queryKey: [idOf(read), ...args],
     queryFn: async () => ({ value: await read(db, ...args) }),
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   });
-  return { data: data?.value, isLoading: !data || isPlaceholderData, error, retry: refetch };
+  return { data: data?.value, isLoading: !isFetchedAfterMount, error, retry: refetch };
 }
 
 export interface Paged<Row> extends Live<Row[]> {

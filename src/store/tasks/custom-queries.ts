@@ -29,12 +29,3 @@ export function listCustomTasks(
       : tasks
   ).execute();
 }
-
-export const recentlyDone = (db: Db, customTaskId: string) =>
-  db
-    .selectFrom('taskDone')
-    .select(['id', 'date'])
-    .where('customTaskId', '=', customTaskId)
-    .orderBy('date', 'desc')
-    .limit(10)
-    .execute();

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/chromium';
+
+const PORT = process.env.TEST_PORT ?? '8199';
+const baseURL = `http://127.0.0.1:${PORT}`;
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  reporter: 'list',
+  timeout: 60_000,
+  use: {
+    baseURL,
+    locale: 'en-GB',
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 10_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: 'npm start',
+    url: baseURL,
+    env: { PORT, HOST: '127.0.0.1' },
+    timeout: 600_000,
+  },
+});

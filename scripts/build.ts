@@ -1,0 +1,38 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+const WORKER = 'dist/sw.js';
+const inputs = [
+  'app.json',
+  'package-lock.json',
+  ...['src', 'public'].flatMap((folder) =>
+    readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name)),
+  ),
+];
+
+/** The worker is written last, so its age is that of the last whole build. */
+const isFresh = () =>
+  existsSync(WORKER) && inputs.every((path) => statSync(path).mtimeMs < statSync(WORKER).mtimeMs);
+
+async function build() {
+  const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+  execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'export', '--platform', 'web'], {
+    stdio: 'inherit',
+    env: { ...process.env, ...offline },
+  });
+  await generateSW({
+    swDest: WORKER,
+    globDirectory: 'dist',
+    globPatterns: ['**/*'],
+    // By default Workbox skips node_modules, which is where SQLite's wasm file lands.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: '/index.html',
+    clientsClaim: true,
+    sourcemap: false,
+  });
+}
+
+if (!isFresh()) void build();

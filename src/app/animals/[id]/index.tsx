@@ -1,0 +1,1 @@
+export { AnimalScreen as default } from '@/screens/animals/animal-screen';

@@ -1,0 +1,1 @@
+export { AnimalFormScreen as default } from '@/screens/animals/animal-form-screen';

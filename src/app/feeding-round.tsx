@@ -1,0 +1,1 @@
+export { FeedingRoundScreen as default } from '@/screens/today/feeding-round-screen';

@@ -1,0 +1,1 @@
+export { FeedingFormScreen as default } from '@/screens/animals/feeding-form-screen';

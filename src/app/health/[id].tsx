@@ -1,0 +1,1 @@
+export { HealthFormScreen as default } from '@/screens/animals/health-form-screen';

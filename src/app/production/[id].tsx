@@ -1,0 +1,1 @@
+export { ProductionFormScreen as default } from '@/screens/production/production-form-screen';

@@ -1,0 +1,1 @@
+export { TaskFormScreen as default } from '@/screens/today/task-form-screen';

@@ -1,0 +1,1 @@
+export { CustomTasksScreen as default } from '@/screens/today/custom-tasks-screen';

@@ -1,0 +1,1 @@
+export { VetFormScreen as default } from '@/screens/animals/vet-form-screen';

@@ -1,0 +1,1 @@
+export { WateringFormScreen as default } from '@/screens/plants/watering-form-screen';

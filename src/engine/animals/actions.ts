@@ -1,0 +1,59 @@
+import { msg } from '@lingui/core/macro';
+import { animalLabel, hasLeft, type Animal } from '@/core/records/animal';
+import type { Draft } from '@/core/records/registry';
+import { refuse } from '@/core/refusal';
+import { descendsFrom, leaveNameOnRecords, youngOf } from '@/store/animals';
+import type { Db } from '@/store/connection';
+import { leaveNameOnProduction } from '@/store/production';
+import { getRecord } from '@/store/records';
+import type { Engine } from '../engine';
+import { sweepPhotos } from '../photos';
+
+const parentSexes = [
+  ['motherId', 'female'],
+  ['fatherId', 'male'],
+] as const;
+
+/** A year alone is compared as a year. */
+const bornAfter = (a: string | null, b: string | null) =>
+  a !== null && b !== null && a.slice(0, b.length) > b.slice(0, a.length);
+
+async function checkFamily(db: Db, animal: Animal, before: Animal | null) {
+  for (const [link, sex] of parentSexes) {
+    const parent = await getRecord(db, 'animal', animal[link] ?? '');
+    if (parent && (await descendsFrom(db, parent.id, animal.id)))
+      refuse(link, msg`This would make an animal its own ancestor.`);
+    if (parent && (parent.sex !== sex || parent.species !== animal.species))
+      refuse(link, msg`A parent must be of the same species and the right sex.`);
+    if (parent && bornAfter(parent.birthDate, animal.birthDate))
+      refuse(link, msg`A parent cannot be born after its young.`);
+
+    const young = await youngOf(db, link, animal.id);
+    const names = young.slice(0, 5).map(animalLabel).join(', ');
+    const changed = (['sex', 'species'] as const).find((it) => before?.[it] !== animal[it]);
+    if (names && changed)
+      refuse(changed, msg`This cannot change, as the animal is a parent of ${names}.`);
+    if (young.some((it) => bornAfter(animal.birthDate, it.birthDate)))
+      refuse('birthDate', msg`A parent cannot be born after its young.`);
+  }
+}
+
+export const saveAnimal = (engine: Engine, draft: Draft<'animal'>) =>
+  engine.write(async (changes) => {
+    const before = await getRecord(changes.db, 'animal', draft.id ?? '');
+    const leaving = draft.status
+      ? { leftOn: hasLeft(draft.status) ? (draft.leftOn ?? changes.today) : null }
+      : {};
+    const animal = await changes.save('animal', { ...draft, ...leaving });
+    await checkFamily(changes.db, animal, before);
+    return animal;
+  });
+
+export async function deleteAnimal(engine: Engine, animal: Animal) {
+  await engine.write(async (changes) => {
+    await leaveNameOnRecords(changes.db, animal);
+    await leaveNameOnProduction(changes.db, 'animalId', animal.id, animalLabel(animal));
+    await changes.remove('animal', [animal.id]);
+  });
+  await sweepPhotos(engine);
+}

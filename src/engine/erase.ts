@@ -1,0 +1,9 @@
+import { compact, eraseTables } from '@/store/erase';
+import type { Engine } from './engine';
+
+export async function eraseEverything(engine: Engine): Promise<void> {
+  await engine.write((changes) => eraseTables(changes.db));
+  for (const name of await engine.photos.list()) await engine.photos.remove(name);
+  await engine.device.files.clearExports();
+  await compact(engine.db);
+}

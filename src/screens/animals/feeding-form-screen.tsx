@@ -1,0 +1,64 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { joinTimes, splitTimes } from '@/core/records/feeding';
+import { displayUnits, unitLabels } from '@/core/units';
+import { saveRecord } from '@/engine/records';
+import { Button } from '@/ui/button';
+import type { InputProps } from '@/ui/input';
+import { MomentInput } from '@/ui/moment-input';
+import { useSettings } from '../shared/engine-context';
+import { Field, NumberField, TextField, YesNoField } from '../shared/fields';
+import { RecordForm } from '../shared/form';
+import { WithDraft } from '../shared/with-record';
+
+function TimesInput({ value, onChange }: InputProps<string>) {
+  const times = splitTimes(value ?? '');
+  const change = (at: number, time: string | null) =>
+    onChange(times.map((it, index) => (index === at ? time : it)).join(' '));
+  return (
+    <>
+      {times.map((time, index) => (
+        <MomentInput
+          key={index}
+          mode="time"
+          label={t`Time`}
+          value={time}
+          onChange={(chosen) => change(index, chosen)}
+        />
+      ))}
+      <Button
+        icon="add"
+        label={t`Add a time`}
+        onPress={() => onChange([...times, '17:00'].join(' '))}
+      />
+    </>
+  );
+}
+
+export function FeedingFormScreen() {
+  const { animalId } = useLocalSearchParams<{ animalId?: string }>();
+  const unit = i18n._(unitLabels[displayUnits[useSettings().units].mass]);
+  return (
+    <WithDraft kind="feeding">
+      {(stored) => (
+        <RecordForm
+          kind="feeding"
+          title={t`Feeding schedule`}
+          initial={{ animalId, unit, times: '07:00', active: true, ...stored }}
+          save={(engine, values) =>
+            saveRecord(engine, 'feeding', { ...values, times: joinTimes(splitTimes(values.times)) })
+          }
+        >
+          <TextField name="feed" label={t`Feed`} />
+          <NumberField name="amount" label={t`Amount`} />
+          <TextField name="unit" label={t`Unit`} />
+          <Field<string> name="times" label={t`Times of day`}>
+            {(input) => <TimesInput {...input} />}
+          </Field>
+          <YesNoField name="active" label={t`Active`} />
+        </RecordForm>
+      )}
+    </WithDraft>
+  );
+}

@@ -1,0 +1,87 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { productionLabels } from '@/core/records/production';
+import { exportProduction } from '@/engine/export';
+import { formatDay, formatQuantity, joinFacts } from '@/i18n/format';
+import { listProduction } from '@/store/production';
+import { Button, IconButton } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { Tile } from '@/ui/icon';
+import { List } from '@/ui/list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useEngine } from '../shared/engine-context';
+import { useAction } from '../shared/use-action';
+import { usePaged } from '../shared/use-live';
+import { Charts } from './charts';
+
+const tiles = {
+  milk: { icon: 'milk', tone: 'water' },
+  eggs: { icon: 'eggs', tone: 'harvest' },
+  wool: { icon: 'wool', tone: 'plum' },
+  crop: { icon: 'harvest', tone: 'leaf' },
+} as const;
+
+const Entries = ({ header }: { header: ReactNode }) => (
+  <List
+    source={usePaged(listProduction, null)}
+    header={header}
+    section={(it) => formatDay(it.date)}
+    empty={t`No entries yet. Log milk, eggs, wool or crops below.`}
+    row={(it) => (
+      <Row
+        title={i18n._(productionLabels[it.type])}
+        detail={joinFacts(it.source, it.note)}
+        leading={<Tile {...tiles[it.type]} />}
+        onPress={() => router.push(`/production/${it.id}`)}
+      >
+        <Text variant="strong">{formatQuantity(it.quantity, it.unit)}</Text>
+      </Row>
+    )}
+  />
+);
+
+export function ProductionScreen() {
+  const engine = useEngine();
+  const run = useAction();
+  const [charting, setCharting] = useState(false);
+  const header = (
+    <Chips
+      segmented
+      label={t`Show`}
+      value={charting}
+      onChange={setCharting}
+      options={[
+        { value: false, label: t`Entries` },
+        { value: true, label: t`Charts` },
+      ]}
+    />
+  );
+  return (
+    <Screen
+      root
+      list
+      title={t`Production`}
+      action={
+        <IconButton
+          icon="export"
+          label={t`Export CSV`}
+          onPress={() => run(() => exportProduction(engine))}
+        />
+      }
+      footer={
+        <Button
+          primary
+          icon="add"
+          label={t`Add entry`}
+          onPress={() => router.push('/production/new')}
+        />
+      }
+    >
+      {charting ? <Charts header={header} /> : <Entries header={header} />}
+    </Screen>
+  );
+}

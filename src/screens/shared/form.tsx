@@ -1,0 +1,106 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { FormProvider, useForm, type DefaultValues } from 'react-hook-form';
+import type { Draft, KindName } from '@/core/records/registry';
+import { Refusal } from '@/core/refusal';
+import type { Engine } from '@/engine/engine';
+import { deleteRecord, saveRecord } from '@/engine/records';
+import { Button } from '@/ui/button';
+import { ErrorText } from '@/ui/layout';
+import { confirm } from '@/ui/overlays';
+import { goBack, Screen } from '@/ui/screen';
+import { useEngine } from './engine-context';
+import { saveFailed, useAction } from './use-action';
+
+const RefusedContext = createContext(false);
+
+interface RecordFormProps<Name extends KindName, Values> {
+  kind: Name;
+  title: string;
+  initial: Values;
+  /** For kinds with an action of their own. Returning false keeps the form open. */
+  save?: (engine: Engine, values: Values) => Promise<unknown>;
+  /** Plants and animals are deleted from their own page. */
+  deletable?: boolean;
+  children: ReactNode;
+}
+
+export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
+  kind,
+  title,
+  initial,
+  save,
+  deletable = true,
+  children,
+}: RecordFormProps<Name, Values>) {
+  const engine = useEngine();
+  const navigation = useNavigation();
+  const run = useAction();
+  // A new record has its id from the start, so saving twice stores one.
+  const [id] = useState(() => initial.id ?? engine.device.newId());
+  const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
+  const [failure, setFailure] = useState<string | null>(null);
+  const finished = useRef(false);
+  const finish = () => {
+    finished.current = true;
+    goBack();
+  };
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    if (finished.current || (await confirm(t`Leave without saving?`, t`Discard changes`)))
+      navigation.dispatch(data.action);
+  });
+
+  async function submit() {
+    if (finished.current) return;
+    form.clearErrors();
+    const values = { ...form.getValues(), id };
+    try {
+      if ((await (save ? save(engine, values) : saveRecord(engine, kind, values))) !== false)
+        finish();
+    } catch (error) {
+      if (!(error instanceof Refusal)) return setFailure(saveFailed());
+      for (const { field, message } of error.problems)
+        form.setError(field as never, { message: i18n._(message) });
+      setFailure(t`Check the marked fields.`);
+    }
+  }
+
+  async function remove() {
+    if (!(await confirm(t`Delete this record? It cannot be brought back.`, t`Delete`))) return;
+    await deleteRecord(engine, kind, id);
+    finish();
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <ErrorText>{failure}</ErrorText>
+          <Button primary label={t`Save`} onPress={() => run(submit)} />
+        </>
+      }
+    >
+      <RefusedContext value={failure !== null}>
+        <FormProvider {...form}>{children}</FormProvider>
+      </RefusedContext>
+      {deletable && initial.id ? (
+        <Button tone="alarm" label={t`Delete`} onPress={() => run(remove)} />
+      ) : null}
+    </Screen>
+  );
+}
+
+/** The rarer fields. They open after a failed save, so that no error stays hidden. */
+export function MoreFields({ children }: { children: ReactNode }) {
+  const [open, setOpen] = useState(false);
+  return use(RefusedContext) || open ? (
+    children
+  ) : (
+    <Button tone="neutral" label={t`More details`} onPress={() => setOpen(true)} />
+  );
+}

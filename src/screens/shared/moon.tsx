@@ -1,0 +1,19 @@
+import Svg, { Circle, Path } from 'react-native-svg';
+import type { Day } from '@/core/days';
+import { litShape, moonAt } from '@/core/moon';
+import { night } from '@/ui/theme';
+import { useEngine, useSettings } from './engine-context';
+
+export function useMoon(day: Day) {
+  return moonAt(useEngine().device.clock.instant(day, '12:00'));
+}
+
+export function MoonIcon({ cycle, size }: { cycle: number; size: number }) {
+  const { path } = litShape(cycle, useSettings().location?.lat ?? 0);
+  return (
+    <Svg width={size} height={size} viewBox="-1 -1 2 2" aria-hidden>
+      <Circle r={1} fill={night.shade} />
+      <Path d={path} fill={night.lit} />
+    </Svg>
+  );
+}

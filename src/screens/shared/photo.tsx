@@ -1,0 +1,58 @@
+import { t } from '@lingui/core/macro';
+import { useEffect, useRef, useState, type ComponentProps } from 'react';
+import { addPhoto, releasePhoto } from '@/engine/photos';
+import { Button } from '@/ui/button';
+import { Tile } from '@/ui/icon';
+import type { InputProps } from '@/ui/input';
+import { Inline } from '@/ui/layout';
+import { toast } from '@/ui/overlays';
+import { useEngine } from './engine-context';
+import { Field } from './fields';
+import { useAction } from './use-action';
+
+export function PhotoTile({
+  photo,
+  ...tile
+}: ComponentProps<typeof Tile> & { photo?: string | null }) {
+  const { photos } = useEngine();
+  const [shown, show] = useState<{ photo: string; uri: string | null }>();
+  useEffect(() => {
+    if (photo) photos.uri(photo).then((uri) => show({ photo, uri }), console.warn);
+  }, [photos, photo]);
+  return <Tile {...tile} uri={shown?.photo === photo ? shown?.uri : null} />;
+}
+
+function PhotoInput({ value, onChange }: InputProps<string>) {
+  const engine = useEngine();
+  const run = useAction();
+  const added = useRef<string[]>([]);
+  useEffect(() => {
+    const names = added.current;
+    return () => names.forEach(releasePhoto);
+  }, []);
+  const pick = (source: 'camera' | 'library') =>
+    run(async () => {
+      const picked = await engine.device.photos.pick(source);
+      if (picked === 'denied') toast(t`Camera access is off. You can save without a photo.`);
+      if (typeof picked === 'string') return;
+      const name = await addPhoto(engine, picked.jpeg);
+      added.current.push(name);
+      onChange(name);
+    });
+  return (
+    <Inline>
+      {value ? <PhotoTile photo={value} icon="plant" tone="neutral" size={72} /> : null}
+      <Button label={t`Take photo`} onPress={() => pick('camera')} />
+      <Button label={t`Choose photo`} onPress={() => pick('library')} />
+      {value ? (
+        <Button tone="alarm" label={t`Remove photo`} onPress={() => onChange(null)} />
+      ) : null}
+    </Inline>
+  );
+}
+
+export const PhotoField = () => (
+  <Field<string> name="photo" label={t`Photo`}>
+    {(input) => <PhotoInput {...input} />}
+  </Field>
+);

@@ -1,0 +1,82 @@
+import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+import type { UnitSystem } from '@/core/settings';
+import { saveSettings } from '@/engine/records';
+import { formatNumber, joinFacts } from '@/i18n/format';
+import { Button } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { NumberInput } from '@/ui/input';
+import { ErrorText, Heading, Inline, Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useEngine, useSettings } from './engine-context';
+import { useAction } from './use-action';
+
+export const UnitsChoice = (props: {
+  value: UnitSystem;
+  onChange: (units: UnitSystem) => void;
+}) => (
+  <Stack gap={0}>
+    <Heading>{t`Units`}</Heading>
+    <Chips
+      segmented
+      {...props}
+      label={t`Units`}
+      options={[
+        { value: 'metric', label: t`Metric` },
+        { value: 'imperial', label: t`Imperial` },
+      ]}
+    />
+  </Stack>
+);
+
+const isWithin = (value: number | null, limit: number): value is number =>
+  value !== null && Math.abs(value) <= limit;
+
+export function LocationChoice() {
+  const engine = useEngine();
+  const run = useAction();
+  const { location } = useSettings();
+  const [lat, setLat] = useState<number | null>(null);
+  const [lon, setLon] = useState<number | null>(null);
+  const [error, setError] = useState('');
+
+  async function locate() {
+    const found = await engine.device.locate();
+    setError(found ? '' : t`Your location is not available. You can type it instead.`);
+    if (found) await saveSettings(engine, { location: found });
+  }
+  async function keepTyped() {
+    if (!isWithin(lat, 90)) return setError(t`Enter a latitude from -90 to 90.`);
+    if (!isWithin(lon, 180)) return setError(t`Enter a longitude from -180 to 180.`);
+    setError('');
+    await saveSettings(engine, { location: { lat, lon } });
+  }
+
+  return (
+    <Stack gap={8}>
+      <Heading>{t`Location`}</Heading>
+      <Text variant="detail">{t`Optional. It stays on this device, and turns the moon the way you see it.`}</Text>
+      {location && (
+        <Inline>
+          <Text variant="strong">
+            {joinFacts(formatNumber(location.lat), formatNumber(location.lon))}
+          </Text>
+          <Button
+            tone="alarm"
+            label={t`Remove location`}
+            onPress={() => run(() => saveSettings(engine, { location: null }))}
+          />
+        </Inline>
+      )}
+      <Button label={t`Use my location`} onPress={() => run(locate)} />
+      <Text variant="strong">{t`Latitude`}</Text>
+      <NumberInput inputMode="text" label={t`Latitude`} value={lat} onChange={setLat} />
+      <Text variant="strong">{t`Longitude`}</Text>
+      <NumberInput inputMode="text" label={t`Longitude`} value={lon} onChange={setLon} />
+      <ErrorText>{error}</ErrorText>
+      {(lat ?? lon) !== null && (
+        <Button primary label={t`Use these coordinates`} onPress={() => run(keepTyped)} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,28 @@
+import { t } from '@lingui/core/macro';
+import { useRef } from 'react';
+import type { Undo } from '@/engine/engine';
+import { toast } from '@/ui/overlays';
+
+export const saveFailed = () => t`Couldn't save, try again.`;
+
+const report = (error: unknown) => {
+  console.warn(error);
+  toast(saveFailed());
+};
+
+/** Runs a one-tap action, never twice at once. It reports failure, and offers Undo after `doneText`. */
+export function useAction() {
+  const busy = useRef(false);
+  return (action: () => Promise<Undo | object | void>, doneText?: string): void => {
+    if (busy.current) return;
+    busy.current = true;
+    action()
+      .then(
+        (undo) =>
+          doneText &&
+          toast(doneText, typeof undo === 'function' ? () => undo().catch(report) : undefined),
+      )
+      .catch(report)
+      .finally(() => (busy.current = false));
+  };
+}

@@ -1,0 +1,68 @@
+import { t } from '@lingui/core/macro';
+import { getLocales } from 'expo-localization';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { device } from '@/device';
+import { openEngine, type Engine } from '@/engine/engine';
+import { sweepPhotos } from '@/engine/photos';
+import { activateEnglish } from '@/i18n/activate';
+import { NewerDatabaseError } from '@/store/open';
+import { Overlays } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { EngineProvider, useSettings } from '../shared/engine-context';
+import { Onboarding } from './onboarding';
+
+activateEnglish(getLocales()[0].regionCode);
+
+function Routes() {
+  return useSettings().onboarded ? (
+    <Stack screenOptions={{ headerShown: false }} />
+  ) : (
+    <Onboarding />
+  );
+}
+
+export function RootLayout() {
+  const [engine, setEngine] = useState<Engine>();
+  const [notice, setNotice] = useState('');
+  useEffect(() => {
+    const opening = device.sqlite
+      .acquire(() => setNotice(t`The app is open in another tab. Close that one to go on here.`))
+      .then(() => openEngine(device));
+    opening.then(
+      (opened) => {
+        setEngine(opened);
+        void sweepPhotos(opened);
+      },
+      (error) => {
+        console.warn(error);
+        setNotice(
+          error instanceof NewerDatabaseError
+            ? t`These records are from a newer version. Update the app to open them.`
+            : t`Your records could not be opened, and were left as they are. In a browser, the address must start with https or be localhost.`,
+        );
+      },
+    );
+    return () =>
+      void opening.then(
+        (opened) => opened.close(),
+        () => {},
+      );
+  }, []);
+
+  if (!engine)
+    return (
+      <Screen root title="">
+        <Text>{notice}</Text>
+      </Screen>
+    );
+  return (
+    <EngineProvider engine={engine}>
+      <StatusBar style="auto" />
+      <Routes />
+      <Overlays />
+    </EngineProvider>
+  );
+}

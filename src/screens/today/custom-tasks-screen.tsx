@@ -1,0 +1,48 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { formatDay, joinFacts } from '@/i18n/format';
+import { listCustomTasks } from '@/store/tasks/custom-queries';
+import { Button } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { List } from '@/ui/list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { usePaged } from '../shared/use-live';
+
+export function CustomTasksScreen() {
+  const [done, setDone] = useState(false);
+  return (
+    <Screen
+      list
+      title={t`My tasks`}
+      footer={
+        <Button primary icon="add" label={t`Add task`} onPress={() => router.push('/tasks/new')} />
+      }
+    >
+      <List
+        source={usePaged(listCustomTasks, { done })}
+        empty={t`Add a task for anything else that needs doing.`}
+        header={
+          <Chips
+            segmented
+            label={t`Show`}
+            value={done}
+            onChange={setDone}
+            options={[
+              { value: false, label: t`To do` },
+              { value: true, label: t`Done` },
+            ]}
+          />
+        }
+        row={(it) => (
+          <Row
+            title={it.title}
+            detail={joinFacts(formatDay(it.dueOn), it.subject)}
+            onPress={() => router.push(`/tasks/${it.id}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

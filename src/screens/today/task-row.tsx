@@ -1,0 +1,72 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import type { Day } from '@/core/days';
+import { taskTraits, type Task, type TaskKind } from '@/core/tasks/task';
+import { taskTitle } from '@/core/tasks/title';
+import { closesWithOneTick, completeTask, snoozeTask } from '@/engine/tasks/actions';
+import { formatDue, formatTime, joinFacts } from '@/i18n/format';
+import { IconButton } from '@/ui/button';
+import { Tile } from '@/ui/icon';
+import type { IconName } from '@/ui/icon-paths';
+import { Row } from '@/ui/row';
+import type { Tone } from '@/ui/theme';
+import { useEngine } from '../shared/engine-context';
+import { useAction } from '../shared/use-action';
+
+const looks: Record<TaskKind, [IconName, Tone]> = {
+  water: ['water', 'water'],
+  harvest: ['harvest', 'leaf'],
+  feed: ['feed', 'harvest'],
+  vaccinateSoon: ['vaccine', 'plum'],
+  vaccinate: ['vaccine', 'plum'],
+  followUp: ['vet', 'plum'],
+  vet: ['vet', 'alarm'],
+  custom: ['task', 'neutral'],
+};
+
+function pageOf({ kind, refId, plantId, animalId }: Task) {
+  if (kind === 'custom') return `/tasks/${refId}`;
+  if (kind === 'feed') return `/feeding-round?time=${refId}`;
+  return plantId
+    ? `/plants/${plantId}`
+    : `/animals/${animalId}?tab=${kind === 'vet' ? 'vet' : 'health'}`;
+}
+
+const formOf = ({ kind, refId }: Task) =>
+  kind === 'harvest' ? `/production/new?type=crop&plantId=${refId}` : `/health/new?after=${refId}`;
+
+export function TaskRow({ task, today }: { task: Task; today: Day }) {
+  const engine = useEngine();
+  const run = useAction();
+  const title = taskTitle(task, (message) => i18n._(message));
+  const [icon, tone] = looks[task.kind];
+  const detail = joinFacts(
+    task.showOn !== today && formatDue(task.showOn, today),
+    task.time && formatTime(task.time),
+    task.kind === 'custom' ? task.subject : task.detail,
+    task.place,
+  );
+  const tick = () =>
+    closesWithOneTick(task.kind)
+      ? run(() => completeTask(engine, task), t`Done: ${title}`)
+      : router.push(formOf(task));
+  return (
+    <Row
+      title={title}
+      detail={detail}
+      detailTone={task.showOn < today ? 'alarm' : undefined}
+      leading={<Tile icon={icon} tone={tone} />}
+      onPress={() => router.push(pageOf(task))}
+    >
+      {taskTraits[task.kind].canSnooze && (
+        <IconButton
+          icon="snooze"
+          label={t`Snooze: ${title}`}
+          onPress={() => run(() => snoozeTask(engine, task), t`Snoozed for a day`)}
+        />
+      )}
+      <IconButton ringed icon="check" label={t`Done: ${title}`} onPress={tick} />
+    </Row>
+  );
+}

@@ -1,0 +1,107 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { addDays } from '@/core/days';
+import { taskKey, type Task } from '@/core/tasks/task';
+import { formatDay } from '@/i18n/format';
+import { listFeedingTasks } from '@/store/tasks/feeding-queries';
+import { listTasks } from '@/store/tasks/queries';
+import { Button, IconButton } from '@/ui/button';
+import { Card, Inline } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useToday } from '../shared/engine-context';
+import { useLive, usePaged } from '../shared/use-live';
+import { MoonCard } from './moon-card';
+import { TaskRow } from './task-row';
+
+const UPCOMING_DAYS = 14;
+
+export function TodayScreen() {
+  const today = useToday();
+  const [daysAhead, setDaysAhead] = useState(UPCOMING_DAYS);
+  const dated = usePaged(listTasks, { today, to: addDays(today, daysAhead) });
+  const feeding = useLive(listFeedingTasks, today);
+  const tasks =
+    dated.data &&
+    feeding.data &&
+    [...dated.data, ...feeding.data].sort((a, b) => a.showOn.localeCompare(b.showOn));
+  const section = ({ showOn }: Task) =>
+    showOn < today ? t`Overdue` : showOn === today ? t`Due` : t`Upcoming`;
+  const retry = () => {
+    dated.retry();
+    feeding.retry();
+  };
+  return (
+    <Screen
+      root
+      list
+      title={t`Today`}
+      action={
+        <IconButton icon="add" label={t`Add task`} onPress={() => router.push('/tasks/new')} />
+      }
+    >
+      <List
+        source={{
+          data: tasks?.map((task) => ({ ...task, id: taskKey(task) })),
+          error: dated.error ?? feeding.error,
+          retry,
+          loadMore: dated.loadMore,
+        }}
+        section={section}
+        row={(task) => <TaskRow task={task} today={today} />}
+        empty={t`Nothing is coming up.`}
+        footer={
+          <Button
+            tone="neutral"
+            label={t`Look further ahead`}
+            onPress={() => setDaysAhead(Math.min(daysAhead * 3, 3650))}
+          />
+        }
+        header={
+          <>
+            <Text variant="detail">{formatDay(today, 'long')}</Text>
+            <MoonCard today={today} />
+            <Inline>
+              <Button
+                icon="eggs"
+                tone="harvest"
+                label={t`Eggs`}
+                onPress={() => router.push('/production/new?type=eggs')}
+              />
+              <Button
+                icon="milk"
+                tone="water"
+                label={t`Milk`}
+                onPress={() => router.push('/production/new?type=milk')}
+              />
+              <Button
+                icon="harvest"
+                label={t`Harvest`}
+                onPress={() => router.push('/production/new?type=crop')}
+              />
+            </Inline>
+            {tasks?.every((task) => task.showOn > today) && (
+              <Card>
+                <Text variant="heading">{t`No tasks today`}</Text>
+                <Inline>
+                  <Button
+                    icon="plant"
+                    label={t`Add plant`}
+                    onPress={() => router.push('/plants/new')}
+                  />
+                  <Button
+                    icon="animal"
+                    label={t`Add animal`}
+                    onPress={() => router.push('/animals/new')}
+                  />
+                </Inline>
+              </Card>
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import type { Animal } from '@/core/records/animal';
+import { fold } from '@/core/text';
+import type { Db } from './connection';
+import { getRecords } from './records';
+
+/** Walks every generation. */
+export async function descendsFrom(db: Db, id: string, ancestorId: string): Promise<boolean> {
+  const { rows } = await sql`
+    with recursive line (id) as (
+      select ${id}
+      union select motherId from animal join line using (id)
+      union select fatherId from animal join line using (id))
+    select 1 from line where id = ${ancestorId} limit 1`.execute(db);
+  return rows.length > 0;
+}
+
+export const youngOf = (db: Db, link: 'motherId' | 'fatherId', id: string) =>
+  db.selectFrom('animal').select(['name', 'tag', 'birthDate']).where(link, '=', id).execute();
+
+export const otherWithTag = async (db: Db, tag: string, id: string) =>
+  db
+    .selectFrom('animal')
+    .select('id')
+    .where('tagKey', '=', fold(tag))
+    .where('id', '<>', id)
+    .executeTakeFirst();
+
+/** The animal and three generations of its ancestors, by id. */
+export async function readPedigree(db: Db, id: string): Promise<Record<string, Animal>> {
+  const found: Record<string, Animal> = {};
+  for (let ids = [id], generation = 0; generation <= 3; generation++) {
+    const animals = await getRecords(db, 'animal', ids);
+    for (const animal of animals) found[animal.id] = animal;
+    ids = animals.flatMap((it) => [it.motherId ?? [], it.fatherId ?? []].flat());
+  }
+  return found;
+}
+
+/** Keepers must hold medicines and movements for years, so those take the animal's name. */
+export async function leaveNameOnRecords(
+  db: Db,
+  { id, name, tag, species }: Animal,
+): Promise<void> {
+  await db
+    .deleteFrom('healthEvent')
+    .where('animalId', '=', id)
+    .where('type', 'in', ['checkup', 'note'])
+    .execute();
+  for (const table of ['healthEvent', 'movement'] as const) {
+    await db
+      .updateTable(table)
+      .set({ animalName: name, animalTag: tag, animalSpecies: species })
+      .where('animalId', '=', id)
+      .execute();
+  }
+}

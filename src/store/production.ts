@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import type { ProductionType } from '@/core/records/production';
+import type { Db } from './connection';
+import { beyond, PAGE_SIZE } from './page';
+
+const withSources = (db: Db) =>
+  db
+    .selectFrom('production')
+    .leftJoin('animal', 'animal.id', 'production.animalId')
+    .leftJoin('plant', 'plant.id', 'production.plantId');
+
+const source = sql<string | null>`coalesce(animal.name, animal.tag, plant.name, sourceName)`.as(
+  'source',
+);
+
+export function listProduction(db: Db, _all: null, after?: { date: Day; id: string }) {
+  const entries = withSources(db)
+    .select(['production.id', 'date', 'type', 'quantity', 'unit', 'note', source])
+    .orderBy('date', 'desc')
+    .orderBy('production.id', 'desc')
+    .limit(PAGE_SIZE);
+  return (
+    after
+      ? entries.where(beyond(['date', 'production.id'], [after.date, after.id], 'desc'))
+      : entries
+  ).execute();
+}
+
+/** The unit last used for each type that is among the latest entries. */
+export async function lastUnits(db: Db) {
+  const latest = await db
+    .selectFrom('production')
+    .select(['type', 'unit'])
+    .orderBy('id', 'desc')
+    .limit(200)
+    .execute();
+  return Object.fromEntries(latest.reverse().map((it) => [it.type, it.unit]));
+}
+
+/** Sums in the stored units, by day and by source. */
+export async function sumProduction(db: Db, type: ProductionType, from: Day, to: Day) {
+  const sums = withSources(db)
+    .select((eb) => ['unit', eb.fn.sum<number>('quantity').as('quantity')])
+    .where('type', '=', type)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .groupBy('unit');
+  const sourceId = sql<string>`coalesce(animalId, plantId, sourceName, '')`;
+  return {
+    byDay: await sums.select('date').groupBy('date').execute(),
+    bySource: await sums
+      .select([source, sourceId.as('sourceId')])
+      .groupBy(sourceId)
+      .execute(),
+  };
+}
+
+export const leaveNameOnProduction = (
+  db: Db,
+  link: 'animalId' | 'plantId',
+  id: string,
+  name: string,
+) => db.updateTable('production').set({ sourceName: name }).where(link, '=', id).execute();

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { readNumber, writeNumber } from '@/i18n/format';
+import { TARGET, useTheme } from './theme';
+
+export interface InputProps<Value> {
+  label: string;
+  value: Value | null | undefined;
+  onChange: (value: Value | null) => void;
+}
+
+export function useInputStyle() {
+  const { card, ink, line } = useTheme();
+  return {
+    minHeight: TARGET,
+    fontSize: 16,
+    color: ink,
+    backgroundColor: card,
+    borderColor: line,
+    borderWidth: 1,
+    borderRadius: 12,
+    padding: 12,
+  };
+}
+
+type Extras = Pick<TextInputProps, 'autoFocus' | 'multiline' | 'inputMode' | 'placeholder'>;
+
+export function Input({ label, value, onChange, ...extras }: InputProps<string> & Extras) {
+  return (
+    <TextInput
+      {...extras}
+      aria-label={label}
+      value={value ?? ''}
+      onChangeText={onChange}
+      style={useInputStyle()}
+      placeholderTextColor={useTheme().muted}
+    />
+  );
+}
+
+/** Keeps what was typed. Text that is no number is NaN, which validation then names. */
+export function NumberInput({ value, onChange, ...props }: InputProps<number> & Extras) {
+  const [text, setText] = useState('');
+  const isAsTyped = Object.is(readNumber(text), value ?? null);
+  const shown = isAsTyped
+    ? text
+    : typeof value === 'number' && !Number.isNaN(value)
+      ? writeNumber(value)
+      : '';
+  return (
+    <Input
+      inputMode="decimal"
+      {...props}
+      value={shown}
+      onChange={(typed) => {
+        setText(typed ?? '');
+        onChange(readNumber(typed ?? ''));
+      }}
+    />
+  );
+}

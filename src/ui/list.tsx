@@ -1,0 +1,71 @@
+import { t } from '@lingui/core/macro';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from './button';
+import { Card, ErrorText, Heading } from './layout';
+import { Text } from './text';
+
+export const LoadFailure = ({ retry }: { retry: () => void }) => (
+  <Card>
+    <ErrorText>{t`Couldn't load your records.`}</ErrorText>
+    <Button label={t`Try again`} onPress={() => retry()} />
+  </Card>
+);
+
+interface ListProps<Item> {
+  source: {
+    data: Item[] | undefined;
+    error: Error | null;
+    retry: () => void;
+    loadMore?: () => void;
+  };
+  row: (item: Item) => ReactElement;
+  /** A heading stands above each run of rows for which this is the same. */
+  section?: (item: Item) => string;
+  header?: ReactNode;
+  footer?: ReactElement;
+  /** What to do next when there are no rows. */
+  empty: string;
+}
+
+export function List<Item extends { id: string }>({
+  source,
+  row,
+  section,
+  header,
+  footer,
+  empty,
+}: ListProps<Item>) {
+  const { data, error, retry, loadMore } = source;
+  return (
+    <FlashList
+      data={data ?? []}
+      keyExtractor={(item) => item.id}
+      onEndReached={loadMore}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      ListHeaderComponent={
+        <View style={{ gap: 12, paddingBottom: 8 }}>
+          {header}
+          {error && <LoadFailure retry={retry} />}
+        </View>
+      }
+      ListEmptyComponent={
+        data && !error ? <Text style={{ textAlign: 'center', padding: 24 }}>{empty}</Text> : null
+      }
+      ListFooterComponent={footer}
+      renderItem={({ item, index }) => {
+        const before = data?.[index - 1];
+        const opens = section && (!before || section(before) !== section(item));
+        return (
+          <>
+            {opens && <Heading>{section(item)}</Heading>}
+            {row(item)}
+          </>
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useInputStyle, type InputProps } from './input';
+
+export function MomentInput({
+  mode,
+  label,
+  value,
+  onChange,
+}: InputProps<string> & { mode: 'date' | 'time' }) {
+  const style = {
+    ...useInputStyle(),
+    borderStyle: 'solid',
+    boxSizing: 'border-box',
+    fontFamily: 'system-ui',
+    width: '100%',
+  } as const;
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      value={value ?? ''}
+      style={style}
+      onChange={(event) => onChange(event.target.value || null)}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Text } from './text';
+import { useTheme } from './theme';
+
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface ScreenProps {
+  title: string;
+  /** A tab, or another screen with no way back. */
+  root?: boolean;
+  /** Its content is a list, which scrolls by itself. */
+  list?: boolean;
+  action?: ReactNode;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({ title, root, list, action, footer, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: useTheme().paper }}>
+      <View
+        style={[styles.column, { paddingTop: insets.top, paddingBottom: root ? 0 : insets.bottom }]}
+      >
+        <View style={[styles.header, root && { paddingStart: 16 }]}>
+          {!root && <IconButton icon="back" label={t`Back`} onPress={goBack} />}
+          <Text role="heading" variant="title" style={[{ flex: 1 }, !root && { fontSize: 22 }]}>
+            {title}
+          </Text>
+          {action}
+        </View>
+        {list ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 64,
+    paddingHorizontal: 4,
+    gap: 4,
+  },
+  content: { padding: 16, paddingTop: 0, gap: 14 },
+  footer: { paddingHorizontal: 16, paddingVertical: 8, gap: 8 },
+});

@@ -1,0 +1,41 @@
+import { useColorScheme } from 'react-native';
+
+const tone = (ink: string, tint: string) => ({ ink, tint });
+
+const light = {
+  paper: '#F7F4EB',
+  card: '#FFFFFF',
+  ink: '#1E261D',
+  muted: '#565E53',
+  line: '#E2DECF',
+  leaf: tone('#2B6436', '#E1EEDD'),
+  water: tone('#1C5F8C', '#DDECF6'),
+  harvest: tone('#85550A', '#FBEBC8'),
+  alarm: tone('#A5321F', '#FBE3DD'),
+  plum: tone('#65448C', '#ECE4F5'),
+  neutral: tone('#565E53', '#EBE8DC'),
+};
+
+const dark: typeof light = {
+  paper: '#131711',
+  card: '#1E241C',
+  ink: '#ECEFE6',
+  muted: '#AAB3A5',
+  line: '#343C31',
+  leaf: tone('#97D3A0', '#213A26'),
+  water: tone('#93C9EE', '#1A3446'),
+  harvest: tone('#F0C674', '#3F3012'),
+  alarm: tone('#F5A695', '#48211A'),
+  plum: tone('#CBB2EB', '#342648'),
+  neutral: tone('#BCC4B7', '#2A3127'),
+};
+
+/** The sky and the moon are the same in both themes. */
+export const night = { sky: '#232B42', text: '#FFFFFF', lit: '#F5E3A8', shade: '#3A4562' };
+
+export const TARGET = 48;
+export const RADIUS = 16;
+
+export type Tone = 'leaf' | 'water' | 'harvest' | 'alarm' | 'plum' | 'neutral';
+
+export const useTheme = () => (useColorScheme() === 'dark' ? dark : light);
