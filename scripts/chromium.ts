@@ -4,7 +4,9 @@ import { delimiter, join } from 'node:path';
 
 const onPath = () =>
   ['chromium', 'chromium-browser', 'google-chrome']
-    .flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((dir) => join(dir, name)))
+    .flatMap((name) =>
+      (process.env.PATH ?? '').split(delimiter).map((dir: string) => join(dir, name)),
+    )
     .find((path) => existsSync(path));
 
 /** A browser's path, installed if need be. Undefined means Playwright's own. */

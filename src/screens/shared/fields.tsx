@@ -86,5 +86,5 @@ export const YesNoField = (named: Named) => (
 
 export const optionsOf = <Value extends string>(
   labels: Record<Value, MessageDescriptor>,
-  values = Object.keys(labels) as readonly Value[],
+  values: readonly Value[] = Object.keys(labels) as Value[],
 ) => values.map((value) => ({ value, label: i18n._(labels[value]) }));

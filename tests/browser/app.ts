@@ -1,0 +1,39 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+export const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+export const pick = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true }).click();
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+export const setDay = (page: Page, day: string) => page.clock.setSystemTime(`${day}T12:00:00Z`);
+
+export async function fill(page: Page, values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values))
+    await page.getByLabel(label, { exact: true }).fill(value);
+}
+
+export async function save(page: Page) {
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+}
+
+export async function onboard(page: Page) {
+  await page.goto('/');
+  await page.getByTestId('onboarding-next').click();
+  await expect(shown(page, 'No tasks today')).toBeVisible();
+}
+
+/** An onboarded app on 2027-04-16. Any uncaught error fails the test. */
+export const test = base.extend({
+  timezoneId: 'UTC',
+  page: async ({ page }, use) => {
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await setDay(page, '2027-04-16');
+    await onboard(page);
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+});

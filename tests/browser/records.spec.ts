@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+import { expect } from '@playwright/test';
+import { fill, onboard, openTab, pick, press, save, shown, test } from './app';
+
+test('eggs take two taps, bad input is named, and the export holds them', async ({ page }) => {
+  await press(page, 'Eggs');
+  await expect(page.getByLabel('Quantity')).toBeFocused();
+  await page.keyboard.type('1.2.3');
+  await press(page, 'Save');
+  await expect(shown(page, 'This is not a number.')).toBeVisible();
+  await fill(page, { Quantity: '6' });
+  await save(page);
+  await openTab(page, 'Production');
+  const download = page.waitForEvent('download');
+  await press(page, 'Export CSV');
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain(
+    ',2027-04-16,eggs,6,count,',
+  );
+});
+
+test('a task is snoozed, ticked and brought back, and all data can be deleted', async ({
+  page,
+}) => {
+  await press(page, 'Add task');
+  await fill(page, { Title: '<b>Bo</b>' });
+  await save(page);
+  await press(page, 'Snooze: <b>Bo</b>');
+  await expect(shown(page, 'Tomorrow')).toBeVisible();
+  await press(page, 'Done: <b>Bo</b>');
+  await expect(shown(page, 'Nothing is coming up.')).toBeVisible();
+  await press(page, 'Undo');
+  await expect(shown(page, '<b>Bo</b>')).toBeVisible();
+  await openTab(page, 'More');
+  await press(page, 'Settings');
+  await pick(page, 'Imperial');
+  await press(page, 'Delete all data');
+  await fill(page, { 'Type DELETE': 'delete' });
+  await press(page, 'Delete everything');
+  await page.getByTestId('onboarding-next').click();
+  await expect(shown(page, 'Nothing is coming up.')).toBeVisible();
+});
+
+test('a plant and its photo survive a browser restart, with the network off', async ({
+  playwright,
+  launchOptions,
+  baseURL,
+}, info) => {
+  const launch = (offline) =>
+    playwright.chromium.launchPersistentContext(info.outputPath('profile'), {
+      ...launchOptions,
+      baseURL,
+      offline,
+    });
+  const first = await launch(false);
+  let page = await first.newPage();
+  await onboard(page);
+  await press(page, 'Add plant');
+  await fill(page, { Name: 'Kräuter' });
+  await press(page, 'More details');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose photo');
+  await (await chooser).setFiles('assets/icon.png');
+  await expect(shown(page, 'Remove photo')).toBeVisible();
+  await save(page);
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+  await first.close();
+
+  const second = await launch(true);
+  page = await second.newPage();
+  await page.goto('/plants');
+  await expect(shown(page, 'Kräuter')).toBeVisible();
+  await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 1024);
+  await second.close();
+});

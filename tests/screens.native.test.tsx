@@ -1,0 +1,61 @@
+import { renderRouter, screen } from 'expo-router/testing-library';
+import { device } from '@/device';
+import { openEngine } from '@/engine/engine';
+
+jest.mock('@/device', () => ({ device: jest.requireActual('@/device/fake').fakeDevice() }));
+jest.mock('@/i18n/polyfills', () => ({}));
+
+test('onboarding renders', async () => {
+  renderRouter('src/app');
+  expect(await screen.findByTestId('onboarding-next', {}, { timeout: 30_000 })).toBeTruthy();
+});
+
+describe('with records', () => {
+  beforeAll(async () => {
+    const engine = await openEngine(device);
+    await engine.write(async (changes) => {
+      await changes.saveSettings({ onboarded: true });
+      await changes.save('plant', {
+        id: 'p',
+        name: 'Basil',
+        plantedOn: '2027-04-01',
+        waterEveryDays: 2,
+      });
+      await changes.save('watering', { id: 'w', plantId: 'p', date: '2027-04-02' });
+      await changes.save('animal', { id: 'a', name: 'Clover', species: 'goat' });
+    });
+    await engine.close();
+  });
+
+  test.each(
+    Object.entries({
+      '/': 'Water Basil',
+      '/plants': 'Basil',
+      '/plants/new': 'Planted date',
+      '/plants/p': 'Watered now',
+      '/plants/p/edit': 'Edit plant',
+      '/waterings/w': 'Amount (L)',
+      '/animals': 'Clover',
+      '/animals/new': 'Species',
+      '/animals/a': 'Add health event',
+      '/animals/a?tab=feeding': 'Add feeding schedule',
+      '/animals/a?tab=vet': 'Add appointment',
+      '/animals/a?tab=family': '♀ Unknown',
+      '/animals/a/edit': 'Edit animal',
+      '/health/new': 'Next due date',
+      '/feedings/new': 'Times of day',
+      '/vet-visits/new': 'Reason',
+      '/production': 'Add entry',
+      '/production/new': 'Quantity',
+      '/tasks': 'To do',
+      '/tasks/new': 'Due date',
+      '/feeding-round': 'No animal is fed at this time.',
+      '/more': 'Moon calendar',
+      '/moon': 'Traditional practice',
+      '/settings': 'Delete all data',
+    }),
+  )('%s renders', async (initialUrl, text) => {
+    renderRouter('src/app', { initialUrl });
+    expect(await screen.findByText(text, {}, { timeout: 5000 })).toBeTruthy();
+  });
+});
