@@ -1,4 +1,4 @@
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { device } from '@/device';
 import { openEngine } from '@/engine/engine';
 
@@ -25,6 +25,18 @@ describe('with records', () => {
       await changes.save('animal', { id: 'a', name: 'Clover', species: 'goat' });
     });
     await engine.close();
+  });
+
+  test('a failed save keeps the form filled and says so', async () => {
+    renderRouter('src/app', { initialUrl: '/plants/new' });
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Dill');
+    device.sqlite.beforeStatement = (sql) => {
+      if (sql === 'commit') throw new Error('disk is full');
+    };
+    fireEvent.press(screen.getByText('Save'));
+    expect(await screen.findByText("Couldn't save, try again.")).toBeTruthy();
+    device.sqlite.beforeStatement = undefined;
+    expect(screen.getByDisplayValue('Dill')).toBeTruthy();
   });
 
   test.each(

@@ -2,6 +2,7 @@ import { clock } from './clock';
 import { files } from './files';
 import { newId } from './ids';
 import { locate } from './location';
+import { notifications } from './notifications';
 import { photos } from './photos';
 import type { Device } from './port';
 import { sqlite } from './sqlite';
@@ -12,6 +13,7 @@ export const device: Device = {
   files,
   locate,
   newId,
+  notifications,
   photos,
   sqlite,
 };

@@ -2,6 +2,7 @@ import type { Clock } from './clock/port';
 import type { Files } from './files/port';
 import type { NewId } from './ids/port';
 import type { Locate } from './location/port';
+import type { Notifications } from './notifications/port';
 import type { Photos } from './photos/port';
 import type { Sqlite } from './sqlite/port';
 
@@ -11,6 +12,7 @@ export interface Device {
   files: Files;
   locate: Locate;
   newId: NewId;
+  notifications: Notifications;
   photos: Photos;
   sqlite: Sqlite;
 }

@@ -1,16 +1,15 @@
 import { photosInUse } from '@/store/photos';
 import type { Engine } from './engine';
 
-/** Photos that are stored but not yet in a saved record: an open form's, or a running restore's. */
+/** Photos that are stored but not yet in a saved record: an open form's. */
 const held = new Set<string>();
 
-export const holdPhoto = (name: string): void => void held.add(name);
 export const releasePhoto = (name: string): void => void held.delete(name);
 
 /** Stores a new photo, and holds it until `releasePhoto`. */
 export async function addPhoto(engine: Engine, jpeg: Uint8Array): Promise<string> {
   const name = `${engine.device.newId()}.jpg`;
-  holdPhoto(name);
+  held.add(name);
   await engine.photos.write(name, jpeg);
   return name;
 }

@@ -74,7 +74,3 @@ export async function putRecords<Name extends KindName>(
 export async function deleteRecords(db: Db, kind: KindName, ids: readonly string[]): Promise<void> {
   await sql`delete from ${sql.table(kind)} where id in ${listOf(ids)}`.execute(db);
 }
-
-export async function hasRecords(db: Db, kind: KindName): Promise<boolean> {
-  return (await sql`select 1 from ${sql.table(kind)} limit 1`.execute(db)).rows.length > 0;
-}

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
 import { Card, ErrorText, Heading } from './layout';
+import { RowPlace } from './row';
 import { Text } from './text';
 
 export const LoadFailure = ({ retry }: { retry: () => void }) => (
@@ -42,6 +43,7 @@ export function List<Item extends { id: string }>({
     <FlashList
       data={data ?? []}
       keyExtractor={(item) => item.id}
+      extraData={data}
       onEndReached={loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -57,13 +59,13 @@ export function List<Item extends { id: string }>({
       }
       ListFooterComponent={footer}
       renderItem={({ item, index }) => {
-        const before = data?.[index - 1];
-        const opens = section && (!before || section(before) !== section(item));
+        const startsRun = (other?: Item) => !other || section?.(other) !== section?.(item);
+        const first = startsRun(data?.[index - 1]);
         return (
-          <>
-            {opens && <Heading>{section(item)}</Heading>}
+          <RowPlace value={{ first, last: startsRun(data?.[index + 1]) }}>
+            {first && section && <Heading>{section(item)}</Heading>}
             {row(item)}
-          </>
+          </RowPlace>
         );
       }}
     />

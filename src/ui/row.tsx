@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from './button';
 import { Text } from './text';
@@ -22,6 +22,9 @@ export function Badge({ label, tone, small }: { label: string; tone: Tone; small
   );
 }
 
+/** A run of rows shares one card. A list says where each row stands in its run. */
+export const RowPlace = createContext({ first: true, last: true });
+
 interface RowProps {
   title: string;
   detail?: string;
@@ -33,9 +36,17 @@ interface RowProps {
 
 export function Row({ title, detail, detailTone, leading, children, onPress }: RowProps) {
   const { card, line } = useTheme();
+  const { first, last } = use(RowPlace);
   const Main = onPress ? Touchable : View;
   return (
-    <View style={[styles.row, { backgroundColor: card, borderColor: line }]}>
+    <View
+      style={[
+        styles.row,
+        !first && styles.joinedAbove,
+        !last && styles.joinedBelow,
+        { backgroundColor: card, borderColor: line },
+      ]}
+    >
       <Main {...(onPress && { onPress })} style={styles.main}>
         {leading}
         <View style={{ flex: 1 }}>
@@ -61,6 +72,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     marginBottom: 6,
   },
+  joinedAbove: { borderTopWidth: 0, borderTopStartRadius: 0, borderTopEndRadius: 0 },
+  joinedBelow: { marginBottom: 0, borderBottomStartRadius: 0, borderBottomEndRadius: 0 },
   main: {
     flex: 1,
     flexDirection: 'row',

@@ -19,9 +19,13 @@ export async function save(page: Page) {
   await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
 }
 
+export async function skipOnboarding(page: Page) {
+  for (let step = 0; step < 2; step++) await page.getByTestId('onboarding-next').click();
+}
+
 export async function onboard(page: Page) {
   await page.goto('/');
-  await page.getByTestId('onboarding-next').click();
+  await skipOnboarding(page);
   await expect(shown(page, 'No tasks today')).toBeVisible();
 }
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { fill, onboard, openTab, pick, press, save, shown, test } from './app';
+import { fill, onboard, openTab, pick, press, save, shown, skipOnboarding, test } from './app';
 
 test('eggs take two taps, bad input is named, and the export holds them', async ({ page }) => {
   await press(page, 'Eggs');
@@ -36,7 +36,7 @@ test('a task is snoozed, ticked and brought back, and all data can be deleted', 
   await press(page, 'Delete all data');
   await fill(page, { 'Type DELETE': 'delete' });
   await press(page, 'Delete everything');
-  await page.getByTestId('onboarding-next').click();
+  await skipOnboarding(page);
   await expect(shown(page, 'Nothing is coming up.')).toBeVisible();
 });
 
@@ -71,4 +71,41 @@ test('a plant and its photo survive a browser restart, with the network off', as
   await expect(shown(page, 'Kräuter')).toBeVisible();
   await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 1024);
   await second.close();
+});
+
+test('feeding and vet tasks show on Today until the animal is sold', async ({ page }) => {
+  await press(page, 'Add animal');
+  await fill(page, { Tag: '0412' });
+  await pick(page, 'Sheep');
+  await save(page);
+  await openTab(page, 'Animals');
+  await press(page, /^0412/);
+  await pick(page, 'Feeding');
+  await press(page, 'Add feeding schedule');
+  await fill(page, { Feed: 'Hay', Amount: '1,5' });
+  await save(page);
+  await pick(page, 'Vet');
+  await press(page, 'Add appointment');
+  await fill(page, { Reason: 'Hooves' });
+  await save(page);
+  await page.goto('/');
+  await press(page, /^Feed 0412/);
+  await expect(shown(page, 'Hay · 1.5 kg')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, /^Vet for 0412/);
+  await press(page, 'Delete');
+  await press(page, 'Mark as sold instead');
+  await expect(shown(page, 'Sold · 16 Apr 2027')).toBeVisible();
+  await press(page, 'Back');
+  await expect(shown(page, 'No tasks today')).toBeVisible();
+});
+
+test('a refused location can be typed instead', async ({ page }) => {
+  await page.context().grantPermissions([]);
+  await page.goto('/settings');
+  await press(page, 'Use my location');
+  await expect(shown(page, /You can type it instead/)).toBeVisible();
+  await fill(page, { Latitude: '-33.9', Longitude: '0' });
+  await press(page, 'Use these coordinates');
+  await expect(shown(page, '-33.9 · 0')).toBeVisible();
 });

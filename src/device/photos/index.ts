@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { pick, recoverPicked } from './picker';
+import { pick } from './picker';
 import type { Photos } from './port';
 
 const temporary = {
@@ -11,7 +11,6 @@ const temporary = {
 
 export const photos: Photos = {
   pick: (source) => pick(source, temporary),
-  recoverPicked: () => recoverPicked(temporary),
   folder(folderName) {
     const directory = () => new Directory(Paths.document, folderName);
     const existing = (name: string) => {

@@ -8,7 +8,6 @@ const temporary = {
 
 export const photos: Photos = {
   pick: async (source) => (await import('./picker')).pick(source, temporary),
-  recoverPicked: async () => 'cancelled',
   folder(folderName) {
     const store = createStore(folderName, 'files');
     const read = async (name: string) => (await get<Uint8Array<ArrayBuffer>>(name, store)) ?? null;

@@ -13,7 +13,5 @@ export type PickedPhoto = { jpeg: Uint8Array } | 'cancelled' | 'denied';
 export interface Photos {
   /** Cropped to a square, scaled down, and encoded afresh, which drops location data. */
   pick(source: 'camera' | 'library'): Promise<PickedPhoto>;
-  /** A photo that was taken while Android had closed the app to free memory. */
-  recoverPicked(): Promise<PickedPhoto>;
   folder(name: string): PhotoFolder;
 }

@@ -96,6 +96,11 @@ function PlantPage({ plant }: { plant: NonNullable<Awaited<ReturnType<typeof rea
             )}
             <Inline>
               <Button
+                tone="water"
+                label={t`Log with amount or date`}
+                onPress={() => router.push(`/waterings/new?plantId=${id}`)}
+              />
+              <Button
                 label={t`Harvest`}
                 onPress={() => router.push(`/production/new?type=crop&plantId=${id}`)}
               />

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { formatDue, joinFacts } from '@/i18n/format';
+import { formatDue } from '@/i18n/format';
 import { listPlants } from '@/store/named';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
@@ -59,7 +59,9 @@ export function PlantsScreen() {
         row={(it) => (
           <Row
             title={it.label}
-            detail={joinFacts(it.aside, !gone && it.harvestOn && harvestText(it.harvestOn, today))}
+            detail={[it.aside, !gone && it.harvestOn && harvestText(it.harvestOn, today)]
+              .filter(Boolean)
+              .join('\n')}
             leading={<PhotoTile photo={it.photo} icon="plant" tone="leaf" />}
             onPress={() => router.push(`/plants/${it.id}`)}
           >

@@ -1,14 +1,17 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
 import { convert, displayUnits, unitLabels } from '@/core/units';
 import { NumberInput } from '@/ui/input';
-import { useSettings } from '../shared/engine-context';
+import { useSettings, useToday } from '../shared/engine-context';
 import { DateField, Field, TimeField } from '../shared/fields';
 import { RecordForm } from '../shared/form';
 import { WithDraft } from '../shared/with-record';
 
 export function WateringFormScreen() {
   const { volume } = displayUnits[useSettings().units];
+  const { plantId } = useLocalSearchParams<{ plantId?: string }>();
+  const date = useToday();
   const unit = i18n._(unitLabels[volume]);
   // Ten digits hide the error of converting there and back.
   const shown = (litres?: number | null) =>
@@ -16,7 +19,7 @@ export function WateringFormScreen() {
   return (
     <WithDraft kind="watering">
       {(stored) => (
-        <RecordForm kind="watering" title={t`Watering`} initial={stored}>
+        <RecordForm kind="watering" title={t`Watering`} initial={{ plantId, date, ...stored }}>
           <Field<number> name="amountL" label={t`Amount (${unit})`}>
             {({ label, value, onChange }) => (
               <NumberInput

@@ -24,6 +24,7 @@ export function Charts({ header }: { header: ReactNode }) {
   const [range, setRange] = useState<Range>('week');
   const starts = barStarts(range, today);
   const sums = useLive(sumProduction, type, starts[0] ?? today, today);
+  const [from, to] = [starts[0] ?? today, today].map((day) => formatDay(day));
   const charts = sums.data && chartsOf(sums.data, starts, units);
   const sources = charts?.flatMap(({ unit, sources }) =>
     sources.map((it) => ({ ...it, unit, id: unit + it.id })),
@@ -49,7 +50,7 @@ export function Charts({ header }: { header: ReactNode }) {
           />
           {charts?.map(({ unit, total, bars }) => (
             <Card key={unit}>
-              <Text variant="detail">{t`Total`}</Text>
+              <Text variant="detail">{t`Total, ${from} to ${to}`}</Text>
               <Text variant="title" testID="chart-total">
                 {formatQuantity(total, unit)}
               </Text>

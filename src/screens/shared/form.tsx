@@ -2,10 +2,11 @@ import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm, type DefaultValues } from 'react-hook-form';
 import type { Draft, KindName } from '@/core/records/registry';
 import { Refusal } from '@/core/refusal';
+import { askBeforeClosing } from '@/device/leaving';
 import type { Engine } from '@/engine/engine';
 import { deleteRecord, saveRecord } from '@/engine/records';
 import { Button } from '@/ui/button';
@@ -49,7 +50,9 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
     goBack();
   };
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+  const { isDirty } = form.formState;
+  useEffect(() => (isDirty ? askBeforeClosing() : undefined), [isDirty]);
+  usePreventRemove(isDirty, async ({ data }) => {
     if (finished.current || (await confirm(t`Leave without saving?`, t`Discard changes`)))
       navigation.dispatch(data.action);
   });

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { device } from '@/device';
 import { openEngine, type Engine } from '@/engine/engine';
 import { sweepPhotos } from '@/engine/photos';
@@ -11,16 +12,20 @@ import { NewerDatabaseError } from '@/store/open';
 import { Overlays } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { EngineProvider, useSettings } from '../shared/engine-context';
 import { Onboarding } from './onboarding';
 
 activateEnglish(getLocales()[0].regionCode);
 
 function Routes() {
+  const { paper } = useTheme();
   return useSettings().onboarded ? (
     <Stack screenOptions={{ headerShown: false }} />
   ) : (
-    <Onboarding />
+    <SafeAreaView edges={['bottom']} style={{ flex: 1, backgroundColor: paper }}>
+      <Onboarding />
+    </SafeAreaView>
   );
 }
 

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { Tabs } from 'expo-router/js-tabs';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
@@ -24,7 +24,7 @@ export function TabsLayout() {
         tabBarPosition: wide ? 'left' : 'bottom',
         tabBarActiveTintColor: leaf.ink,
         tabBarInactiveTintColor: muted,
-        tabBarActiveBackgroundColor: leaf.tint,
+
         tabBarLabelStyle: { fontSize: 12 },
         tabBarStyle: { backgroundColor: card, borderColor: line, ...(!wide && { height }) },
       }}
@@ -33,7 +33,21 @@ export function TabsLayout() {
         <Tabs.Screen
           key={name}
           name={name}
-          options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} color={color} /> }}
+          options={{
+            title,
+            tabBarIcon: ({ color, focused }) => (
+              <View
+                style={{
+                  paddingHorizontal: wide ? 4 : 16,
+                  paddingVertical: 2,
+                  borderRadius: 14,
+                  backgroundColor: focused ? leaf.tint : card,
+                }}
+              >
+                <Icon name={icon} color={color} />
+              </View>
+            ),
+          }}
         />
       ))}
     </Tabs>

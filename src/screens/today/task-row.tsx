@@ -36,6 +36,16 @@ function pageOf({ kind, refId, plantId, animalId }: Task) {
 const formOf = ({ kind, refId }: Task) =>
   kind === 'harvest' ? `/production/new?type=crop&plantId=${refId}` : `/health/new?after=${refId}`;
 
+const DOUBLE_TAP_MS = 400;
+let lastTickAt = -Infinity;
+
+/** A ticked row leaves at once, so the second half of a double tap would tick the next one. */
+function isSecondTap(): boolean {
+  const before = lastTickAt;
+  lastTickAt = performance.now();
+  return lastTickAt - before < DOUBLE_TAP_MS;
+}
+
 export function TaskRow({ task, today }: { task: Task; today: Day }) {
   const engine = useEngine();
   const run = useAction();
@@ -66,7 +76,12 @@ export function TaskRow({ task, today }: { task: Task; today: Day }) {
           onPress={() => run(() => snoozeTask(engine, task), t`Snoozed for a day`)}
         />
       )}
-      <IconButton ringed icon="check" label={t`Done: ${title}`} onPress={tick} />
+      <IconButton
+        ringed
+        icon="check"
+        label={t`Done: ${title}`}
+        onPress={() => isSecondTap() || tick()}
+      />
     </Row>
   );
 }

@@ -58,19 +58,6 @@ export function listTasks(
     .execute();
 }
 
-/** Days without a task are absent. */
-export function countTasksByDay(db: Db, window: TaskWindow) {
-  return db
-    .selectFrom(
-      inWindow(db, window)
-        .select(sql<Day>`showOn`.as('day'))
-        .as('batch'),
-    )
-    .select((eb) => ['day', eb.fn.countAll<number>().as('count')])
-    .groupBy('day')
-    .execute();
-}
-
 /** The records that one row of Today stands for. None, if it was closed meanwhile. */
 export const taskMembers = (db: Db, { kind, batchKey, showOn }: TaskRef) =>
   db
