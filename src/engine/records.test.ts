@@ -11,7 +11,7 @@ import { deleteAnimal, saveAnimal } from './animals/actions';
 import { eraseEverything } from './erase';
 import { exportAll } from './export';
 import { addPhoto } from './photos';
-import { savePlant } from './plants/actions';
+import { savePlant, waterNow } from './plants/actions';
 import { saveProduction } from './production';
 import { saveRecord, saveSettings } from './records';
 
@@ -148,4 +148,14 @@ test('erasing leaves no text in the database file, and no photo', async () => {
   expect(await engine.photos.list()).toEqual([]);
   await engine.close();
   rmSync(folder, { recursive: true });
+});
+
+test('case 7: watered twice at once is one watering, which either undo removes', async () => {
+  const engine = await openFarm();
+  const { id } = await addPlant(engine, 'Basil');
+  const waterings = () => engine.db.selectFrom('watering').selectAll().execute();
+  const [, undo] = await Promise.all([waterNow(engine, id), waterNow(engine, id)]);
+  expect(await waterings()).toHaveLength(1);
+  await undo();
+  expect(await waterings()).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { Refusal } from '@/core/refusal';
 import { listWaterings } from '@/store/logs';
 import { findBed } from '@/store/plants';
 import { leaveNameOnProduction } from '@/store/production';
-import type { Engine } from '../engine';
+import type { Engine, Undo } from '../engine';
 import { sweepPhotos } from '../photos';
 import { logWatering } from './watering';
 
@@ -36,11 +36,12 @@ export const savePlant = (engine: Engine, { location, lastWateredOn, ...draft }:
   });
 
 /** A second tap within the minute is the same watering. */
-export const waterNow = (engine: Engine, plantId: string) =>
-  engine.writeUndoable(async (changes) => {
+export const waterNow = (engine: Engine, plantId: string): Promise<Undo> =>
+  engine.write(async (changes) => {
     const [last] = await listWaterings(changes.db, plantId);
-    if (last?.date !== changes.today || last.time !== changes.time)
-      await logWatering(changes, [plantId]);
+    const isRepeat = last?.date === changes.today && last.time === changes.time;
+    const ids = (isRepeat ? [last] : await logWatering(changes, [plantId])).map((it) => it.id);
+    return () => engine.write((later) => later.remove('watering', ids));
   });
 
 export async function deletePlant(engine: Engine, { id, name }: { id: string; name: string }) {

@@ -6,7 +6,7 @@ import { animalLabel, hasLeft, statusLabels, type Animal } from '@/core/records/
 import { deleteAnimal, saveAnimal } from '@/engine/animals/actions';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { getRecord } from '@/store/records';
-import { Button, IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Inline } from '@/ui/layout';
 import { choose } from '@/ui/overlays';
@@ -58,13 +58,15 @@ function AnimalPage({ animal, tab }: { animal: Animal; tab: keyof typeof tabs })
       list
       title={name}
       action={
-        <IconButton
-          icon="edit"
-          label={t`Edit`}
-          onPress={() => router.push(`/animals/${id}/edit`)}
-        />
+        <>
+          <IconButton icon="delete" label={t`Delete`} onPress={() => run(remove)} />
+          <IconButton
+            icon="edit"
+            label={t`Edit`}
+            onPress={() => router.push(`/animals/${id}/edit`)}
+          />
+        </>
       }
-      footer={<Button tone="alarm" label={t`Delete`} onPress={() => run(remove)} />}
     >
       <Tab
         id={id}

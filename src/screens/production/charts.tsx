@@ -24,7 +24,7 @@ export function Charts({ header }: { header: ReactNode }) {
   const [range, setRange] = useState<Range>('week');
   const starts = barStarts(range, today);
   const sums = useLive(sumProduction, type, starts[0] ?? today, today);
-  const [from, to] = [starts[0] ?? today, today].map((day) => formatDay(day));
+  const [from, to] = [formatDay(starts[0] ?? today), formatDay(today)];
   const charts = sums.data && chartsOf(sums.data, starts, units);
   const sources = charts?.flatMap(({ unit, sources }) =>
     sources.map((it) => ({ ...it, unit, id: unit + it.id })),

@@ -9,7 +9,7 @@ import { NumberInput } from '@/ui/input';
 import { ErrorText, Heading, Inline, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings } from './engine-context';
-import { useAction } from './use-action';
+import { saveFailed, useAction } from './use-action';
 
 export const UnitsChoice = (props: {
   value: UnitSystem;
@@ -45,11 +45,14 @@ export function LocationChoice() {
     setError(found ? '' : t`Your location is not available. You can type it instead.`);
     if (found) await saveSettings(engine, { location: found });
   }
-  async function keepTyped() {
+  /** Kept as soon as both are valid, so that going on never drops them. */
+  function keepTyped(lat: number | null, lon: number | null) {
+    setLat(lat);
+    setLon(lon);
     if (!isWithin(lat, 90)) return setError(t`Enter a latitude from -90 to 90.`);
     if (!isWithin(lon, 180)) return setError(t`Enter a longitude from -180 to 180.`);
     setError('');
-    await saveSettings(engine, { location: { lat, lon } });
+    saveSettings(engine, { location: { lat, lon } }).catch(() => setError(saveFailed()));
   }
 
   return (
@@ -70,13 +73,20 @@ export function LocationChoice() {
       )}
       <Button label={t`Use my location`} onPress={() => run(locate)} />
       <Text variant="strong">{t`Latitude`}</Text>
-      <NumberInput inputMode="text" label={t`Latitude`} value={lat} onChange={setLat} />
+      <NumberInput
+        inputMode="text"
+        label={t`Latitude`}
+        value={lat}
+        onChange={(it) => keepTyped(it, lon)}
+      />
       <Text variant="strong">{t`Longitude`}</Text>
-      <NumberInput inputMode="text" label={t`Longitude`} value={lon} onChange={setLon} />
+      <NumberInput
+        inputMode="text"
+        label={t`Longitude`}
+        value={lon}
+        onChange={(it) => keepTyped(lat, it)}
+      />
       <ErrorText>{error}</ErrorText>
-      {(lat ?? lon) !== null && (
-        <Button primary label={t`Use these coordinates`} onPress={() => run(keepTyped)} />
-      )}
     </Stack>
   );
 }
