@@ -6,3 +6,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Android's date picker looks its native halves up when it is imported.
+for (const name of ['RNCDatePicker', 'RNCTimePicker']) {
+  jest.requireActual('react-native').NativeModules[name] = {};
+}
