@@ -108,3 +108,30 @@ test('a refused location can be typed instead', async ({ page }) => {
   await fill(page, { Latitude: '-33.9', Longitude: '0' });
   await expect(shown(page, '-33.9 · 0')).toBeVisible();
 });
+
+test('the browser’s Back asks before it drops typed text, and saving asks nothing', async ({
+  page,
+}) => {
+  const questions = [];
+  page.on('dialog', (dialog) => {
+    questions.push(dialog.message());
+    return dialog.dismiss();
+  });
+  await press(page, 'Add plant');
+  await fill(page, { Name: 'Basil' });
+  await page.evaluate(() => history.back());
+  await expect.poll(() => questions).toEqual(['Leave without saving?']);
+  await expect(page.getByLabel('Name')).toHaveValue('Basil');
+  await save(page);
+  await expect(page).toHaveURL('/');
+  expect(questions).toHaveLength(1);
+});
+
+test('Today rolls over at midnight while it is open', async ({ page }) => {
+  await press(page, 'Add plant');
+  await fill(page, { Name: 'Basil', 'Watering interval in days': '1' });
+  await save(page);
+  await expect(shown(page, 'Upcoming')).toBeVisible();
+  await page.clock.fastForward('12:01:00');
+  await expect(shown(page, 'Due')).toBeVisible();
+});

@@ -1,2 +1,3 @@
-/** Asks before the app is closed, until the result is called. Only a browser can. */
-export const askBeforeClosing = (): (() => void) => () => {};
+import type { AskBeforeLeaving } from './port';
+
+export const askBeforeLeaving: AskBeforeLeaving = () => () => {};

@@ -1,5 +1,16 @@
-export function askBeforeClosing(): () => void {
-  const ask = (event: Event) => event.preventDefault();
-  addEventListener('beforeunload', ask);
-  return () => removeEventListener('beforeunload', ask);
-}
+import type { AskBeforeLeaving } from './port';
+
+export const askBeforeLeaving: AskBeforeLeaving = (question) => {
+  const asking = new AbortController();
+  const { signal } = asking;
+  addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+  window.navigation?.addEventListener(
+    'navigate',
+    (event) => {
+      if (event.navigationType === 'traverse' && event.cancelable && !confirm(question))
+        event.preventDefault();
+    },
+    { signal },
+  );
+  return () => asking.abort();
+};

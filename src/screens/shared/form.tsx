@@ -6,7 +6,7 @@ import { createContext, use, useEffect, useRef, useState, type ReactNode } from 
 import { FormProvider, useForm, type DefaultValues } from 'react-hook-form';
 import type { Draft, KindName } from '@/core/records/registry';
 import { Refusal } from '@/core/refusal';
-import { askBeforeClosing } from '@/device/leaving';
+import { askBeforeLeaving } from '@/device/leaving';
 import type { Engine } from '@/engine/engine';
 import { deleteRecord, saveRecord } from '@/engine/records';
 import { Button } from '@/ui/button';
@@ -51,7 +51,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
   };
 
   const { isDirty } = form.formState;
-  useEffect(() => (isDirty ? askBeforeClosing() : undefined), [isDirty]);
+  useEffect(() => (isDirty ? askBeforeLeaving(t`Leave without saving?`) : undefined), [isDirty]);
   usePreventRemove(isDirty, async ({ data }) => {
     if (finished.current || (await confirm(t`Leave without saving?`, t`Discard changes`)))
       navigation.dispatch(data.action);

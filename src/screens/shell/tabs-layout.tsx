@@ -24,9 +24,14 @@ export function TabsLayout() {
         tabBarPosition: wide ? 'left' : 'bottom',
         tabBarActiveTintColor: leaf.ink,
         tabBarInactiveTintColor: muted,
+        tabBarActiveBackgroundColor: card,
 
-        tabBarLabelStyle: { fontSize: 12 },
-        tabBarStyle: { backgroundColor: card, borderColor: line, ...(!wide && { height }) },
+        tabBarLabelStyle: { fontSize: wide ? 16 : 12 },
+        tabBarStyle: {
+          backgroundColor: card,
+          borderColor: line,
+          ...(wide ? { minWidth: 200 } : { height }),
+        },
       }}
     >
       {tabs.map(([name, icon, title]) => (
