@@ -7,6 +7,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 // Android's date picker looks its native halves up when it is imported.
-for (const name of ['RNCDatePicker', 'RNCTimePicker']) {
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
   jest.requireActual('react-native').NativeModules[name] = {};
 }
