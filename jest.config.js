@@ -1,4 +1,5 @@
 const transformer = '<rootDir>/scripts/toolchain/jest-transformer.cjs';
+const content = { '\\.content$': '<rootDir>/scripts/toolchain/content.cjs' };
 const esmPackages = 'd3-[a-z-]+|internmap|uuid|@formatjs';
 
 const shared = {
@@ -12,7 +13,7 @@ const shared = {
 const node = {
   ...shared,
   testEnvironment: 'node',
-  transform: { '\\.(tsx?|po)$': transformer, '/node_modules/.+\\.m?js$': transformer },
+  transform: { ...content, '\\.(tsx?|po)$': transformer, '/node_modules/.+\\.m?js$': transformer },
   transformIgnorePatterns: [`/node_modules/(?!(${esmPackages})/)`],
 };
 
@@ -24,7 +25,7 @@ function phone(platform) {
     ...shared,
     displayName: platform,
     testMatch: ['**/*.native.test.ts?(x)'],
-    transform: { ...preset.transform, '\\.po$': transformer },
+    transform: { ...preset.transform, ...content, '\\.po$': transformer },
     transformIgnorePatterns: [
       packages.replace('(?!(', `(?!(${esmPackages}|@shopify/flash-list|`),
       ...otherIgnored,

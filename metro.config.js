@@ -1,10 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { withoutContent } = require('./scripts/toolchain/content.cjs');
 
 const config = getDefaultConfig(__dirname);
 
 config.transformer.babelTransformerPath =
   require.resolve('./scripts/toolchain/metro-transformer.cjs');
-config.resolver.sourceExts.push('po');
+config.resolver.sourceExts.push('po', 'content');
+config.cacheStores = config.cacheStores.map(withoutContent);
 config.resolver.assetExts.push('wasm');
 
 config.resolver.resolveRequest = (context, name, platform) => {

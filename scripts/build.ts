@@ -7,7 +7,7 @@ const WORKER = 'dist/sw.js';
 const inputs = [
   'app.json',
   'package-lock.json',
-  ...['src', 'public'].flatMap((folder) =>
+  ...['src', 'content', 'public'].flatMap((folder) =>
     readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name)),
   ),
 ];

@@ -18,6 +18,7 @@ function expandMacros(source, filename) {
 /** Compiles one file for Node. Babel is slow to load, so it only sees files with Lingui macros. */
 exports.compile = (source, filename) => {
   if (filename.endsWith('.po')) return require('./catalog.cjs').compileCatalog(source);
+  if (filename.endsWith('.content')) return require('./content.cjs').compileContent(filename);
   return transformSync(usesMacros.test(source) ? expandMacros(source, filename) : source, {
     loader: filename.endsWith('.tsx') ? 'tsx' : filename.endsWith('.ts') ? 'ts' : 'js',
     format: 'cjs',

@@ -1,8 +1,9 @@
 const expo = require('@expo/metro-config/babel-transformer');
 
-exports.transform = (file) =>
-  expo.transform(
-    file.filename.endsWith('.po')
-      ? { ...file, src: require('./catalog.cjs').compileCatalog(file.src) }
-      : file,
-  );
+function sourceOf({ filename, src }) {
+  if (filename.endsWith('.po')) return require('./catalog.cjs').compileCatalog(src);
+  if (filename.endsWith('.content')) return require('./content.cjs').compileContent(filename);
+  return src;
+}
+
+exports.transform = (file) => expo.transform({ ...file, src: sourceOf(file) });

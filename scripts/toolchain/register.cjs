@@ -8,7 +8,7 @@ const resolveFilename = Module._resolveFilename;
 Module._resolveFilename = (request, ...rest) =>
   resolveFilename(request.startsWith('@/') ? path.join(src, request.slice(2)) : request, ...rest);
 
-for (const extension of ['.ts', '.tsx', '.po']) {
+for (const extension of ['.ts', '.tsx', '.po', '.content']) {
   require.extensions[extension] = (module, filename) =>
     module._compile(compile(fs.readFileSync(filename, 'utf8'), filename), filename, 'commonjs');
 }

@@ -1,0 +1,82 @@
+import { t } from '@lingui/core/macro';
+import { useMemo, useState } from 'react';
+import type { PlantEntry } from '@/core/encyclopedia/entries';
+import { searchEntries } from '@/core/encyclopedia/search';
+import { Touchable } from '@/ui/button';
+import { Input, useInputStyle, type InputProps } from '@/ui/input';
+import { List } from '@/ui/list';
+import { Sheet } from '@/ui/overlays';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { Field } from './fields';
+import { useEncyclopedia } from './use-encyclopedia';
+
+type OnChoose = (entry: PlantEntry | null) => void;
+
+function Choices({ onChoose }: { onChoose: OnChoose }) {
+  const [query, setQuery] = useState<string | null>(null);
+  const { data, error, retry } = useEncyclopedia();
+  const found = useMemo(
+    () => data && searchEntries(data.plants.values(), query ?? ''),
+    [data, query],
+  );
+  return (
+    <List
+      source={{ data: found, error, retry }}
+      empty={t`Nothing matches.`}
+      header={
+        <>
+          <Input
+            autoFocus
+            label={t`Search`}
+            placeholder={t`Search`}
+            value={query}
+            onChange={setQuery}
+          />
+          {!query && <Row title={t`None`} onPress={() => onChoose(null)} />}
+        </>
+      }
+      row={(it) => <Row title={it.name} detail={it.botanical} onPress={() => onChoose(it)} />}
+    />
+  );
+}
+
+function Picker({
+  label,
+  value,
+  onChange,
+  onChoose,
+}: InputProps<string> & { onChoose?: OnChoose }) {
+  const [open, setOpen] = useState(false);
+  const { data } = useEncyclopedia(Boolean(value));
+  const chosen = value ? (data?.plants.get(value)?.name ?? (data ? value : '…')) : t`None`;
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}: ${chosen}`}
+        style={useInputStyle()}
+        onPress={() => setOpen(true)}
+      >
+        <Text>{chosen}</Text>
+      </Touchable>
+      {open && (
+        <Sheet onClose={() => setOpen(false)}>
+          <Choices
+            onChoose={(entry) => {
+              setOpen(false);
+              onChange(entry?.id ?? null);
+              onChoose?.(entry);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Sets the form's `speciesId`. `onChoose` then lets the form fill its other fields. */
+export const SpeciesField = ({ onChoose }: { onChoose?: OnChoose }) => (
+  <Field<string> name="speciesId" label={t`Species`}>
+    {(input) => <Picker {...input} onChoose={onChoose} />}
+  </Field>
+);

@@ -1,0 +1,13 @@
+import { activeLanguage, loadEncyclopedia, loadFacts } from '@/i18n/encyclopedia/load';
+import { useLoaded } from './use-loaded';
+
+/** Facts and text in the active language. Nothing is fetched while `enabled` is false. */
+export const useEncyclopedia = (enabled = true) =>
+  useLoaded(`encyclopedia ${activeLanguage()}`, loadEncyclopedia, enabled);
+
+/** The figures alone, which are a fraction of the size. */
+export const useFacts = (enabled = true) => useLoaded('facts', loadFacts, enabled);
+
+/** Undefined while it loads, and for a plant with no species or one that this release lacks. */
+export const usePlantEntry = (speciesId: string | null | undefined) =>
+  useEncyclopedia(Boolean(speciesId)).data?.plants.get(speciesId ?? '');
