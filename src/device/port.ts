@@ -2,17 +2,21 @@ import type { Clock } from './clock/port';
 import type { Files } from './files/port';
 import type { NewId } from './ids/port';
 import type { Locate } from './location/port';
+import type { Network } from './network/port';
 import type { Notifications } from './notifications/port';
 import type { Photos } from './photos/port';
 import type { Sqlite } from './sqlite/port';
+import type { WeatherSource } from './weather/port';
 
 /** All that the engine knows of the outside. */
 export interface Device {
   clock: Clock;
   files: Files;
   locate: Locate;
+  network: Network;
   newId: NewId;
   notifications: Notifications;
   photos: Photos;
   sqlite: Sqlite;
+  weather: WeatherSource;
 }

@@ -15,3 +15,6 @@ for (const name of [
 ]) {
   jest.requireActual('react-native').NativeModules[name] = {};
 }
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
