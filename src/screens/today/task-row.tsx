@@ -2,6 +2,7 @@ import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { Day } from '@/core/days';
+import { formOf, pageOf } from '@/core/tasks/links';
 import { taskTraits, type Task, type TaskKind } from '@/core/tasks/task';
 import { taskTitle } from '@/core/tasks/title';
 import { closesWithOneTick, completeTask, snoozeTask } from '@/engine/tasks/actions';
@@ -24,17 +25,6 @@ const looks: Record<TaskKind, [IconName, Tone]> = {
   vet: ['vet', 'alarm'],
   custom: ['task', 'neutral'],
 };
-
-function pageOf({ kind, refId, plantId, animalId }: Task) {
-  if (kind === 'custom') return `/tasks/${refId}`;
-  if (kind === 'feed') return `/feeding-round?time=${refId}`;
-  return plantId
-    ? `/plants/${plantId}`
-    : `/animals/${animalId}?tab=${kind === 'vet' ? 'vet' : 'health'}`;
-}
-
-const formOf = ({ kind, refId }: Task) =>
-  kind === 'harvest' ? `/production/new?type=crop&plantId=${refId}` : `/health/new?after=${refId}`;
 
 const DOUBLE_TAP_MS = 400;
 let lastTickAt = -Infinity;

@@ -11,17 +11,20 @@ export interface TaskWindow {
   from?: Day;
   to: Day;
   kinds?: readonly TaskKind[];
+  /** Only tasks at this time of day, or with an empty one only those that have none. */
+  time?: string;
 }
 
 const order = ['showOn', 'time', 'kind', 'batchKey'] as const;
 
-const inWindow = (db: Db, { today, from = '', to, kinds }: TaskWindow) =>
+const inWindow = (db: Db, { today, from = '', to, kinds, time }: TaskWindow) =>
   db
     .selectFrom('task')
     .where('showOn', '>=', from)
     .where('showOn', '<=', to)
     .where((eb) => eb.or([eb('endsOn', 'is', null), eb('endsOn', '>', today)]))
     .$if(kinds !== undefined, (it) => it.where(sql`+kind`, 'in', listOf(kinds ?? [])))
+    .$if(time !== undefined, (it) => it.where(sql`+time`, '=', time))
     .groupBy(order);
 
 /** A page of tasks by day and time, a batch as one. Feeding has its own list. */
