@@ -3,6 +3,7 @@ import type { Animal } from '@/core/records/animal';
 import type { Plant } from '@/core/records/plant';
 import type { Db } from './connection';
 import { beyond, matches, matchRank, PAGE_SIZE } from './page';
+import { listOf } from './records';
 
 export interface NamedFilter {
   kind: 'plant' | 'animal';
@@ -13,6 +14,7 @@ export interface NamedFilter {
   sex?: string;
   status?: string | null;
   parentId?: string;
+  ids?: string[];
 }
 
 /** A plant or an animal as a list shows it. */
@@ -44,6 +46,7 @@ async function list<Extra>(db: Db, filter: NamedFilter, after: NamedRow | undefi
   const conditions = [
     query && matches('searchKey', query),
     gone !== undefined && sql`${isGone[kind]} = ${gone}`,
+    filter.ids && sql`id in ${listOf(filter.ids)}`,
     parentId && sql`(motherId = ${parentId} or fatherId = ${parentId})`,
     ...(['species', 'sex', 'status'] as const).map(
       (it) => filter[it] && sql`${sql.ref(it)} = ${filter[it]}`,

@@ -1,6 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from './button';
+import { Icon } from './icon';
 import { Text } from './text';
 import { RADIUS, useTheme, type Tone } from './theme';
 
@@ -32,10 +33,12 @@ interface RowProps {
   leading?: ReactNode;
   /** Badges and buttons at the row's end. */ children?: ReactNode;
   onPress?: () => void;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
 }
 
-export function Row({ title, detail, detailTone, leading, children, onPress }: RowProps) {
-  const { card, line } = useTheme();
+export function Row({ title, detail, detailTone, leading, children, onPress, checked }: RowProps) {
+  const { card, line, leaf, muted } = useTheme();
   const { first, last } = use(RowPlace);
   const Main = onPress ? Touchable : View;
   return (
@@ -47,7 +50,14 @@ export function Row({ title, detail, detailTone, leading, children, onPress }: R
         { backgroundColor: card, borderColor: line },
       ]}
     >
-      <Main {...(onPress && { onPress })} style={styles.main}>
+      <Main
+        {...(onPress && { onPress })}
+        {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
+        style={styles.main}
+      >
+        {checked !== undefined && (
+          <Icon name={checked ? 'checked' : 'unchecked'} color={checked ? leaf.ink : muted} />
+        )}
         {leading}
         <View style={{ flex: 1 }}>
           <Text variant="strong">{title}</Text>

@@ -1,5 +1,5 @@
 import { i18n } from '@lingui/core';
-import { msg, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { speciesLabels } from '@/core/animals/species';
 import { animalLabel, hasLeft, statusLabels, type Animal } from '@/core/records/animal';
@@ -14,21 +14,12 @@ import { Badge } from '@/ui/row';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine } from '../shared/engine-context';
-import { optionsOf } from '../shared/fields';
 import { PhotoTile } from '../shared/photo';
 import { useAction } from '../shared/use-action';
 import { useLive } from '../shared/use-live';
 import { Loaded } from '../shared/with-record';
 import { statusTones } from './animal-row';
-import { FamilyTab, FeedingTab, HealthTab, VetTab } from './animal-tabs';
-
-const tabs = { health: HealthTab, feeding: FeedingTab, vet: VetTab, family: FamilyTab };
-const tabLabels = {
-  health: msg`Health`,
-  feeding: msg`Feeding`,
-  vet: msg`Vet`,
-  family: msg`Family`,
-};
+import { banners, tabs } from './animal-page-parts';
 
 function AnimalPage({ animal, tab }: { animal: Animal; tab: keyof typeof tabs }) {
   const { id, birthDate, status } = animal;
@@ -36,7 +27,7 @@ function AnimalPage({ animal, tab }: { animal: Animal; tab: keyof typeof tabs })
   const run = useAction();
   const name = animalLabel(animal);
   const born = birthDate?.includes('-') ? formatDay(birthDate) : birthDate;
-  const Tab = tabs[tab];
+  const { Tab } = tabs[tab];
   async function remove() {
     const instead = hasLeft(status) ? [] : (['sold', 'deceased'] as const);
     const answer = await choose(
@@ -70,6 +61,7 @@ function AnimalPage({ animal, tab }: { animal: Animal; tab: keyof typeof tabs })
     >
       <Tab
         id={id}
+        animal={animal}
         header={
           <>
             <Inline>
@@ -90,12 +82,18 @@ function AnimalPage({ animal, tab }: { animal: Animal; tab: keyof typeof tabs })
                 tone={statusTones[status]}
               />
             </Inline>
+            {banners.map((Banner, index) => (
+              <Banner key={index} animal={animal} />
+            ))}
             {animal.notes ? <Text>{animal.notes}</Text> : null}
             <Chips
               segmented
               label={t`Show`}
               value={tab}
-              options={optionsOf(tabLabels)}
+              options={Object.entries(tabs).map(([value, it]) => ({
+                value,
+                label: i18n._(it.label),
+              }))}
               onChange={(chosen) => router.setParams({ tab: chosen })}
             />
           </>

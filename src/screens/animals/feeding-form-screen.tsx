@@ -1,16 +1,13 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { useLocalSearchParams } from 'expo-router';
 import { joinTimes, splitTimes } from '@/core/records/feeding';
 import { displayUnits, unitLabels } from '@/core/units';
-import { saveRecord } from '@/engine/records';
 import { Button } from '@/ui/button';
 import type { InputProps } from '@/ui/input';
 import { MomentInput } from '@/ui/moment-input';
+import { AnimalsForm, WithAnimals } from '../shared/animals-form';
 import { useSettings } from '../shared/engine-context';
 import { Field, NumberField, TextField, YesNoField } from '../shared/fields';
-import { RecordForm } from '../shared/form';
-import { WithDraft } from '../shared/with-record';
 
 function TimesInput({ value, onChange }: InputProps<string>) {
   const times = splitTimes(value ?? '');
@@ -37,18 +34,16 @@ function TimesInput({ value, onChange }: InputProps<string>) {
 }
 
 export function FeedingFormScreen() {
-  const { animalId } = useLocalSearchParams<{ animalId?: string }>();
   const unit = i18n._(unitLabels[displayUnits[useSettings().units].mass]);
   return (
-    <WithDraft kind="feeding">
-      {(stored) => (
-        <RecordForm
+    <WithAnimals kind="feeding">
+      {(animals, stored) => (
+        <AnimalsForm
+          animals={animals}
           kind="feeding"
           title={t`Feeding schedule`}
-          initial={{ animalId, unit, times: '07:00', active: true, ...stored }}
-          save={(engine, values) =>
-            saveRecord(engine, 'feeding', { ...values, times: joinTimes(splitTimes(values.times)) })
-          }
+          initial={{ unit, times: '07:00', active: true, ...stored }}
+          prepare={async (values) => ({ ...values, times: joinTimes(splitTimes(values.times)) })}
         >
           <TextField name="feed" label={t`Feed`} />
           <NumberField name="amount" label={t`Amount`} />
@@ -57,8 +52,8 @@ export function FeedingFormScreen() {
             {(input) => <TimesInput {...input} />}
           </Field>
           <YesNoField name="active" label={t`Active`} />
-        </RecordForm>
+        </AnimalsForm>
       )}
-    </WithDraft>
+    </WithAnimals>
   );
 }

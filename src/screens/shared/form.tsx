@@ -24,6 +24,8 @@ interface RecordFormProps<Name extends KindName, Values> {
   initial: Values;
   /** For kinds with an action of their own. Returning false keeps the form open. */
   save?: (engine: Engine, values: Values) => Promise<unknown>;
+  /** Asks and deletes, where a record does not simply go. Returning false keeps the form open. */
+  remove?: (engine: Engine, id: string) => Promise<boolean>;
   /** Plants and animals are deleted from their own page. */
   deletable?: boolean;
   children: ReactNode;
@@ -34,6 +36,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
   title,
   initial,
   save,
+  remove: removeOwn,
   deletable = true,
   children,
 }: RecordFormProps<Name, Values>) {
@@ -73,6 +76,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
   }
 
   async function remove() {
+    if (removeOwn) return void ((await removeOwn(engine, id)) && finish());
     if (!(await confirm(t`Delete this record? It cannot be brought back.`, t`Delete`))) return;
     await deleteRecord(engine, kind, id);
     finish();

@@ -10,6 +10,8 @@ const report = (error: unknown) => {
   toast(saveFailed());
 };
 
+export const offerUndo = (text: string, undo: Undo) => toast(text, () => undo().catch(report));
+
 /** Runs a one-tap action, never twice at once. It reports failure, and offers Undo after `doneText`. */
 export function useAction() {
   const busy = useRef(false);

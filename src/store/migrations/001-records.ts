@@ -48,6 +48,11 @@ create table animal (
   sortKey text not null, searchKey text not null, tagKey text, notesKey text
 ) without rowid;
 create index animalInOrder on animal (sortKey, id, searchKey, species, sex, status);
+create index animalByPresence on animal
+  (status in ('sold', 'deceased'), sortKey, id, searchKey, species, sex, status, groupId);
+create index animalBySpecies on animal (species, status in ('sold', 'deceased'), sortKey, id, searchKey, status);
+create index animalBySex on animal (species, sex, sortKey, id, searchKey, status);
+create index animalByStatus on animal (status, sortKey, id, searchKey, species);
 create index animalByMother on animal (motherId) where motherId is not null;
 create index animalByFather on animal (fatherId) where fatherId is not null;
 create index animalByGroup on animal (groupId, sortKey) where groupId is not null;
@@ -71,6 +76,7 @@ create table healthEvent (
   nameKey text not null, notesKey text
 ) without rowid;
 create index healthEventByAnimal on healthEvent (animalId, date);
+create index healthEventByBatch on healthEvent (batchId) where batchId is not null;
 
 create table dose (
   id text primary key, healthEventId text not null ${owner('healthEvent')}, date text not null
@@ -83,6 +89,7 @@ create table feeding (
   active integer not null, batchId text
 ) without rowid;
 create index feedingByAnimal on feeding (animalId);
+create index feedingByBatch on feeding (batchId) where batchId is not null;
 
 create table vetVisit (
   id text primary key, animalId text not null ${owner('animal')},
@@ -90,6 +97,7 @@ create table vetVisit (
   batchId text, notesKey text
 ) without rowid;
 create index vetVisitByAnimal on vetVisit (animalId, date);
+create index vetVisitByBatch on vetVisit (batchId) where batchId is not null;
 
 create table weighing (
   id text primary key, animalId text not null ${owner('animal')},
@@ -103,6 +111,7 @@ create table breeding (
   count integer, termDays integer, cycleDays integer, notes text, batchId text, notesKey text
 ) without rowid;
 create index breedingByAnimal on breeding (animalId, date);
+create index breedingByBatch on breeding (batchId) where batchId is not null;
 create index breedingBySire on breeding (sireId) where sireId is not null;
 
 create table movement (
@@ -110,6 +119,7 @@ create table movement (
   animalName text, animalTag text, animalSpecies text,
   direction text not null, date text not null, holding text, notes text, notesKey text
 ) without rowid;
+create index movementByDate on movement (date);
 create index movementByAnimal on movement (animalId, date);
 
 create table production (

@@ -1,0 +1,29 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { ComponentType } from 'react';
+import type { Animal } from '@/core/records/animal';
+import type { Engine } from '@/engine/engine';
+import type { IconName } from '@/ui/icon-paths';
+import { FeedingTab, VetTab } from './care-tabs';
+import { FamilyTab } from './family-tab';
+import { HealthTab } from './health-tab';
+
+/** They stand under the name, and render nothing where they do not apply. */
+export const banners: ComponentType<{ animal: Animal }>[] = [];
+
+export const tabs = {
+  health: { label: msg`Health`, Tab: HealthTab },
+  feeding: { label: msg`Feeding`, Tab: FeedingTab },
+  vet: { label: msg`Vet`, Tab: VetTab },
+  family: { label: msg`Family`, Tab: FamilyTab },
+};
+
+export interface PageAction {
+  label: MessageDescriptor;
+  icon: IconName;
+  run: (animal: Animal, engine: Engine) => Promise<unknown> | void;
+  applies?: (animal: Animal) => boolean;
+}
+
+/** In the page's menu, after the forms of `herdActions`. */
+export const pageActions: PageAction[] = [];

@@ -1,0 +1,43 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { splitTimes } from '@/core/records/feeding';
+import { formatDay, formatNumber, formatTime, joinFacts } from '@/i18n/format';
+import { listFeedings, listVetVisits } from '@/store/logs';
+import { List } from '@/ui/list';
+import { Row } from '@/ui/row';
+import { usePaged } from '../shared/use-live';
+import { withAdd, type TabProps } from './tab-props';
+
+export const FeedingTab = ({ id, header }: TabProps) => (
+  <List
+    source={usePaged(listFeedings, id)}
+    header={withAdd(header, t`Add feeding schedule`, `/feedings/new?animalId=${id}`)}
+    empty={t`A schedule puts each feed on Today.`}
+    row={(it) => (
+      <Row
+        title={it.feed}
+        detail={joinFacts(
+          `${formatNumber(it.amount)} ${it.unit}`,
+          ...splitTimes(it.times).map(formatTime),
+          !it.active && t`Paused`,
+        )}
+        onPress={() => router.push(`/feedings/${it.id}`)}
+      />
+    )}
+  />
+);
+
+export const VetTab = ({ id, header }: TabProps) => (
+  <List
+    source={usePaged(listVetVisits, id)}
+    header={withAdd(header, t`Add appointment`, `/vet-visits/new?animalId=${id}`)}
+    empty={t`An appointment shows on Today when it nears.`}
+    row={(it) => (
+      <Row
+        title={it.reason}
+        detail={joinFacts(formatDay(it.date), formatTime(it.time), it.done && t`Done`)}
+        onPress={() => router.push(`/vet-visits/${it.id}`)}
+      />
+    )}
+  />
+);

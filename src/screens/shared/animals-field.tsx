@@ -1,0 +1,91 @@
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { describeAnimals } from '@/store/herd';
+import { listNamed } from '@/store/named';
+import { Button, Touchable } from '@/ui/button';
+import { Input, useInputStyle, type InputProps } from '@/ui/input';
+import { List } from '@/ui/list';
+import { Sheet } from '@/ui/overlays';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { Field } from './fields';
+import { useLive, usePaged } from './use-live';
+
+export const countAnimals = (count: number) =>
+  plural(count, { one: '# animal', other: '# animals' });
+
+export function toggled(ids: ReadonlySet<string>, id: string): Set<string> {
+  const next = new Set(ids);
+  if (!next.delete(id)) next.add(id);
+  return next;
+}
+
+/** It lists the chosen animals, so that one can be left out; a search reaches all the others. */
+function Choices({ ids, onDone }: { ids: string[]; onDone: (ids: string[]) => void }) {
+  const [query, setQuery] = useState<string | null>(null);
+  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set(ids));
+  const among = query || ids.length < 2 ? { gone: false, query } : { ids };
+  return (
+    <>
+      <List
+        source={usePaged(listNamed, { kind: 'animal', ...among })}
+        empty={t`Nothing matches.`}
+        header={
+          <Input label={t`Search`} placeholder={t`Search`} value={query} onChange={setQuery} />
+        }
+        row={(it) => (
+          <Row
+            title={it.label}
+            detail={it.aside ?? undefined}
+            checked={ticked.has(it.id)}
+            onPress={() => setTicked(toggled(ticked, it.id))}
+          />
+        )}
+      />
+      <View style={{ paddingHorizontal: 16, paddingBottom: 8 }}>
+        <Button
+          primary
+          label={plural(ticked.size, { one: 'Use # animal', other: 'Use # animals' })}
+          onPress={() => onDone([...ticked])}
+        />
+      </View>
+    </>
+  );
+}
+
+function AnimalsInput({ label, value, onChange }: InputProps<string[]>) {
+  const [open, setOpen] = useState(false);
+  const ids = value ?? [];
+  const only = useLive(describeAnimals, ids.length === 1 ? ids : []).data?.label;
+  const chosen = ids.length === 0 ? t`None` : (only ?? countAnimals(ids.length));
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}: ${chosen}`}
+        style={useInputStyle()}
+        onPress={() => setOpen(true)}
+      >
+        <Text>{chosen}</Text>
+      </Touchable>
+      {open && (
+        <Sheet onClose={() => setOpen(false)}>
+          <Choices
+            ids={ids}
+            onDone={(ticked) => {
+              setOpen(false);
+              onChange(ticked);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Who a form is for, as its value `animalIds`. */
+export const AnimalsField = () => (
+  <Field<string[]> name="animalIds" label={t({ message: 'For', context: 'which animals' })}>
+    {(input) => <AnimalsInput {...input} />}
+  </Field>
+);
