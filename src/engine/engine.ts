@@ -11,7 +11,7 @@ import { Changes } from './changes';
  * `write`: records or settings changed. `localState`: something stored that is no record did.
  * `day`: the local date or the time zone changed.
  */
-export type EngineEvent = 'write' | 'localState' | 'day' | 'minute' | 'foreground';
+export type EngineEvent = 'write' | 'localState' | 'day' | 'minute' | 'foreground' | 'language';
 
 export type Undo = () => Promise<void>;
 

@@ -1,13 +1,30 @@
-import { Image, View, type ColorValue } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Image, View } from 'react-native';
+import { isRtl } from '@/i18n/language';
+import { Glyph } from './glyph';
 import { iconPaths, type IconName } from './icon-paths';
 import { useTheme, type Tone } from './theme';
 
-export const Icon = ({ name, color }: { name: IconName; color: ColorValue }) => (
-  <Svg width={24} height={24} viewBox="0 0 24 24" aria-hidden>
-    <Path d={iconPaths[name]} fill={color} />
-  </Svg>
+const arrows: IconName[] = ['back', 'next', 'previous'];
+
+export const Icon = ({
+  name,
+  color,
+  size = 24,
+}: {
+  name: IconName;
+  color: string;
+  size?: number;
+}) => (
+  <Glyph
+    path={iconPaths[name]}
+    color={color}
+    size={size}
+    mirrored={isRtl() && arrows.includes(name)}
+  />
 );
+
+/** An icon's name, or a path of its own on the same 24 by 24 grid. */
+export type Picture = IconName | { path: string };
 
 export function Tile({
   icon,
@@ -15,17 +32,21 @@ export function Tile({
   uri,
   size = 42,
 }: {
-  icon: IconName;
+  icon: Picture;
   tone: Tone;
   uri?: string | null;
   size?: number;
 }) {
   const { ink, tint } = useTheme()[tone];
-  const box = { width: size, height: size, borderRadius: 12, backgroundColor: tint };
-  if (uri) return <Image source={{ uri }} style={box} />;
+  const box = { width: size, height: size, borderRadius: size / 3.5, backgroundColor: tint };
+  if (uri) return <Image source={{ uri }} alt="" style={box} />;
   return (
     <View style={[box, { alignItems: 'center', justifyContent: 'center' }]}>
-      <Icon name={icon} color={ink} />
+      <Glyph
+        path={typeof icon === 'string' ? iconPaths[icon] : icon.path}
+        color={ink}
+        size={Math.round(size * 0.57)}
+      />
     </View>
   );
 }

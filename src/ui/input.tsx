@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { readNumber, writeNumber } from '@/i18n/format';
+import { isRtl } from '@/i18n/language';
 import { TARGET, useTheme } from './theme';
 
 export interface InputProps<Value> {
@@ -20,7 +21,8 @@ export function useInputStyle() {
     borderWidth: 1,
     borderRadius: 12,
     padding: 12,
-  };
+    textAlign: isRtl() ? 'right' : 'left',
+  } as const;
 }
 
 type Extras = Pick<TextInputProps, 'autoFocus' | 'multiline' | 'inputMode' | 'placeholder'>;

@@ -34,7 +34,12 @@ export function Card({ children }: Children) {
 }
 
 export const Heading = ({ children }: Children) => (
-  <Text variant="heading" role="heading" style={{ paddingTop: 12, paddingBottom: 8 }}>
+  <Text
+    variant="heading"
+    role="heading"
+    aria-level={2}
+    style={{ paddingTop: 12, paddingBottom: 8 }}
+  >
     {children}
   </Text>
 );

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
+import { FAB_ROOM } from './fab';
 import { Card, ErrorText, Heading } from './layout';
 import { RowPlace } from './row';
 import { Text } from './text';
@@ -47,7 +48,7 @@ export function List<Item extends { id: string }>({
       onEndReached={loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FAB_ROOM }}
       ListHeaderComponent={
         <View style={{ gap: 12, paddingBottom: 8 }}>
           {header}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { Fab, FAB_ROOM, type FabProps } from './fab';
 import { Text } from './text';
 import { useTheme } from './theme';
 
@@ -15,32 +16,58 @@ interface ScreenProps {
   root?: boolean;
   /** Its content is a list, which scrolls by itself. */
   list?: boolean;
+  /** A small line above the title. */
+  overline?: string;
   action?: ReactNode;
+  /** The floating button that adds a record. */
+  add?: FabProps;
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function Screen({ title, root, list, action, footer, children }: ScreenProps) {
+export function Screen({
+  title,
+  overline,
+  root,
+  list,
+  action,
+  add,
+  footer,
+  children,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: useTheme().paper }}>
       <View
+        role="main"
         style={[styles.column, { paddingTop: insets.top, paddingBottom: root ? 0 : insets.bottom }]}
       >
         <View style={[styles.header, root && { paddingStart: 16 }]}>
           {!root && <IconButton icon="back" label={t`Back`} onPress={goBack} />}
-          <Text role="heading" variant="title" style={[{ flex: 1 }, !root && { fontSize: 22 }]}>
-            {title}
-          </Text>
+          <View style={{ flex: 1 }}>
+            {overline ? <Text variant="detail">{overline}</Text> : null}
+            {title ? (
+              <Text role="heading" aria-level={1} variant="title" style={!root && { fontSize: 22 }}>
+                {title}
+              </Text>
+            ) : null}
+          </View>
           {action}
         </View>
-        {list ? (
-          children
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
+        <View style={{ flex: 1 }}>
+          {' '}
+          {list ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, add && { paddingBottom: FAB_ROOM }]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {add && <Fab {...add} />}
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { isRtl } from '@/i18n/language';
 import { useTheme, type Tone } from './theme';
 
 const variants = StyleSheet.create({
@@ -10,6 +11,11 @@ const variants = StyleSheet.create({
   tiny: { fontSize: 11, fontWeight: '600' },
 });
 
+// On phones `left` is the start, since React Native swaps it in a right-to-left layout.
+const { atStart } = StyleSheet.create({
+  atStart: { flexShrink: 1, ...(Platform.OS !== 'web' && { textAlign: 'left' as const }) },
+});
+
 export function Text({
   variant = 'body',
   tone,
@@ -18,5 +24,12 @@ export function Text({
 }: TextProps & { variant?: keyof typeof variants; tone?: Tone }) {
   const theme = useTheme();
   const color = tone ? theme[tone].ink : variant === 'detail' ? theme.muted : theme.ink;
-  return <NativeText {...props} style={[variants[variant], { color, flexShrink: 1 }, style]} />;
+  // A line runs the way of the app's language, even where it starts with a name in another script.
+  const writingDirection = isRtl() ? 'rtl' : 'ltr';
+  return (
+    <NativeText
+      {...props}
+      style={[variants[variant], atStart, { color, writingDirection }, style]}
+    />
+  );
 }

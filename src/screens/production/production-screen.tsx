@@ -6,7 +6,7 @@ import { productionLabels } from '@/core/records/production';
 import { exportProduction } from '@/engine/export';
 import { formatDay, formatQuantity, joinFacts } from '@/i18n/format';
 import { listProduction } from '@/store/production';
-import { Button, IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Tile } from '@/ui/icon';
 import { List } from '@/ui/list';
@@ -72,14 +72,7 @@ export function ProductionScreen() {
           onPress={() => run(() => exportProduction(engine))}
         />
       }
-      footer={
-        <Button
-          primary
-          icon="add"
-          label={t`Add entry`}
-          onPress={() => router.push('/production/new')}
-        />
-      }
+      add={{ label: t`Add entry`, onPress: () => router.push('/production/new') }}
     >
       {charting ? <Charts header={header} /> : <Entries header={header} />}
     </Screen>

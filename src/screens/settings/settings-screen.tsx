@@ -10,6 +10,7 @@ import { Card, Heading } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings } from '../shared/engine-context';
+import { LanguageChoice } from '../shared/language-choice';
 import { LocationChoice, UnitsChoice } from '../shared/preferences';
 import { useAction } from '../shared/use-action';
 
@@ -25,6 +26,7 @@ export function SettingsScreen() {
     });
   return (
     <Screen title={t`Settings`}>
+      <LanguageChoice />
       <UnitsChoice
         value={useSettings().units}
         onChange={(units) => run(() => saveSettings(engine, { units }))}

@@ -27,7 +27,7 @@ export function EngineProvider({ engine, children }: { engine: Engine; children:
   useEffect(
     () =>
       engine.subscribe((event) => {
-        if (event === 'write' || event === 'localState') {
+        if (event === 'write' || event === 'localState' || event === 'language') {
           void client.cancelQueries();
           void client.invalidateQueries();
         }

@@ -1,26 +1,22 @@
 import { t } from '@lingui/core/macro';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
-import type { Language } from '@/core/languages';
 import type { UnitSystem } from '@/core/settings';
 import { saveSettings } from '@/engine/records';
+import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
-import { Chips } from '@/ui/chips';
-import { Heading, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine } from '../shared/engine-context';
+import { LanguageChoice } from '../shared/language-choice';
 import { LocationChoice, UnitsChoice } from '../shared/preferences';
 import { useAction } from '../shared/use-action';
-
-/** The languages that the app is written in, each under its own name. */
-const languageOptions: { value: Language; label: string }[] = [{ value: 'en', label: 'English' }];
 
 export function Onboarding() {
   const engine = useEngine();
   const run = useAction();
   const [isLastStep, setLastStep] = useState(false);
-  const [language, setLanguage] = useState<Language>('en');
+  const language = useLanguage();
   const [units, setUnits] = useState<UnitSystem>(
     getLocales()[0].regionCode === 'US' ? 'imperial' : 'metric',
   );
@@ -57,15 +53,7 @@ export function Onboarding() {
       }
     >
       <Text>{t`Your records stay on this device. No account is needed.`}</Text>
-      <Stack gap={0}>
-        <Heading>{t`Language`}</Heading>
-        <Chips
-          label={t`Language`}
-          value={language}
-          onChange={setLanguage}
-          options={languageOptions}
-        />
-      </Stack>
+      <LanguageChoice />
       <UnitsChoice value={units} onChange={setUnits} />
       <LocationChoice />
     </Screen>

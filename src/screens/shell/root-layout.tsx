@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { getLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -7,21 +6,20 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { device } from '@/device';
 import { openEngine, type Engine } from '@/engine/engine';
 import { sweepPhotos } from '@/engine/photos';
-import { activateEnglish } from '@/i18n/activate';
+import { activateLanguage } from '@/i18n/activate';
 import { NewerDatabaseError } from '@/store/open';
 import { Overlays } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { EngineProvider, useSettings } from '../shared/engine-context';
+import { LanguageProvider, screenLayout } from './language';
 import { Onboarding } from './onboarding';
-
-activateEnglish(getLocales()[0].regionCode);
 
 function Routes() {
   const { paper } = useTheme();
   return useSettings().onboarded ? (
-    <Stack screenOptions={{ headerShown: false }} />
+    <Stack screenLayout={screenLayout} screenOptions={{ headerShown: false }} />
   ) : (
     <SafeAreaView edges={['bottom']} style={{ flex: 1, backgroundColor: paper }}>
       <Onboarding />
@@ -33,8 +31,10 @@ export function RootLayout() {
   const [engine, setEngine] = useState<Engine>();
   const [notice, setNotice] = useState('');
   useEffect(() => {
+    // With no settings to read, it speaks the device's language.
+    const tell = (words: () => string) => activateLanguage(null).finally(() => setNotice(words()));
     const opening = device.sqlite
-      .acquire(() => setNotice(t`The app is open in another tab. Close that one to go on here.`))
+      .acquire(() => tell(() => t`The app is open in another tab. Close that one to go on here.`))
       .then(() => openEngine(device));
     opening.then(
       (opened) => {
@@ -43,7 +43,7 @@ export function RootLayout() {
       },
       (error) => {
         console.warn(error);
-        setNotice(
+        void tell(() =>
           error instanceof NewerDatabaseError
             ? t`These records are from a newer version. Update the app to open them.`
             : t`Your records could not be opened, and were left as they are. In a browser, the address must start with https or be localhost.`,
@@ -66,8 +66,10 @@ export function RootLayout() {
   return (
     <EngineProvider engine={engine}>
       <StatusBar style="auto" />
-      <Routes />
-      <Overlays />
+      <LanguageProvider>
+        <Routes />
+        <Overlays />
+      </LanguageProvider>
     </EngineProvider>
   );
 }

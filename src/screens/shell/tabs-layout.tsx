@@ -1,59 +1,29 @@
 import { t } from '@lingui/core/macro';
 import { Tabs } from 'expo-router/js-tabs';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/ui/icon';
-import type { IconName } from '@/ui/icon-paths';
-import { useTheme } from '@/ui/theme';
+import { useWindowDimensions } from 'react-native';
+import { useLanguage } from '@/i18n/language';
+import { screenLayout } from './language';
+import { TabBar, type Tab } from './tab-bar';
 
 export function TabsLayout() {
-  const { card, line, leaf, muted } = useTheme();
-  const wide = useWindowDimensions().width >= 900;
-  const height = 60 + useSafeAreaInsets().bottom;
-  const tabs: [string, IconName, string][] = [
-    ['index', 'today', t`Today`],
-    ['plants', 'plant', t`Plants`],
-    ['animals', 'animal', t`Animals`],
-    ['production', 'chart', t`Production`],
-    ['more', 'more', t`More`],
+  const language = useLanguage();
+  const rail = useWindowDimensions().width >= 900;
+  const tabs: Tab[] = [
+    { name: 'index', icon: 'today', title: t`Today` },
+    { name: 'plants', icon: 'plant', title: t`Plants` },
+    { name: 'animals', icon: 'animal', title: t`Animals` },
+    { name: 'production', icon: 'chart', title: t`Production` },
+    { name: 'more', icon: 'more', title: t`More` },
   ];
   return (
     <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: wide ? 'left' : 'bottom',
-        tabBarActiveTintColor: leaf.ink,
-        tabBarInactiveTintColor: muted,
-        tabBarActiveBackgroundColor: card,
-
-        tabBarLabelStyle: { fontSize: wide ? 16 : 12 },
-        tabBarStyle: {
-          backgroundColor: card,
-          borderColor: line,
-          ...(wide ? { minWidth: 200 } : { height }),
-        },
-      }}
+      screenLayout={screenLayout}
+      // In a right-to-left layout, `left` stands at the right.
+      screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
+      tabBar={(bar) => <TabBar key={language} {...bar} tabs={tabs} rail={rail} />}
     >
-      {tabs.map(([name, icon, title]) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarIcon: ({ color, focused }) => (
-              <View
-                style={{
-                  paddingHorizontal: wide ? 4 : 16,
-                  paddingVertical: 2,
-                  borderRadius: 14,
-                  backgroundColor: focused ? leaf.tint : card,
-                }}
-              >
-                <Icon name={icon} color={color} />
-              </View>
-            ),
-          }}
-        />
+      {tabs.map(({ name, title }) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
       ))}
     </Tabs>
   );
