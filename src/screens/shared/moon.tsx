@@ -1,11 +1,11 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { Day } from '@/core/days';
-import { litShape, moonAt } from '@/core/moon';
+import { litShape, moonOn } from '@/core/moon';
 import { night } from '@/ui/theme';
 import { useEngine, useSettings } from './engine-context';
 
 export function useMoon(day: Day) {
-  return moonAt(useEngine().device.clock.instant(day, '12:00'));
+  return moonOn(day, useEngine().device.clock);
 }
 
 export function MoonIcon({ cycle, size }: { cycle: number; size: number }) {
