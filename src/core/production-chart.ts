@@ -1,53 +1,68 @@
 import { addDays, addMonths, eachDay, monthOf, type Day } from './days';
 import type { UnitSystem } from './settings';
-import { convert, displayUnits, unitFacts, type Unit } from './units';
+import { displayUnits, unitFacts, type Measure, type Unit } from './units';
 
-export type Range = 'week' | 'month' | 'year';
+export const ranges = ['week', 'month', 'year'] as const;
+export type Range = (typeof ranges)[number];
 
-/** The first day of each bar. Every range includes today. */
-export const barStarts = (range: Range, today: Day): Day[] =>
-  range === 'year'
-    ? Array.from({ length: 12 }, (_, index) => addMonths(`${monthOf(today)}-01`, index - 11))
-    : eachDay(addDays(today, range === 'week' ? -6 : -29), today);
+/** Both ends included. */
+export type Period = [from: Day, to: Day];
 
-interface Sum {
-  unit: Unit;
-  quantity: number;
+/** Every range includes its last day; 12 months is that day's month and the 11 before. */
+export function periodOf(range: Range, to: Day): Period {
+  if (range === 'year') return [addMonths(`${monthOf(to)}-01`, -11), to];
+  return [addDays(to, range === 'week' ? -6 : -29), to];
 }
-interface Sums {
-  byDay: (Sum & { date: Day })[];
-  bySource: (Sum & { sourceId: string; source: string | null })[];
+
+/** The first day of each bar. */
+export function barStarts(range: Range, lastDay: Day): Day[] {
+  const [from, to] = periodOf(range, lastDay);
+  return range === 'year'
+    ? Array.from({ length: 12 }, (_, index) => addMonths(from, index))
+    : eachDay(from, to);
+}
+
+export const yearBefore = (day: Day): Day => addMonths(day, -12);
+
+/** What one bar holds, in litres, kilograms, pieces or bunches. */
+export interface Sum {
+  start: Day;
+  measure: Measure;
+  withheld: boolean;
+  amount: number;
+}
+
+export function inDisplayUnit(amount: number, measure: Measure, system: UnitSystem) {
+  const unit = displayUnits[system][measure];
+  return { quantity: amount / unitFacts[unit].factor, unit };
+}
+
+export interface Chart {
+  measure: Measure;
+  unit: Unit;
+  /** One for each of `starts`. Neither they nor the total hold what was withheld. */
+  values: number[];
+  total: number;
+  withheld: number;
 }
 
 /** A chart for each measure that has entries: volume and mass are never added. */
-export function chartsOf({ byDay, bySource }: Sums, starts: Day[], system: UnitSystem) {
-  return Object.entries(displayUnits[system]).flatMap(([measure, unit]) => {
-    const fits = (it: Sum) => unitFacts[it.unit].measure === measure;
-    const amount = (it: Sum) => convert(it.quantity, it.unit, unit);
-    const total = (sums: Sum[]) => sums.reduce((sum, it) => sum + amount(it), 0);
-    const days = byDay.filter(fits);
-    if (days.length === 0) return [];
-    const bars = starts.map((start, index) => ({
-      start,
-      value: total(
-        days.filter(({ date }) => date >= start && date < (starts[index + 1] ?? '9999')),
-      ),
-    }));
-    const sources = new Map<string, { id: string; name: string | null; value: number }>();
-    for (const it of bySource.filter(fits)) {
-      sources.set(it.sourceId, {
-        id: it.sourceId,
-        name: it.source,
-        value: (sources.get(it.sourceId)?.value ?? 0) + amount(it),
-      });
-    }
-    return [
-      {
-        unit,
-        total: total(days),
-        bars,
-        sources: [...sources.values()].sort((a, b) => b.value - a.value),
-      },
-    ];
+export function chartsOf(sums: Sum[], starts: Day[], system: UnitSystem): Chart[] {
+  return (Object.keys(displayUnits[system]) as Measure[]).flatMap((measure) => {
+    const own = sums.filter((it) => it.measure === measure);
+    if (own.length === 0) return [];
+    const add = (counts: (sum: Sum) => boolean) =>
+      inDisplayUnit(
+        own.filter(counts).reduce((total, it) => total + it.amount, 0),
+        measure,
+        system,
+      ).quantity;
+    return {
+      measure,
+      unit: displayUnits[system][measure],
+      values: starts.map((start) => add((it) => it.start === start && !it.withheld)),
+      total: add((it) => !it.withheld),
+      withheld: add((it) => it.withheld),
+    };
   });
 }

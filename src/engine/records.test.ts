@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { barStarts, chartsOf } from '@/core/production-chart';
 import { listNamed } from '@/store/named';
-import { sumProduction } from '@/store/production';
+import { sumBars } from '@/store/totals/queries';
 import { getRecord } from '@/store/records';
 import { openFarm } from '../../tests/support/farm';
 import { deleteAnimal, saveAnimal } from './animals/actions';
@@ -54,7 +54,7 @@ test('case 13: stored units stay, and charts keep volume and mass apart', async 
   await addMilk(engine, 1, 'L', { date: '2026-05-01' });
   const starts = barStarts('year', engine.today());
   const charts = chartsOf(
-    await sumProduction(engine.db, 'milk', starts[0], engine.today()),
+    await sumBars(engine.db, 'milk', 'year', engine.today()),
     starts,
     'metric',
   );

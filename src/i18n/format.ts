@@ -9,6 +9,7 @@ const dayStyles = {
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short' },
+  initial: { weekday: 'narrow' },
   month: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Day } from '@/core/days';
-import type { ProductionType } from '@/core/records/production';
 import type { Db } from './connection';
 import { beyond, PAGE_SIZE } from './page';
 
@@ -8,15 +7,16 @@ const withSources = (db: Db) =>
   db
     .selectFrom('production')
     .leftJoin('animal', 'animal.id', 'production.animalId')
-    .leftJoin('plant', 'plant.id', 'production.plantId');
+    .leftJoin('plant', 'plant.id', 'production.plantId')
+    .leftJoin('animalGroup', 'animalGroup.id', 'production.groupId');
 
-const source = sql<string | null>`coalesce(animal.name, animal.tag, plant.name, sourceName)`.as(
-  'source',
-);
+const source = sql<
+  string | null
+>`coalesce(animal.name, animal.tag, plant.name, animalGroup.name, sourceName)`.as('source');
 
 export function listProduction(db: Db, _all: null, after?: { date: Day; id: string }) {
   const entries = withSources(db)
-    .select(['production.id', 'date', 'type', 'quantity', 'unit', 'note', source])
+    .select(['production.id', 'date', 'type', 'quantity', 'unit', 'note', 'withheld', source])
     .orderBy('date', 'desc')
     .orderBy('production.id', 'desc')
     .limit(PAGE_SIZE);
@@ -36,24 +36,6 @@ export async function lastUnits(db: Db) {
     .limit(200)
     .execute();
   return Object.fromEntries(latest.reverse().map((it) => [it.type, it.unit]));
-}
-
-/** Sums in the stored units, by day and by source. */
-export async function sumProduction(db: Db, type: ProductionType, from: Day, to: Day) {
-  const sums = withSources(db)
-    .select((eb) => ['unit', eb.fn.sum<number>('quantity').as('quantity')])
-    .where('type', '=', type)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .groupBy('unit');
-  const sourceId = sql<string>`coalesce(animalId, plantId, sourceName, '')`;
-  return {
-    byDay: await sums.select('date').groupBy('date').execute(),
-    bySource: await sums
-      .select([source, sourceId.as('sourceId')])
-      .groupBy(sourceId)
-      .execute(),
-  };
 }
 
 export const leaveNameOnProduction = (

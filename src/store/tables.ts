@@ -1,6 +1,7 @@
 import type { Entry, KindName, kinds } from '@/core/records/registry';
 import type { FeedingTimeRow } from './tasks/feeding-times';
 import type { TaskRow } from './tasks/task-table';
+import type { DayTotalRow, SourceTotalRow } from './totals/tables';
 
 type KeysOf<Name extends KindName> = ReturnType<NonNullable<(typeof kinds)[Name]['keys']>>;
 type RecordTables = { [Name in KindName]: Entry<Name> & KeysOf<Name> };
@@ -13,6 +14,8 @@ interface JsonByKey {
 export interface Tables extends RecordTables {
   setting: JsonByKey;
   localState: JsonByKey;
+  dayTotal: DayTotalRow;
+  sourceTotal: SourceTotalRow;
   task: TaskRow;
   feedingTime: FeedingTimeRow;
 }

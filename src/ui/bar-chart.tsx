@@ -1,55 +1,73 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
-import { useTheme } from './theme';
+import { useTheme, type Tone } from './theme';
 
 export interface Bar {
   label: string;
   value: number;
   valueText: string;
-  /** The bar in words, for screen readers. */ description: string;
+  /** What it is compared with, drawn as an outline beside it. */
+  earlier?: number;
+  /** The bar in words, for screen readers. */
+  description: string;
 }
 
-const HEIGHT = 150;
+const HEIGHT = 140;
 
-export function BarChart({ bars }: { bars: Bar[] }) {
-  const { ink } = useTheme().water;
-  const highest = Math.max(...bars.map((bar) => bar.value)) || 1;
+export function BarChart({ bars, tone = 'water' }: { bars: Bar[]; tone?: Tone }) {
+  const theme = useTheme();
+  const highest = Math.max(...bars.flatMap((bar) => [bar.value, bar.earlier ?? 0])) || 1;
   const roomy = bars.length <= 7;
   const labelled = roomy ? bars : [bars[0], bars[bars.length >> 1], bars.at(-1)];
+  const shape = (value: number) => ({
+    flex: 1,
+    height: Math.max(2, (value / highest) * HEIGHT),
+    borderRadius: roomy ? 6 : 3,
+  });
   return (
     <View style={{ gap: 4 }}>
-      <View
-        style={{
-          flexDirection: 'row',
-          alignItems: 'flex-end',
-          gap: roomy ? 8 : 2,
-          minHeight: HEIGHT + 20,
-        }}
-      >
+      {!roomy && (
+        <Text
+          aria-hidden
+          variant="detail"
+          style={{ borderBottomWidth: 1, borderColor: theme.line }}
+        >
+          {bars.reduce((a, b) => (b.value > a.value ? b : a)).valueText}
+        </Text>
+      )}
+      <View style={[styles.bars, { gap: roomy ? 6 : 2, minHeight: HEIGHT }]}>
         {bars.map((bar, index) => (
-          <View
-            key={index}
-            accessible
-            role="img"
-            aria-label={bar.description}
-            style={{ flex: 1, alignItems: 'center' }}
-          >
-            {roomy && <Text variant="tiny">{bar.valueText}</Text>}
-            <View
-              style={{
-                width: '100%',
-                height: Math.max(2, (bar.value / highest) * HEIGHT),
-                borderRadius: 6,
-                backgroundColor: ink,
-                opacity: index === bars.length - 1 ? 1 : 0.65,
-              }}
-            />
+          <View key={index} accessible role="img" aria-label={bar.description} style={{ flex: 1 }}>
+            {roomy && (
+              <Text variant="tiny" maxFontSizeMultiplier={1.2} style={{ textAlign: 'center' }}>
+                {bar.valueText}
+              </Text>
+            )}
+            <View style={styles.bars}>
+              {bar.earlier !== undefined && (
+                <View style={[shape(bar.earlier), { borderWidth: 1, borderColor: theme.muted }]} />
+              )}
+              <View
+                style={[
+                  shape(bar.value),
+                  {
+                    backgroundColor: theme[tone].ink,
+                    opacity: index === bars.length - 1 ? 1 : 0.68,
+                  },
+                ]}
+              />
+            </View>
           </View>
         ))}
       </View>
       <View aria-hidden style={{ flexDirection: 'row', justifyContent: 'space-between' }}>
         {labelled.map((bar, index) => (
-          <Text key={index} variant="detail" style={roomy && { flex: 1, textAlign: 'center' }}>
+          <Text
+            key={index}
+            variant="detail"
+            maxFontSizeMultiplier={1.2}
+            style={roomy && { flex: 1, textAlign: 'center', fontSize: 12 }}
+          >
             {bar?.label}
           </Text>
         ))}
@@ -57,3 +75,5 @@ export function BarChart({ bars }: { bars: Bar[] }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ bars: { flexDirection: 'row', alignItems: 'flex-end' } });

@@ -11,17 +11,25 @@ const variants = StyleSheet.create({
   tiny: { fontSize: 11, fontWeight: '600' },
 });
 
-// On phones `left` is the start, since React Native swaps it in a right-to-left layout.
-const { atStart } = StyleSheet.create({
-  atStart: { flexShrink: 1, ...(Platform.OS !== 'web' && { textAlign: 'left' as const }) },
+// React Native swaps left and right in a right-to-left layout; a browser does not.
+const aligned = StyleSheet.create({
+  start: { flexShrink: 1, textAlign: Platform.OS === 'web' ? undefined : 'left' },
+  end: { flexShrink: 1, textAlign: Platform.OS === 'web' ? ('end' as 'right') : 'right' },
 });
+
+interface Look {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+  align?: keyof typeof aligned;
+}
 
 export function Text({
   variant = 'body',
   tone,
+  align = 'start',
   style,
   ...props
-}: TextProps & { variant?: keyof typeof variants; tone?: Tone }) {
+}: TextProps & Look) {
   const theme = useTheme();
   const color = tone ? theme[tone].ink : variant === 'detail' ? theme.muted : theme.ink;
   // A line runs the way of the app's language, even where it starts with a name in another script.
@@ -29,7 +37,7 @@ export function Text({
   return (
     <NativeText
       {...props}
-      style={[variants[variant], atStart, { color, writingDirection }, style]}
+      style={[variants[variant], aligned[align], { color, writingDirection }, style]}
     />
   );
 }

@@ -1,44 +1,59 @@
-import { msg, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { barStarts, chartsOf, type Range } from '@/core/production-chart';
+import { View } from 'react-native';
+import { inDisplayUnit, type Range } from '@/core/production-chart';
 import { productionLabels, type ProductionType } from '@/core/records/production';
-import { formatDay, formatNumber, formatQuantity, joinFacts } from '@/i18n/format';
-import { sumProduction } from '@/store/production';
-import { BarChart } from '@/ui/bar-chart';
+import { formatQuantity } from '@/i18n/format';
+import { listSourceTotals } from '@/store/totals/queries';
 import { Chips } from '@/ui/chips';
-import { Card } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { useSettings, useToday } from '../shared/engine-context';
 import { optionsOf } from '../shared/fields';
-import { useLive } from '../shared/use-live';
+import { ProductionChart } from '../shared/production-chart';
+import { productionLooks } from '../shared/production-look';
+import { usePaged } from '../shared/use-live';
 
-const rangeLabels = { week: msg`7 days`, month: msg`30 days`, year: msg`12 months` };
-const labelStyles = { week: 'weekday', month: 'short', year: 'month' } as const;
-
-export function Charts({ header }: { header: ReactNode }) {
-  const today = useToday();
+export function Charts({ header, firstType }: { header: ReactNode; firstType: ProductionType }) {
   const { units } = useSettings();
-  const [type, setType] = useState<ProductionType>('milk');
+  const [type, setType] = useState(firstType);
   const [range, setRange] = useState<Range>('week');
-  const starts = barStarts(range, today);
-  const sums = useLive(sumProduction, type, starts[0] ?? today, today);
-  const [from, to] = [formatDay(starts[0] ?? today), formatDay(today)];
-  const charts = sums.data && chartsOf(sums.data, starts, units);
-  const sources = charts?.flatMap(({ unit, sources }) =>
-    sources.map((it) => ({ ...it, unit, id: unit + it.id })),
-  );
+  const sources = usePaged(listSourceTotals, { type, range, today: useToday() });
+  const backgroundColor = useTheme()[productionLooks[type].tone].ink;
   return (
     <List
-      source={{ ...sums, data: sources }}
+      source={sources}
       section={() => t`By source`}
-      empty={t`No entries in this period. Add one below.`}
-      row={(it) => (
-        <Row title={it.name ?? t`No source`}>
-          <Text variant="strong">{formatQuantity(it.value, it.unit)}</Text>
-        </Row>
-      )}
+      empty={t`Add an entry, and it shows here.`}
+      row={({ name, kind, source, amount, measure }) => {
+        const { quantity, unit } = inDisplayUnit(amount, measure, units);
+        const largest = sources.data?.find((it) => it.measure === measure)?.amount ?? amount;
+        const params = { kind, id: source, name, type, range };
+        return (
+          <Row
+            title={name ?? t`No source`}
+            onPress={kind ? () => router.push({ pathname: '/source-chart', params }) : undefined}
+          >
+            <View style={{ width: '30%' }}>
+              <View
+                style={{
+                  width: `${Math.max(3, (amount / largest) * 100)}%`,
+                  height: 10,
+                  borderRadius: 5,
+                  opacity: 0.68,
+                  backgroundColor,
+                }}
+              />
+            </View>
+            <Text variant="strong" align="end" style={{ minWidth: '26%', maxWidth: '36%' }}>
+              {formatQuantity(quantity, unit)}
+            </Text>
+          </Row>
+        );
+      }}
       header={
         <>
           {header}
@@ -48,32 +63,7 @@ export function Charts({ header }: { header: ReactNode }) {
             onChange={setType}
             options={optionsOf(productionLabels)}
           />
-          {charts?.map(({ unit, total, bars }) => (
-            <Card key={unit}>
-              <Text variant="detail">{t`Total, ${from} to ${to}`}</Text>
-              <Text variant="title" testID="chart-total">
-                {formatQuantity(total, unit)}
-              </Text>
-              <BarChart
-                bars={bars.map(({ start, value }) => ({
-                  value,
-                  label: formatDay(start, labelStyles[range]),
-                  valueText: formatNumber(Math.round(value * 10) / 10),
-                  description: joinFacts(
-                    formatDay(start, range === 'year' ? 'monthYear' : 'short'),
-                    formatQuantity(value, unit),
-                  ),
-                }))}
-              />
-            </Card>
-          ))}
-          <Chips
-            segmented
-            label={t`Range`}
-            value={range}
-            onChange={setRange}
-            options={optionsOf(rangeLabels)}
-          />
+          <ProductionChart type={type} range={range} onRange={setRange} />
         </>
       }
     />

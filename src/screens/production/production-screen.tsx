@@ -14,28 +14,25 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine } from '../shared/engine-context';
+import { productionLooks } from '../shared/production-look';
 import { useAction } from '../shared/use-action';
-import { usePaged } from '../shared/use-live';
+import { usePaged, type Paged } from '../shared/use-live';
 import { Charts } from './charts';
 
-const tiles = {
-  milk: { icon: 'milk', tone: 'water' },
-  eggs: { icon: 'eggs', tone: 'harvest' },
-  wool: { icon: 'wool', tone: 'plum' },
-  crop: { icon: 'harvest', tone: 'leaf' },
-} as const;
+type Entry = Awaited<ReturnType<typeof listProduction>>[number];
 
-const Entries = ({ header }: { header: ReactNode }) => (
+const Entries = ({ header, entries }: { header: ReactNode; entries: Paged<Entry> }) => (
   <List
-    source={usePaged(listProduction, null)}
+    source={entries}
     header={header}
     section={(it) => formatDay(it.date)}
     empty={t`No entries yet. Log milk, eggs, wool or crops below.`}
     row={(it) => (
       <Row
         title={i18n._(productionLabels[it.type])}
-        detail={joinFacts(it.source, it.note)}
-        leading={<Tile {...tiles[it.type]} />}
+        detail={joinFacts(it.withheld && t`Withheld`, it.source, it.note)}
+        detailTone={it.withheld ? 'alarm' : undefined}
+        leading={<Tile {...productionLooks[it.type]} />}
         onPress={() => router.push(`/production/${it.id}`)}
       >
         <Text variant="strong">{formatQuantity(it.quantity, it.unit)}</Text>
@@ -48,6 +45,7 @@ export function ProductionScreen() {
   const engine = useEngine();
   const run = useAction();
   const [charting, setCharting] = useState(false);
+  const entries = usePaged(listProduction, null);
   const header = (
     <Chips
       segmented
@@ -74,7 +72,11 @@ export function ProductionScreen() {
       }
       add={{ label: t`Add entry`, onPress: () => router.push('/production/new') }}
     >
-      {charting ? <Charts header={header} /> : <Entries header={header} />}
+      {charting ? (
+        <Charts header={header} firstType={entries.data?.[0]?.type ?? 'milk'} />
+      ) : (
+        <Entries header={header} entries={entries} />
+      )}
     </Screen>
   );
 }

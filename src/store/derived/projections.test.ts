@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { openFarm } from '../../../tests/support/farm';
 import { applyWrites, randomWrites } from '../../../tests/support/random-farm';
+import { slideTotals } from '../totals/periods';
 import { DERIVED_MARK } from './projection';
 import { buildDerived, dropDerived } from './rebuild';
 
@@ -20,6 +21,7 @@ test('after any writes, every derived table equals its plain computation', async
   await fc.assert(
     fc.asyncProperty(randomWrites, async (writes) => {
       const engine = await openFarm();
+      await slideTotals(engine.db, engine.today());
       await applyWrites(engine, writes);
       const kept = await derivedRows(engine.db);
       await dropDerived(engine.db);

@@ -1,6 +1,7 @@
 import { feedingTimes } from '../tasks/feeding-times';
 import { taskTable } from '../tasks/task-table';
+import { productionTotals } from '../totals/tables';
 import type { Projection } from './projection';
 
 /** Filled in this order, so one may read those before it. */
-export const projections: Projection[] = [taskTable, feedingTimes];
+export const projections: Projection[] = [productionTotals, taskTable, feedingTimes];

@@ -1,0 +1,1 @@
+export { SourceChartScreen as default } from '@/screens/production/source-chart-screen';
