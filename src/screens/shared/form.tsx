@@ -68,7 +68,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
       if ((await (save ? save(engine, values) : saveRecord(engine, kind, values))) !== false)
         finish();
     } catch (error) {
-      if (!(error instanceof Refusal)) return setFailure(saveFailed());
+      if (!(error instanceof Refusal)) return setFailure(saveFailed(error));
       for (const { field, message } of error.problems)
         form.setError(field as never, { message: i18n._(message) });
       setFailure(t`Check the marked fields.`);

@@ -1,13 +1,17 @@
 import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
+import { isDiskFull } from '@/core/failures';
 import type { Undo } from '@/engine/engine';
 import { toast } from '@/ui/overlays';
 
-export const saveFailed = () => t`Couldn't save, try again.`;
+export const diskFull = () => t`This device is out of storage space. Free some, then try again.`;
+
+export const saveFailed = (error?: unknown) =>
+  isDiskFull(error) ? diskFull() : t`Couldn't save, try again.`;
 
 const report = (error: unknown) => {
   console.warn(error);
-  toast(saveFailed());
+  toast(saveFailed(error));
 };
 
 export const offerUndo = (text: string, undo: Undo) => toast(text, () => undo().catch(report));

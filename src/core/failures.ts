@@ -1,0 +1,8 @@
+/** SQLite, the browser and both phones each have their own words, and pass on nothing but words. */
+export const isDiskFull = (error: unknown): boolean =>
+  /database or disk is full|QuotaExceeded|ENOSPC|No space left|isn.t enough space/i.test(
+    String(error),
+  );
+
+export const isDatabaseDamage = (error: unknown): boolean =>
+  /disk image is malformed|is not a database|malformed database schema/.test(String(error));

@@ -1,0 +1,92 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { isDiskFull } from '@/core/failures';
+import { Refusal } from '@/core/refusal';
+import { Cancelled, startJob, type Job } from '@/engine/job';
+import { Button } from '@/ui/button';
+import { Card, ErrorText, Stack } from '@/ui/layout';
+import { Progress } from '@/ui/progress';
+import { Text } from '@/ui/text';
+import { diskFull } from './use-action';
+
+function describe(error: unknown): string {
+  if (error instanceof Refusal) return error.problems.map((it) => i18n._(it.message)).join(' ');
+  console.warn(error);
+  return isDiskFull(error) ? diskFull() : t`This did not work. Try again.`;
+}
+
+interface Shown {
+  title: string;
+  cancellable: boolean;
+  failure?: string;
+}
+
+export interface JobRunner {
+  /** One job at a time. The result is undefined if it was cancelled, or failed and said so. */
+  run<Result>(
+    title: string,
+    work: (job: Job) => Promise<Result>,
+    options?: { cancellable: boolean },
+  ): Promise<Result | undefined>;
+  /** Render this: it holds the progress bar, Cancel, and the reason for a failure. */
+  dialog: ReactNode;
+}
+
+export function useJob(): JobRunner {
+  const [shown, show] = useState<Shown | null>(null);
+  const [percent, setPercent] = useState(0);
+  const running = useRef<AbortController | null>(null);
+  const cancel = () => running.current?.abort();
+  useEffect(() => cancel, []);
+
+  const run: JobRunner['run'] = async (title, work, { cancellable } = { cancellable: true }) => {
+    if (running.current) return undefined;
+    running.current = new AbortController();
+    setPercent(0);
+    show({ title, cancellable });
+    try {
+      const job = startJob(running.current.signal, (it) => setPercent(Math.floor(it * 100)));
+      const result = await work(job);
+      show(null);
+      return result;
+    } catch (error) {
+      show(error instanceof Cancelled ? null : { title, cancellable, failure: describe(error) });
+      return undefined;
+    } finally {
+      running.current = null;
+    }
+  };
+
+  const close = () => (running.current ? cancel() : show(null));
+  const dialog = shown && (
+    <Modal transparent aria-label={shown.title} onRequestClose={close}>
+      <View style={styles.scrim}>
+        <View style={styles.box}>
+          <Card>
+            <View style={{ padding: 8 }}>
+              <Stack>
+                <Text variant="heading">{shown.title}</Text>
+                {shown.failure ? (
+                  <ErrorText>{shown.failure}</ErrorText>
+                ) : (
+                  <Progress percent={percent} label={shown.title} />
+                )}
+              </Stack>
+            </View>
+            {(shown.failure || shown.cancellable) && (
+              <Button tone="neutral" label={shown.failure ? t`Close` : t`Cancel`} onPress={close} />
+            )}
+          </Card>
+        </View>
+      </View>
+    </Modal>
+  );
+  return { run, dialog };
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'center', padding: 24, backgroundColor: '#0008' },
+  box: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+});
