@@ -1,0 +1,3 @@
+import 'expo-router/entry';
+// Routes load only when a screen is shown, which is too late to define the background tasks.
+import './screens/shell/background';

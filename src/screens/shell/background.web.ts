@@ -1,0 +1,2 @@
+// A browser runs nothing of an app that is closed.
+export {};
