@@ -9,14 +9,19 @@ import { Changes } from './changes';
 
 /**
  * `write`: records or settings changed. `localState`: something stored that is no record did.
- * `day`: the local date or the time zone changed.
+ * `day`: the local date or the time zone changed. `permission`: that to notify did.
  */
-export type EngineEvent = 'write' | 'localState' | 'day' | 'minute' | 'foreground' | 'language';
+export type EngineEvent =
+  'write' | 'localState' | 'day' | 'minute' | 'foreground' | 'language' | 'permission';
+
+/** The user's real farm, and the only one that has reminders. */
+export const OWN_FARM = 'farm';
 
 export type Undo = () => Promise<void>;
 
 export interface Engine<OnDevice extends Device = Device> {
   readonly device: OnDevice;
+  readonly farm: string;
   /** For reads, and for local state. Records change only through `write`. */
   readonly db: Db;
   readonly photos: PhotoFolder;
@@ -34,7 +39,7 @@ export interface Engine<OnDevice extends Device = Device> {
 /** Each farm has a database and a photo folder of its own. */
 export async function openEngine<OnDevice extends Device>(
   device: OnDevice,
-  farm = 'farm',
+  farm = OWN_FARM,
 ): Promise<Engine<OnDevice>> {
   const { clock } = device;
   const db = await openStore(await device.sqlite.open(`${farm}.db`));
@@ -75,6 +80,7 @@ export async function openEngine<OnDevice extends Device>(
 
   return {
     device,
+    farm,
     db,
     photos: device.photos.folder(`${farm}-photos`),
     settings: () => settings,

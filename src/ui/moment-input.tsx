@@ -13,7 +13,8 @@ export function MomentInput({
   label,
   value,
   onChange,
-}: InputProps<string> & { mode: 'date' | 'time' }) {
+  required,
+}: InputProps<string> & { mode: 'date' | 'time'; required?: boolean }) {
   const isDate = mode === 'date';
   const date = value
     ? new Date(...(isDate ? dateParts(value, '12:00') : dateParts('2000-01-01', value)))
@@ -32,7 +33,9 @@ export function MomentInput({
           onPress={open}
         />
       )}
-      {value ? <Button tone="neutral" label={t`Clear`} onPress={() => onChange(null)} /> : null}
+      {value && !required ? (
+        <Button tone="neutral" label={t`Clear`} onPress={() => onChange(null)} />
+      ) : null}
     </Inline>
   );
 }

@@ -5,7 +5,8 @@ export function MomentInput({
   label,
   value,
   onChange,
-}: InputProps<string> & { mode: 'date' | 'time' }) {
+  required,
+}: InputProps<string> & { mode: 'date' | 'time'; required?: boolean }) {
   const style = {
     ...useInputStyle(),
     borderStyle: 'solid',
@@ -16,6 +17,7 @@ export function MomentInput({
   return (
     <input
       type={mode}
+      required={required}
       aria-label={label}
       value={value ?? ''}
       style={style}

@@ -13,6 +13,7 @@ import { useEngine, useSettings } from '../shared/engine-context';
 import { LanguageChoice } from '../shared/language-choice';
 import { LocationChoice, UnitsChoice } from '../shared/preferences';
 import { useAction } from '../shared/use-action';
+import { ReminderSettings } from './reminder-settings';
 
 export function SettingsScreen() {
   const engine = useEngine();
@@ -32,6 +33,7 @@ export function SettingsScreen() {
         onChange={(units) => run(() => saveSettings(engine, { units }))}
       />
       <LocationChoice />
+      <ReminderSettings />
       <Heading>{t`Your data`}</Heading>
       <Button
         icon="export"

@@ -4,7 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { device } from '@/device';
-import { openEngine, type Engine } from '@/engine/engine';
+import type { Engine } from '@/engine/engine';
+import { holdEngine } from '@/engine/hold';
 import { sweepPhotos } from '@/engine/photos';
 import { activateLanguage } from '@/i18n/activate';
 import { NewerDatabaseError } from '@/store/open';
@@ -15,6 +16,7 @@ import { useTheme } from '@/ui/theme';
 import { EngineProvider, useSettings } from '../shared/engine-context';
 import { LanguageProvider, screenLayout } from './language';
 import { Onboarding } from './onboarding';
+import { Reminders } from './reminders';
 
 function Routes() {
   const { paper } = useTheme();
@@ -35,7 +37,7 @@ export function RootLayout() {
     const tell = (words: () => string) => activateLanguage(null).finally(() => setNotice(words()));
     const opening = device.sqlite
       .acquire(() => tell(() => t`The app is open in another tab. Close that one to go on here.`))
-      .then(() => openEngine(device));
+      .then(() => holdEngine(device));
     opening.then(
       (opened) => {
         setEngine(opened);
@@ -69,6 +71,7 @@ export function RootLayout() {
       <LanguageProvider>
         <Routes />
         <Overlays />
+        <Reminders />
       </LanguageProvider>
     </EngineProvider>
   );
