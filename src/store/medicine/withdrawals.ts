@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import { produces, type Produce, type Withdrawal } from '@/core/medicine/withdrawal';
+import type { Db } from '../connection';
+import { listOf } from '../records';
+
+/** By animal id, for those that have any. Of overlapping medicines the latest end wins. */
+export async function withdrawalsOf(
+  db: Db,
+  animalIds: string[],
+  day: Day,
+): Promise<Record<string, Withdrawal[]>> {
+  const rows = await db
+    .selectFrom('withdrawal')
+    .select((eb) => ['animalId', 'produce', 'entered', eb.fn.max('throughOn').as('throughOn')])
+    .where('animalId', 'in', listOf(animalIds))
+    .where('entered', 'in', [0, 1])
+    .where('produce', 'in', produces)
+    .where('throughOn', '>=', day)
+    .where('startsOn', '<=', day)
+    .groupBy(['animalId', 'entered', 'produce'])
+    .execute();
+  rows.sort((a, b) => produces.indexOf(a.produce) - produces.indexOf(b.produce));
+  const found: Record<string, Withdrawal[]> = {};
+  for (const { animalId, entered, ...period } of rows)
+    (found[animalId] ??= []).push({ ...period, entered: Boolean(entered) });
+  return found;
+}
+
+export const withdrawalOf = async (db: Db, animalId: string, day: Day): Promise<Withdrawal[]> =>
+  (await withdrawalsOf(db, [animalId], day))[animalId] ?? [];
+
+export interface WithheldFilter {
+  produce: Produce;
+  day: Day;
+  /** Only the group's present members. */
+  groupId?: string | null;
+}
+
+const withheld = (db: Db, { produce, day, groupId }: WithheldFilter) =>
+  db
+    .selectFrom('withdrawal')
+    .crossJoin('animal')
+    .whereRef('animal.id', '=', 'withdrawal.animalId')
+    .where('entered', '=', sql.lit(1))
+    .where('produce', '=', produce)
+    .where('throughOn', '>=', day)
+    .where('startsOn', '<=', day)
+    .where((eb) => eb.or([eb('status', 'not in', ['sold', 'deceased']), eb('leftOn', '>', day)]))
+    .$if(Boolean(groupId), (it) => it.where('groupId', '=', groupId ?? ''))
+    .select((eb) => [
+      'animal.id',
+      'sortKey',
+      sql<string>`coalesce(name, tag)`.as('label'),
+      eb.fn.max('throughOn').as('throughOn'),
+    ])
+    .groupBy(sql`+withdrawal.animalId`);
+
+/** The animals on the farm whose milk, eggs or meat is withheld on a day, in natural order. */
+export const withheldOn = (db: Db, filter: WithheldFilter) =>
+  withheld(db, filter).orderBy('sortKey').execute();
+
+/** For each produce that is withheld: of how many animals, and the one that clears last. */
+export async function summariseWithheld(db: Db, day: Day) {
+  const summaries = produces.map(async (produce) => ({
+    produce,
+    ...(await db
+      .selectFrom(withheld(db, { produce, day }).as('withheld'))
+      .select((eb) => [
+        'id',
+        'label',
+        eb.fn.max('throughOn').as('throughOn'),
+        eb.fn.countAll<number>().as('count'),
+      ])
+      .executeTakeFirstOrThrow()),
+  }));
+  return (await Promise.all(summaries)).filter((it) => it.count > 0);
+}
