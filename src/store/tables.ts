@@ -1,4 +1,5 @@
 import type { Entry, KindName, kinds } from '@/core/records/registry';
+import type { MedicineUseRow, WithdrawalRow } from './medicine/withdrawal-table';
 import type { FeedingTimeRow } from './tasks/feeding-times';
 import type { TaskRow } from './tasks/task-table';
 import type { DayTotalRow, SourceTotalRow } from './totals/tables';
@@ -17,5 +18,7 @@ export interface Tables extends RecordTables {
   dayTotal: DayTotalRow;
   sourceTotal: SourceTotalRow;
   task: TaskRow;
+  withdrawal: WithdrawalRow;
+  medicineUse: MedicineUseRow;
   feedingTime: FeedingTimeRow;
 }

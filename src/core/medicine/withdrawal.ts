@@ -60,3 +60,6 @@ export function withheldThrough(
   if (days === 0) return 'nothing';
   return event.given < (event.doseCount ?? 1) ? OPEN_END : addDays(event.lastOn, days);
 }
+
+/** A dose task's `refId` is its health event's id, a slash and the dose's number. */
+export const eventOfDose = (refId: string): string => refId.replace(/\/\d+$/, '');

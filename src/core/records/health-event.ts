@@ -15,6 +15,11 @@ export const routes = [
   'other',
 ] as const;
 
+export const TWICE_A_DAY = 0.5;
+
+export const isMedicine = (type: unknown): boolean =>
+  type === 'vaccination' || type === 'treatment';
+
 /** Null is "not entered", which is never the same as 0. */
 const withdrawalDays = optional(whole(0, 999));
 
@@ -37,7 +42,8 @@ export const healthEvent = defineKind({
     route: optional(choice(routes)),
     /** Planned doses of a course, the first included. */
     doseCount: optional(whole(1, 365)),
-    doseEveryDays: optional(whole(0, 365)),
+    /** Whole days, or TWICE_A_DAY. Without it a course is daily. */
+    doseEveryDays: optional(positive(365)),
     givenBy: optional(text(100)),
     vet: optional(text(100)),
     supplier: optional(text(100)),
@@ -46,7 +52,12 @@ export const healthEvent = defineKind({
     milkWithdrawalDays: withdrawalDays,
     eggsWithdrawalDays: withdrawalDays,
   },
-  rules: ({ date, nextDueOn }, today) => [
+  rules: ({ date, nextDueOn, doseEveryDays }, today) => [
+    doseEveryDays !== TWICE_A_DAY &&
+      !Number.isInteger(doseEveryDays ?? 1) && {
+        field: 'doseEveryDays',
+        message: msg`Enter a whole number.`,
+      },
     notInFuture('date', date, today),
     nextDueOn !== null &&
       nextDueOn <= date && {

@@ -3,6 +3,7 @@ import type { Task } from './task';
 /** The record that a task stands for, opened from its row or its notification. */
 export function pageOf({ kind, refId, plantId, animalId }: Task): string {
   if (kind === 'custom') return `/tasks/${refId}`;
+  if (kind === 'heat' || kind === 'birth' || kind === 'hatch') return '/breeding';
   if (kind === 'feed') return `/feeding-round?time=${refId}`;
   return plantId
     ? `/plants/${plantId}`
@@ -10,5 +11,9 @@ export function pageOf({ kind, refId, plantId, animalId }: Task): string {
 }
 
 /** The form that closes a task which one tick cannot. */
-export const formOf = ({ kind, refId }: Task): string =>
-  kind === 'harvest' ? `/production/new?type=crop&plantId=${refId}` : `/health/new?after=${refId}`;
+export function formOf({ kind, refId, count }: Task): string {
+  if (kind === 'harvest') return `/production/new?type=crop&plantId=${refId}`;
+  if (kind === 'birth' || kind === 'hatch')
+    return count > 1 ? '/breeding' : `/birth?after=${refId}`;
+  return `/health/new?after=${refId}`;
+}

@@ -15,6 +15,13 @@ export const taskTraits = {
   vaccinate: { toggle: 'vaccination', canSnooze: true },
   followUp: { toggle: 'vaccination', canSnooze: true },
   vet: { toggle: 'vet', canSnooze: false },
+  dose: { toggle: 'vaccination', canSnooze: true },
+  milkClears: { toggle: 'tasks', canSnooze: false },
+  eggsClears: { toggle: 'tasks', canSnooze: false },
+  meatClears: { toggle: 'tasks', canSnooze: false },
+  heat: { toggle: 'tasks', canSnooze: true },
+  birth: { toggle: 'tasks', canSnooze: true },
+  hatch: { toggle: 'tasks', canSnooze: true },
   custom: { toggle: 'tasks', canSnooze: true },
 } satisfies Record<string, Traits>;
 

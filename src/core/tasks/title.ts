@@ -35,6 +35,69 @@ const titles: Record<Exclude<TaskKind, 'custom'>, Title> = {
             other: 'Follow-up for # animals',
           }),
         }),
+  dose: (name, count) =>
+    count === 1
+      ? msg`Give a dose to ${name}`
+      : msg({
+          message: plural(count, {
+            one: 'Give a dose to # animal',
+            other: 'Give a dose to # animals',
+          }),
+        }),
+  milkClears: (name, count) =>
+    count === 1
+      ? msg`Milk withdrawal is over for ${name}`
+      : msg({
+          message: plural(count, {
+            one: 'Milk withdrawal is over for # animal',
+            other: 'Milk withdrawal is over for # animals',
+          }),
+        }),
+  eggsClears: (name, count) =>
+    count === 1
+      ? msg`Egg withdrawal is over for ${name}`
+      : msg({
+          message: plural(count, {
+            one: 'Egg withdrawal is over for # animal',
+            other: 'Egg withdrawal is over for # animals',
+          }),
+        }),
+  meatClears: (name, count) =>
+    count === 1
+      ? msg`Meat withdrawal is over for ${name}`
+      : msg({
+          message: plural(count, {
+            one: 'Meat withdrawal is over for # animal',
+            other: 'Meat withdrawal is over for # animals',
+          }),
+        }),
+  heat: (name, count) =>
+    count === 1
+      ? msg`Watch ${name} for return to heat`
+      : msg({
+          message: plural(count, {
+            one: 'Watch # animal for return to heat',
+            other: 'Watch # animals for return to heat',
+          }),
+        }),
+  birth: (name, count) =>
+    count === 1
+      ? msg`Birth due for ${name}`
+      : msg({
+          message: plural(count, {
+            one: 'Birth due for # animal',
+            other: 'Birth due for # animals',
+          }),
+        }),
+  hatch: (name, count) =>
+    count === 1
+      ? msg`Hatch due for ${name}`
+      : msg({
+          message: plural(count, {
+            one: '# clutch is due to hatch',
+            other: '# clutches are due to hatch',
+          }),
+        }),
   vet: (name, count) =>
     count === 1
       ? msg`Vet for ${name}`

@@ -1,3 +1,4 @@
+import { eventOfDose } from '@/core/medicine/withdrawal';
 import { snoozedTo, type TaskKind, type TaskRef } from '@/core/tasks/task';
 import { taskMembers, type TaskMember } from '@/store/tasks/queries';
 import type { Changes } from '../changes';
@@ -16,6 +17,15 @@ const markDone: Completion = (changes, members) =>
 const completions: Partial<Record<TaskKind, Completion>> = {
   water: (changes, members) => logWatering(changes, refIds(members)),
   feed: markDone,
+  dose: (changes, members) =>
+    changes.saveAll(
+      'dose',
+      members.map(({ refId }) => ({ healthEventId: eventOfDose(refId), date: changes.today })),
+    ),
+  milkClears: markDone,
+  eggsClears: markDone,
+  meatClears: markDone,
+  heat: markDone,
   vet: (changes, members) => changes.patch('vetVisit', refIds(members), { done: true }),
   custom: (changes, members) => completeCustomTasks(changes, refIds(members)),
 };

@@ -23,6 +23,13 @@ const looks: Record<TaskKind, [IconName, Tone]> = {
   vaccinate: ['vaccine', 'plum'],
   followUp: ['vet', 'plum'],
   vet: ['vet', 'alarm'],
+  dose: ['medicine', 'plum'],
+  milkClears: ['milk', 'leaf'],
+  eggsClears: ['eggs', 'leaf'],
+  meatClears: ['meat', 'leaf'],
+  heat: ['breeding', 'plum'],
+  birth: ['birth', 'plum'],
+  hatch: ['eggs', 'harvest'],
   custom: ['task', 'neutral'],
 };
 

@@ -15,6 +15,7 @@ import { useToday } from '../shared/engine-context';
 import { useLive, usePaged } from '../shared/use-live';
 import { MoonCard } from './moon-card';
 import { TaskRow } from './task-row';
+import { WithheldToday } from './withheld-today';
 
 const UPCOMING_DAYS = 14;
 
@@ -63,6 +64,7 @@ export function TodayScreen() {
           <>
             <Text variant="detail">{formatDay(today, 'long')}</Text>
             <MoonCard today={today} />
+            <WithheldToday today={today} />
             <Inline>
               <Button
                 icon="eggs"

@@ -26,7 +26,7 @@ type RowName = 'old' | 'new';
 
 /** A table whose changes outdate some owners' rows in a projection. */
 export interface Watch {
-  table: KindName | 'setting';
+  table: KindName | 'setting' | 'withdrawal';
   /** The owners' ids, as an SQL list or select over the changed row. */
   owners(row: RowName): string;
   /** An update matters only if it changes one of these. */

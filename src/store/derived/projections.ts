@@ -1,7 +1,13 @@
+import { withdrawalTable } from '../medicine/withdrawal-table';
 import { feedingTimes } from '../tasks/feeding-times';
 import { taskTable } from '../tasks/task-table';
 import { productionTotals } from '../totals/tables';
 import type { Projection } from './projection';
 
 /** Filled in this order, so one may read those before it. */
-export const projections: Projection[] = [productionTotals, taskTable, feedingTimes];
+export const projections: Projection[] = [
+  withdrawalTable,
+  productionTotals,
+  taskTable,
+  feedingTimes,
+];

@@ -70,12 +70,14 @@ create table healthEvent (
   animalName text, animalTag text, animalSpecies text,
   type text not null, date text not null, name text not null, nextDueOn text, notes text,
   batchId text, reason text, lotNumber text, dose real, doseUnit text, route text,
-  doseCount integer, doseEveryDays integer,
+  doseCount integer, doseEveryDays real,
   givenBy text, vet text, supplier text, purchaseProof text,
   meatWithdrawalDays integer, milkWithdrawalDays integer, eggsWithdrawalDays integer,
   nameKey text not null, notesKey text
 ) without rowid;
 create index healthEventByAnimal on healthEvent (animalId, date);
+create index medicineByDate on healthEvent (date, coalesce(batchId, id), type)
+  where type in ('vaccination', 'treatment');
 create index healthEventByBatch on healthEvent (batchId) where batchId is not null;
 
 create table dose (

@@ -6,12 +6,20 @@ import {
   type Projection,
   type Trigger,
 } from '../derived/projection';
+import { breedingSources } from './breeding-sources';
 import { customSource } from './custom-source';
 import { healthSources } from './health-sources';
+import { medicineSources } from './medicine-sources';
 import { plantSources } from './plant-sources';
 import type { TaskSource } from './source';
 
-const sources: TaskSource[] = [...plantSources, ...healthSources, customSource];
+const sources: TaskSource[] = [
+  ...plantSources,
+  ...healthSources,
+  ...medicineSources,
+  ...breedingSources,
+  customSource,
+];
 
 export interface TaskRow {
   kind: TaskKind;

@@ -1,0 +1,67 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import type { Day } from '@/core/days';
+import { OPEN_END, produceLabels, type Produce, type Withdrawal } from '@/core/medicine/withdrawal';
+import { formatDay, joinFacts } from '@/i18n/format';
+import { withdrawalOf } from '@/store/medicine/withdrawals';
+import { Banner } from '@/ui/banner';
+import { LoadFailure } from '@/ui/list';
+import { Badge } from '@/ui/row';
+import { useToday } from './engine-context';
+import { useLive } from './use-live';
+
+export function withholdText({ produce, throughOn }: Omit<Withdrawal, 'entered'>, today: Day) {
+  if (throughOn === OPEN_END) {
+    return {
+      milk: t`Withhold milk: the course is not finished`,
+      eggs: t`Withhold eggs: the course is not finished`,
+      meat: t`Withhold meat: the course is not finished`,
+    }[produce];
+  }
+  const day = formatDay(throughOn, throughOn.slice(0, 4) === today.slice(0, 4) ? 'short' : 'date');
+  return {
+    milk: t`Withhold milk through ${day}`,
+    eggs: t`Withhold eggs through ${day}`,
+    meat: t`Withhold meat through ${day}`,
+  }[produce];
+}
+
+export const withheldLabel = (produce: Produce) =>
+  ({ milk: t`Milk withheld`, eggs: t`Eggs withheld`, meat: t`Meat withheld` })[produce];
+
+/** For a row. With `produce` it speaks of that alone, and then also of a period left blank. */
+export function WithdrawalBadge({
+  withdrawals = [],
+  produce,
+}: {
+  withdrawals: Withdrawal[] | undefined;
+  produce?: Produce;
+}) {
+  const relevant = withdrawals.filter((it) => (produce ? it.produce === produce : it.entered));
+  const withheld = relevant.find((it) => it.entered);
+  if (withheld) return <Badge tone="alarm" label={withheldLabel(withheld.produce)} />;
+  return relevant.length > 0 ? <Badge tone="harvest" label={t`Withdrawal not entered`} /> : null;
+}
+
+export function WithdrawalBanner({ animal }: { animal: { id: string } }) {
+  const today = useToday();
+  const { data = [], error, retry } = useLive(withdrawalOf, animal.id, today);
+  const [first, ...others] = data.filter((it) => it.entered).map((it) => withholdText(it, today));
+  const blank = data.filter((it) => !it.entered).map((it) => i18n._(produceLabels[it.produce]));
+  return (
+    <>
+      {error && <LoadFailure retry={retry} />}
+      {first ? (
+        <Banner icon="withhold" tone="alarm" title={first} detail={others.join('\n')} />
+      ) : null}
+      {blank.length > 0 && (
+        <Banner
+          icon="medicine"
+          tone="harvest"
+          title={t`Withdrawal not entered`}
+          detail={joinFacts(...blank)}
+        />
+      )}
+    </>
+  );
+}

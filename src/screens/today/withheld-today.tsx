@@ -1,0 +1,25 @@
+import { plural } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import type { Day } from '@/core/days';
+import { summariseWithheld } from '@/store/medicine/withdrawals';
+import { Banner } from '@/ui/banner';
+import { Touchable } from '@/ui/button';
+import { LoadFailure } from '@/ui/list';
+import { useLive } from '../shared/use-live';
+import { withheldLabel, withholdText } from '../shared/withdrawal';
+
+export function WithheldToday({ today }: { today: Day }) {
+  const { data = [], error, retry } = useLive(summariseWithheld, today);
+  if (error) return <LoadFailure retry={retry} />;
+  const [first, ...others] = data.map(({ count, label, ...period }) =>
+    count === 1
+      ? `${label} · ${withholdText(period, today)}`
+      : `${plural(count, { one: '# animal', other: '# animals' })} · ${withheldLabel(period.produce)}`,
+  );
+  if (!first) return null;
+  return (
+    <Touchable onPress={() => router.push('/withheld')}>
+      <Banner icon="withhold" tone="alarm" title={first} detail={others.join('\n')} />
+    </Touchable>
+  );
+}

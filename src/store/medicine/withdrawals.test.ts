@@ -1,0 +1,162 @@
+import fc from 'fast-check';
+import { addDays, eachDay } from '@/core/days';
+import { OPEN_END, withheldThrough } from '@/core/medicine/withdrawal';
+import { deleteAnimal } from '@/engine/animals/actions';
+import { deleteRecord, saveRecord } from '@/engine/records';
+import { completeTask } from '@/engine/tasks/actions';
+import { openFarm, openTasks } from '../../../tests/support/farm';
+import { getRecord } from '../records';
+import { summariseWithheld, withdrawalOf, withheldOn } from './withdrawals';
+
+async function openGoats(options?) {
+  const engine = await openFarm(options);
+  await saveRecord(engine, 'animalGroup', { id: 'does', name: 'Does' });
+  for (const id of ['Clover', 'Fern'])
+    await saveRecord(engine, 'animal', { id, name: id, species: 'goat', groupId: 'does' });
+  const treat = (event) =>
+    saveRecord(engine, 'healthEvent', {
+      ...{ animalId: 'Clover', type: 'treatment', name: 'Penicillin', meatWithdrawalDays: 0 },
+      ...event,
+    });
+  const through = async (day = engine.today()) =>
+    (await withdrawalOf(engine.db, 'Clover', day)).find((it) => it.entered)?.throughOn;
+  const tasks = async () => (await openTasks(engine)).map((it) => `${it.kind} ${it.showOn}`);
+  const milk = (date) =>
+    saveRecord(engine, 'production', {
+      ...{ id: date, date, type: 'milk', quantity: 2, unit: 'L', animalId: 'Clover' },
+    });
+  const marked = async () =>
+    (await engine.db.selectFrom('production').selectAll().orderBy('date').execute())
+      .filter((it) => it.withheld)
+      .map((it) => it.date);
+  return { engine, treat, through, tasks, milk, marked };
+}
+
+test.each([
+  ['a month end', 'UTC', '2027-01-30', 3, '2027-02-02'],
+  ['a leap day', 'UTC', '2028-02-27', 2, '2028-02-29'],
+  ['the clocks going forward', 'Europe/Berlin', '2027-03-27', 2, '2027-03-29'],
+  ['the clocks going back', 'Europe/London', '2027-10-30', 2, '2027-11-01'],
+])(
+  'across %s it holds through D+N and clears a day later',
+  async (_, timeZone, today, days, last) => {
+    const { treat, through, tasks } = await openGoats({ today, timeZone, time: '23:30' });
+    await treat({ date: today, milkWithdrawalDays: days });
+    expect(await through(addDays(today, -1))).toBeUndefined();
+    expect([await through(today), await through(last)]).toEqual([last, last]);
+    expect(await through(addDays(last, 1))).toBeUndefined();
+    expect(await tasks()).toEqual([`milkClears ${addDays(last, 1)}`]);
+  },
+);
+
+test('0 withholds nothing, and blank is not entered', async () => {
+  const { engine, treat, tasks } = await openGoats();
+  await treat({ date: '2027-04-16' });
+  expect(await withdrawalOf(engine.db, 'Clover', '2027-04-16')).toMatchObject([
+    { produce: 'milk', entered: false },
+  ]);
+  expect(await tasks()).toEqual([]);
+});
+
+test('of overlapping treatments the latest end wins, also after edits', async () => {
+  const { engine, treat, through, tasks } = await openGoats();
+  await treat({ id: 'long', date: '2027-04-10', milkWithdrawalDays: 14 });
+  await treat({ id: 'short', date: '2027-04-15', milkWithdrawalDays: 3 });
+  expect([await through(), await tasks()]).toEqual(['2027-04-24', ['milkClears 2027-04-25']]);
+  await treat({ id: 'long', milkWithdrawalDays: 7 });
+  expect([await through(), await tasks()]).toEqual(['2027-04-18', ['milkClears 2027-04-19']]);
+  await deleteRecord(engine, 'healthEvent', 'short');
+  expect([await through(), await tasks()]).toEqual(['2027-04-17', ['milkClears 2027-04-18']]);
+});
+
+test('an unfinished course never clears, and a late dose moves the end', async () => {
+  const { engine, treat, through, tasks } = await openGoats();
+  await treat({ id: 'course', date: '2027-04-10', doseCount: 3, milkWithdrawalDays: 2 });
+  expect(await through('2030-01-01')).toBe(OPEN_END);
+  expect(await tasks()).toEqual(['dose 2027-04-11', 'dose 2027-04-12']);
+  await saveRecord(engine, 'dose', { healthEventId: 'course', date: '2027-04-13' });
+  expect(await tasks()).toEqual(['dose 2027-04-14']);
+  const [last] = await openTasks(engine);
+  const undo = await completeTask(engine, last);
+  await completeTask(engine, last);
+  expect([await through(), await tasks()]).toEqual(['2027-04-18', ['milkClears 2027-04-19']]);
+  await undo();
+  expect(await through()).toBe(OPEN_END);
+});
+
+test('a course can be twice a day', async () => {
+  const { treat, tasks } = await openGoats();
+  await treat({ date: '2027-04-16', doseCount: 5, doseEveryDays: 0.5 });
+  expect(await tasks()).toEqual(['16', '17', '17', '18'].map((day) => `dose 2027-04-${day}`));
+});
+
+test('an animal that leaves its treated group stays withheld, and one that joins is not', async () => {
+  const { engine, treat, through } = await openGoats();
+  for (const animalId of ['Clover', 'Fern'])
+    await treat({ animalId, batchId: 'b', date: '2027-04-15', milkWithdrawalDays: 4 });
+  await saveRecord(engine, 'animal', { id: 'Clover', groupId: null });
+  await saveRecord(engine, 'animal', { name: 'Ivy', species: 'goat', groupId: 'does' });
+  const labels = async (groupId) =>
+    (await withheldOn(engine.db, { produce: 'milk', day: '2027-04-16', groupId })).map(
+      (it) => it.label,
+    );
+  expect(await through()).toBe('2027-04-19');
+  expect([await labels('does'), await labels(null)]).toEqual([['Fern'], ['Clover', 'Fern']]);
+  expect(await summariseWithheld(engine.db, '2027-04-16')).toMatchObject([{ count: 2 }]);
+  expect(await openTasks(engine)).toMatchObject([{ kind: 'milkClears', count: 2 }]);
+});
+
+test('milk follows a treatment that is entered, edited or deleted afterwards', async () => {
+  const { engine, treat, milk, marked } = await openGoats();
+  for (const day of eachDay('2027-04-10', '2027-04-13')) await milk(day);
+  await treat({ id: 't', date: '2027-04-11', milkWithdrawalDays: 1 });
+  expect(await marked()).toEqual(['2027-04-11', '2027-04-12']);
+  await treat({ id: 't', date: '2027-04-12', milkWithdrawalDays: 2 });
+  await milk('2027-04-14');
+  await milk('2027-04-15');
+  expect(await marked()).toEqual(['2027-04-12', '2027-04-13', '2027-04-14']);
+  await saveRecord(engine, 'production', { id: '2027-04-12', date: '2027-04-01' });
+  await saveRecord(engine, 'production', { id: '2027-04-13', withheld: false });
+  expect(await marked()).toEqual(['2027-04-13', '2027-04-14']);
+  await deleteRecord(engine, 'healthEvent', 't');
+  expect(await marked()).toEqual([]);
+});
+
+test('what a deleted animal gave stays withheld', async () => {
+  const { engine, treat, milk, marked } = await openGoats();
+  await treat({ date: '2027-04-11', milkWithdrawalDays: 1 });
+  await milk('2027-04-11');
+  await deleteAnimal(engine, await getRecord(engine.db, 'animal', 'Clover'));
+  expect(await marked()).toEqual(['2027-04-11']);
+});
+
+test('the stored periods and marks agree with the rule', async () => {
+  const days = eachDay('2027-04-01', '2027-04-16');
+  const course = fc.record({
+    dates: fc.array(fc.constantFrom(...days), { minLength: 1, maxLength: 3 }),
+    doseCount: fc.option(fc.integer({ min: 1, max: 3 })),
+    milkWithdrawalDays: fc.option(fc.nat(4)),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(course, { maxLength: 3 }), async (courses) => {
+      const { engine, treat, milk, marked } = await openGoats();
+      for (const day of days) await milk(day);
+      const periods = [];
+      for (const { dates, ...plan } of courses) {
+        const [date, ...later] = dates.sort();
+        const event = await treat({ ...plan, date });
+        for (const it of later)
+          await saveRecord(engine, 'dose', { healthEventId: event.id, date: it });
+        const end = withheldThrough(
+          { ...event, given: dates.length, lastOn: dates.at(-1) },
+          'milk',
+        );
+        if (end !== 'nothing' && end !== 'notEntered') periods.push([date, end]);
+      }
+      expect(await marked()).toEqual(
+        days.filter((day) => periods.some(([from, to]) => from <= day && day <= to)),
+      );
+    }),
+    { seed: 6, numRuns: 25 },
+  );
+}, 60_000);
