@@ -1,4 +1,6 @@
+const { extractor: code } = require('@lingui/cli/api');
 const { formatter } = require('@lingui/format-po');
+const { extractor: systemTexts } = require('./scripts/toolchain/system-texts.cjs');
 
 module.exports = {
   sourceLocale: 'en',
@@ -6,9 +8,10 @@ module.exports = {
   catalogs: [
     {
       path: '<rootDir>/src/i18n/locales/{locale}',
-      include: ['<rootDir>/src'],
+      include: ['<rootDir>/src', '<rootDir>/app.json'],
       exclude: ['**/*.test.*', '**/*.d.ts'],
     },
   ],
+  extractors: [code, systemTexts],
   format: formatter({ lineNumbers: false }),
 };
