@@ -1,0 +1,95 @@
+import { t } from '@lingui/core/macro';
+import { useRef, useState, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton, Touchable } from './button';
+import { Icon } from './icon';
+import type { IconName } from './icon-paths';
+import { Text } from './text';
+import { RADIUS, TARGET, useTheme, type Tone } from './theme';
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+interface MenuProps {
+  title: string;
+  items: MenuItem[];
+  /** The control that opens it, in place of the three dots. */
+  opener?: (open: () => void) => ReactNode;
+}
+
+/** The rarer actions of a screen, in a sheet within the thumb's reach. */
+export function Menu({ title, items, opener }: MenuProps) {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const [visible, setVisible] = useState(false);
+  const chosen = useRef<MenuItem | null>(null);
+  const [open, close] = [() => setVisible(true), () => setVisible(false)];
+  const runChosen = () => {
+    chosen.current?.onPress();
+    chosen.current = null;
+  };
+  function pick(item: MenuItem) {
+    chosen.current = item;
+    close();
+    // iOS shows no dialog while another is still leaving.
+    if (Platform.OS !== 'ios') runChosen();
+  }
+  return (
+    <>
+      {opener?.(open) ?? <IconButton icon="menu" label={t`More actions`} onPress={open} />}
+      <Modal
+        transparent
+        aria-label={title}
+        visible={visible}
+        onRequestClose={close}
+        onDismiss={runChosen}
+      >
+        <View style={[styles.scrim, { paddingTop: insets.top }]}>
+          <Pressable accessible={false} tabIndex={-1} style={styles.outside} onPress={close} />
+          <View
+            style={[
+              styles.sheet,
+              { backgroundColor: theme.card, paddingBottom: insets.bottom + 12 },
+            ]}
+          >
+            <Text variant="heading" style={{ padding: 8 }}>
+              {title}
+            </Text>
+            <ScrollView>
+              {items.map((item) => (
+                <Touchable key={item.label} style={styles.item} onPress={() => pick(item)}>
+                  <Icon name={item.icon} color={theme[item.tone ?? 'leaf'].ink} />
+                  <Text tone={item.tone}>{item.label}</Text>
+                </Touchable>
+              ))}
+            </ScrollView>
+            <View>
+              <Button tone="neutral" label={t`Cancel`} onPress={close} />
+            </View>
+          </View>
+        </View>
+      </Modal>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: '#0008' },
+  outside: { flexGrow: 1, minHeight: TARGET },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    gap: 4,
+    padding: 12,
+    borderTopStartRadius: RADIUS,
+    borderTopEndRadius: RADIUS,
+  },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: TARGET, padding: 8 },
+});

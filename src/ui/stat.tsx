@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { Touchable } from './button';
+import { Text } from './text';
+import { RADIUS, useTheme } from './theme';
+
+interface StatProps {
+  label: string;
+  value: string;
+  detail?: string | null;
+  onPress?: () => void;
+}
+
+/** One figure on a card. Several share a line inside `Stats`. */
+export function Stat({ label, value, detail, onPress }: StatProps) {
+  const { card, line } = useTheme();
+  const Box = onPress ? Touchable : View;
+  return (
+    <Box
+      {...(onPress && { onPress })}
+      style={{
+        flexGrow: 1,
+        maxWidth: '100%',
+        padding: 12,
+        borderWidth: 1,
+        borderRadius: RADIUS,
+        borderColor: line,
+        backgroundColor: card,
+      }}
+    >
+      <Text variant="detail">{label}</Text>
+      <Text variant="heading" tone={onPress && 'leaf'}>
+        {value}
+      </Text>
+      {detail ? <Text variant="detail">{detail}</Text> : null}
+    </Box>
+  );
+}
+
+export const Stats = ({ stats }: { stats: (StatProps | false | null | undefined)[] }) =>
+  stats.some(Boolean) ? (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 8 }}>
+      {stats.map((it) => it && <Stat key={it.label} {...it} />)}
+    </View>
+  ) : null;
