@@ -1,4 +1,3 @@
-import { i18n } from '@lingui/core';
 import type {
   AnimalFacts,
   AnimalText,
@@ -10,7 +9,8 @@ import type {
   ProblemFacts,
   ProblemText,
 } from '@/core/encyclopedia/entries';
-import { languages, type Language } from '@/core/languages';
+import type { Language } from '@/core/languages';
+import { activeLanguage } from '../language';
 
 type ById<Value> = Record<string, Value>;
 
@@ -58,8 +58,6 @@ export async function loadFacts(): Promise<Facts> {
     problems: byId(Object.values(problems)),
   });
 }
-
-export const activeLanguage = (): Language => languages.find((it) => it === i18n.locale) ?? 'en';
 
 export async function loadEncyclopedia(language = activeLanguage()): Promise<Encyclopedia> {
   const [all, { compiledContent }] = await Promise.all([compiledFacts(), texts[language]()]);

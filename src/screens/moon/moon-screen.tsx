@@ -1,89 +1,109 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { getCalendars } from 'expo-localization';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { addDays, addMonths, eachDay, isDay, monthOf, weekdayOf, type Day } from '@/core/days';
-import { moonAdvice, phaseLabels } from '@/core/moon';
-import { formatDay, joinFacts } from '@/i18n/format';
-import { IconButton, Touchable } from '@/ui/button';
-import { Card, Inline } from '@/ui/layout';
-import { Badge } from '@/ui/row';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import type { Almanac } from '@/core/almanac/almanac';
+import { addDays, addMonths, isDay, monthOf, type Day } from '@/core/days';
+import type { PlantPart } from '@/core/encyclopedia/entries';
+import { moonAdvice, moonOn, type Moon } from '@/core/moon';
+import { formatDay, formatTime, joinFacts } from '@/i18n/format';
+import { IconButton } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { Card, Heading } from '@/ui/layout';
+import { LoadFailure } from '@/ui/list';
+import { Row, RowPlace } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
-import { useToday } from '../shared/engine-context';
-import { MoonIcon, useMoon } from '../shared/moon';
+import { useEngine, useToday } from '../shared/engine-context';
+import { MoonIcon } from '../shared/moon';
+import { partLooks } from '../shared/plant-look';
+import { useAlmanac } from '../shared/use-almanac';
+import { AdviceCard, PartCard, SkyCard } from './day-cards';
+import { MonthGrid, type Tag } from './month-grid';
+import { adviceLooks, partLabels, quarterLabels } from './wording';
 
-const tones = { plant: 'leaf', harvest: 'harvest', prune: 'plum', rest: 'neutral' } as const;
+const cycles = { new: 0, first: 0.25, full: 0.5, last: 0.75 };
 
-function DayCell({ day, chosen, onPress }: { day: Day; chosen: boolean; onPress: () => void }) {
-  const { phase, advice, cycle } = useMoon(day);
-  const { leaf, card } = useTheme();
-  const tag = i18n._(moonAdvice[advice].tag);
+const adviceTag = (advice: Moon['advice']): Tag => ({ ...adviceLooks[advice], label: i18n._(moonAdvice[advice].tag) });
+const partTag = (part: PlantPart): Tag => ({ ...partLooks[part], label: i18n._(partLabels[part]) });
+
+function Quarters({ almanac, first, onChoose }: { almanac: Almanac; first: Day; onChoose: (day: Day) => void }) {
+  const quarters = useMemo(() => almanac.quartersBetween(first, addDays(addMonths(first, 1), -1)), [almanac, first]);
   return (
-    <Touchable
-      testID={`moon-day-${day}`}
-      aria-label={joinFacts(formatDay(day), i18n._(phaseLabels[phase]), tag)}
-      onPress={onPress}
-      style={[styles.cell, { borderWidth: 2, borderColor: chosen ? leaf.ink : card }]}
-    >
-      <Text variant="detail">{Number(day.slice(8))}</Text>
-      <MoonIcon cycle={cycle} size={24} />
-      <Badge small label={tag} tone={tones[advice]} />
-    </Touchable>
+    <View>
+      <Heading>{t`Phases this month`}</Heading>
+      {quarters.map(({ quarter, day, time }, index) => (
+        <RowPlace key={day} value={{ first: index === 0, last: index === quarters.length - 1 }}>
+          <Row
+            title={i18n._(quarterLabels[quarter])}
+            detail={joinFacts(formatDay(day, 'long'), formatTime(time))}
+            leading={<MoonIcon cycle={cycles[quarter]} size={32} />}
+            onPress={() => onChoose(day)}
+          />
+        </RowPlace>
+      ))}
+    </View>
   );
 }
 
 export function MoonScreen() {
   const today = useToday();
+  const { clock } = useEngine().device;
+  const { data: almanac, error, retry } = useAlmanac();
   const { month } = useLocalSearchParams<{ month?: string }>();
-  const first = `${isDay(`${month}-01`) ? month : monthOf(today)}-01`;
-  const [tapped, setTapped] = useState(today);
-  const chosen = monthOf(tapped) === monthOf(first) ? tapped : first;
-  const { phase, advice } = useMoon(chosen);
-  // The device counts weekdays from 1 for Sunday.
-  const start = addDays(
-    first,
-    -((weekdayOf(first) + 8 - (getCalendars()[0].firstWeekday ?? 2)) % 7),
-  );
+  // Date reads the years below 100 as the twentieth century, and days end with the year 9999.
+  const isKnown = isDay(`${month}-01`) && /^[12]/.test(`${month}`);
+  const first = `${isKnown ? month : monthOf(today)}-01`;
+  const [tapped, setTapped] = useState<Day | null>(null);
+  const chosen = [tapped, today].find((day) => day?.startsWith(monthOf(first))) ?? first;
+  const [view, setView] = useState<'phase' | 'part'>('phase');
   const turn = (months: number) => router.setParams({ month: monthOf(addMonths(first, months)) });
+  const showToday = () => {
+    setTapped(null);
+    router.setParams({ month: monthOf(today) });
+  };
+  const tagging =
+    view === 'part' && almanac
+      ? { tags: (Object.keys(partLooks) as PlantPart[]).map(partTag), tagOn: (day: Day) => partTag(almanac.partOn(day)) }
+      : { tags: (Object.keys(adviceLooks) as Moon['advice'][]).map(adviceTag), tagOn: (day: Day) => adviceTag(moonOn(day, clock).advice) };
   return (
-    <Screen title={t`Moon calendar`}>
+    <Screen
+      title={t`Moon calendar`}
+      action={chosen !== today && <IconButton icon="calendar" label={t`Go to today`} onPress={showToday} />}
+    >
       <Card>
-        <Inline>
+        <View style={{ flexDirection: 'row', alignItems: 'center', margin: -6 }}>
           <IconButton icon="previous" label={t`Previous month`} onPress={() => turn(-1)} />
-          <Text variant="heading" style={{ flex: 1, textAlign: 'center' }}>
+          <Text role="heading" aria-live="polite" variant="heading" style={{ flex: 1, textAlign: 'center' }}>
             {formatDay(first, 'monthYear')}
           </Text>
           <IconButton icon="next" label={t`Next month`} onPress={() => turn(1)} />
-        </Inline>
-        <View style={{ flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8 }}>
-          {eachDay(start, addDays(start, 6)).map((day) => (
-            <View key={`head${day}`} style={styles.cell}>
-              <Text variant="detail">{formatDay(day, 'weekday')}</Text>
-            </View>
-          ))}
-          {eachDay(start, addDays(addMonths(first, 1), -1)).map((day) =>
-            day < first ? (
-              <View key={day} style={styles.cell} />
-            ) : (
-              <DayCell key={day} day={day} chosen={day === chosen} onPress={() => setTapped(day)} />
-            ),
-          )}
         </View>
+        <MonthGrid first={first} chosen={chosen} onChoose={setTapped} {...tagging} />
+        <Chips
+          segmented
+          label={t`Tag days by`}
+          value={view}
+          onChange={setView}
+          options={[
+            { value: 'phase', label: t({ message: 'Phase', context: 'moon' }) },
+            { value: 'part', label: t`Biodynamic` },
+          ]}
+        />
       </Card>
-      <Card>
-        <Text variant="detail">{formatDay(chosen, 'long')}</Text>
-        <Text variant="heading">{i18n._(phaseLabels[phase])}</Text>
-        <Text>{i18n._(moonAdvice[advice].text)}</Text>
-        <Text variant="detail">{t`Traditional practice`}</Text>
-      </Card>
+      {view === 'phase' && <AdviceCard day={chosen} />}
+      {almanac && <PartCard day={chosen} almanac={almanac} />}
+      {view === 'part' && <AdviceCard day={chosen} />}
+      {error && <LoadFailure retry={retry} />}
+      {almanac && (
+        <>
+          <SkyCard day={chosen} almanac={almanac} />
+          <Quarters almanac={almanac} first={first} onChoose={setTapped} />
+        </>
+      )}
+      <Text variant="detail">{t`Gardening by the moon is a tradition, not proven science. Weather and soil come first.`}</Text>
+      <Text variant="detail">{t`Root, leaf, flower and fruit days follow the constellation that the moon stands in at local noon, by the unequal borders of the International Astronomical Union. Ophiuchus counts as Scorpius.`}</Text>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { width: '14.28%', alignItems: 'center', gap: 3, paddingVertical: 4, borderRadius: 12 },
-});

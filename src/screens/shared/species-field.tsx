@@ -3,12 +3,14 @@ import { useMemo, useState } from 'react';
 import type { PlantEntry } from '@/core/encyclopedia/entries';
 import { searchEntries } from '@/core/encyclopedia/search';
 import { Touchable } from '@/ui/button';
+import { Tile } from '@/ui/icon';
 import { Input, useInputStyle, type InputProps } from '@/ui/input';
 import { List } from '@/ui/list';
 import { Sheet } from '@/ui/overlays';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { Field } from './fields';
+import { plantLook } from './plant-look';
 import { useEncyclopedia } from './use-encyclopedia';
 
 type OnChoose = (entry: PlantEntry | null) => void;
@@ -36,7 +38,7 @@ function Choices({ onChoose }: { onChoose: OnChoose }) {
           {!query && <Row title={t`None`} onPress={() => onChoose(null)} />}
         </>
       }
-      row={(it) => <Row title={it.name} detail={it.botanical} onPress={() => onChoose(it)} />}
+      row={(it) => <Row title={it.name} detail={it.botanical} leading={<Tile {...plantLook(it)} />} onPress={() => onChoose(it)} />}
     />
   );
 }

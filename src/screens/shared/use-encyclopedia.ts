@@ -1,4 +1,5 @@
-import { activeLanguage, loadEncyclopedia, loadFacts } from '@/i18n/encyclopedia/load';
+import { loadEncyclopedia, loadFacts } from '@/i18n/encyclopedia/load';
+import { activeLanguage } from '@/i18n/language';
 import { useLoaded } from './use-loaded';
 
 /** Facts and text in the active language. Nothing is fetched while `enabled` is false. */

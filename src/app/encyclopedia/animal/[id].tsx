@@ -1,0 +1,1 @@
+export { AnimalEntryScreen as default } from '@/screens/encyclopedia/animal-entry-screen';

@@ -1,0 +1,1 @@
+export { PlantEntryScreen as default } from '@/screens/encyclopedia/plant-entry-screen';

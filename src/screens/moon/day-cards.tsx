@@ -1,0 +1,103 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import type { Almanac, Sky } from '@/core/almanac/almanac';
+import { constellations } from '@/core/almanac/tradition';
+import type { Day, Time } from '@/core/days';
+import { moonAdvice, phaseLabels } from '@/core/moon';
+import { formatDay, formatTime, joinFacts } from '@/i18n/format';
+import { Facts, type Fact } from '@/ui/facts';
+import { Tile } from '@/ui/icon';
+import { Card } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useMoon } from '../shared/moon';
+import { partDayLabels, partLooks } from '../shared/plant-look';
+import { Suited } from './suited';
+import { partAdvice, quarterLabels, zodiacLabels } from './wording';
+
+interface DayProps {
+  day: Day;
+  almanac: Almanac;
+}
+
+const useSky = ({ day, almanac }: DayProps) => useMemo(() => almanac.skyOn(day), [almanac, day]);
+
+export function AdviceCard({ day }: { day: Day }) {
+  const { phase, advice } = useMoon(day);
+  return (
+    <Card>
+      <View aria-live="polite" style={{ gap: 2 }}>
+        <Text variant="detail">{formatDay(day, 'long')}</Text>
+        <Text role="heading" variant="heading">{i18n._(phaseLabels[phase])}</Text>
+        <Text>{i18n._(moonAdvice[advice].text)}</Text>
+      </View>
+      <Suited day={day} by={{ advice }} />
+      <Text variant="detail">{t`Traditional practice`}</Text>
+    </Card>
+  );
+}
+
+function describeConstellation({ constellation, ingress }: Sky): string {
+  const name = i18n._(zodiacLabels[ingress?.from ?? constellation]);
+  if (!ingress) return t`Moon in ${name}`;
+  const [time, next] = [formatTime(ingress.time), i18n._(zodiacLabels[ingress.into])];
+  const kind = i18n._(partDayLabels[constellations[ingress.from]]);
+  const nextKind = i18n._(partDayLabels[constellations[ingress.into]]);
+  return t`Moon in ${name} (${kind}) until ${time}, then in ${next} (${nextKind})`;
+}
+
+export function PartCard(props: DayProps) {
+  const sky = useSky(props);
+  return (
+    <Card>
+      <View style={{ flexDirection: 'row', alignItems: 'center', gap: 12 }}>
+        <Tile {...partLooks[sky.part]} />
+        <View style={{ flex: 1 }}>
+          <Text role="heading" variant="heading">{i18n._(partDayLabels[sky.part])}</Text>
+          <Text variant="detail">{describeConstellation(sky)}</Text>
+        </View>
+      </View>
+      <Text>{i18n._(partAdvice[sky.part])}</Text>
+      <Suited day={props.day} by={{ part: sky.part }} />
+    </Card>
+  );
+}
+
+function horizonFacts(horizon: Sky['horizon']): Fact[] {
+  if (!horizon) return [];
+  const { rises, sets, allDay } = horizon;
+  if (allDay) {
+    const value = allDay === 'up' ? t`The moon stays up all day` : t`The moon stays below the horizon`;
+    return [{ wide: true, icon: 'moon', tone: 'water', label: t`No moonrise or moonset`, value }];
+  }
+  const times = (list: Time[]) => joinFacts(...list.map(formatTime)) || t`Not on this day`;
+  return [
+    { icon: 'moonrise', tone: 'water', label: t`Moonrise`, value: times(rises) },
+    { icon: 'moonset', tone: 'water', label: t`Moonset`, value: times(sets) },
+  ];
+}
+
+export function SkyCard({ day, almanac }: DayProps) {
+  const { illumination, isAscending, horizon } = useSky({ day, almanac });
+  const [exact] = useMemo(() => almanac.quartersBetween(day, day), [almanac, day]);
+  return (
+    <Card>
+      <Facts
+        facts={[
+          { icon: 'moon', tone: 'harvest', label: t`Lit at noon`, value: i18n.number(illumination, { style: 'percent' }) },
+          exact && { icon: 'snooze', tone: 'harvest', label: i18n._(quarterLabels[exact.quarter]), value: formatTime(exact.time) },
+          {
+            wide: true,
+            tone: 'leaf',
+            ...(isAscending
+              ? { icon: 'trendUp', label: t`Ascending moon`, value: t`Good for sowing, grafting and picking fruit` }
+              : { icon: 'trendDown', label: t`Descending moon`, value: t`Good for planting out, pruning and feeding the soil` }),
+          },
+          ...horizonFacts(horizon),
+        ]}
+      />
+      {!horizon && <Text variant="detail">{t`Set a location in Settings to see moonrise and moonset.`}</Text>}
+    </Card>
+  );
+}
