@@ -63,7 +63,11 @@ describe('with records', () => {
       '/tasks/new': 'Due date',
       '/feeding-round': 'No animal is fed at this time.',
       '/more': 'Moon calendar',
-      '/moon': 'Traditional practice',
+      '/moon': 'Phases this month',
+      '/encyclopedia?q=tomato': 'Solanum lycopersicum',
+      '/encyclopedia/plant/tomato': 'Can poison livestock',
+      '/encyclopedia/animal/goat': 'Normal temperature',
+      '/encyclopedia/sources': 'FAO EcoCrop',
       '/settings': 'Delete all data',
     }),
   )('%s renders', async (initialUrl, text) => {

@@ -1,7 +1,12 @@
 import type { Task } from './task';
 
 /** The record that a task stands for, opened from its row or its notification. */
-export function pageOf({ kind, refId, plantId, animalId }: Task): string {
+export function pageOf({
+  kind,
+  refId,
+  plantId,
+  animalId,
+}: Pick<Task, 'kind' | 'refId' | 'plantId' | 'animalId'>): string {
   if (kind === 'custom') return `/tasks/${refId}`;
   if (kind === 'heat' || kind === 'birth' || kind === 'hatch') return '/breeding';
   if (kind === 'feed') return `/feeding-round?time=${refId}`;

@@ -1,9 +1,11 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import type { ComponentType } from 'react';
 import type { Animal } from '@/core/records/animal';
 import type { Engine } from '@/engine/engine';
 import type { IconName } from '@/ui/icon-paths';
+import { entryPath } from '../shared/entry-link';
 import { FeedingTab, VetTab } from './care-tabs';
 import { FamilyTab } from './family-tab';
 import { HealthTab } from './health-tab';
@@ -26,4 +28,11 @@ export interface PageAction {
 }
 
 /** In the page's menu, after the forms of `herdActions`. */
-export const pageActions: PageAction[] = [];
+export const pageActions: PageAction[] = [
+  {
+    label: msg`Read in the encyclopedia`,
+    icon: 'book',
+    run: ({ species }) => router.push(entryPath('animal', species)),
+    applies: ({ species }) => species !== 'other',
+  },
+];

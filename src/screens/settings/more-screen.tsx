@@ -14,6 +14,11 @@ export const MoreScreen = () => (
         onPress={() => router.push('/moon')}
       />
       <Row
+        title={t`Encyclopedia`}
+        leading={<Tile icon="book" tone="harvest" />}
+        onPress={() => router.push('/encyclopedia')}
+      />
+      <Row
         title={t`My tasks`}
         leading={<Tile icon="task" tone="leaf" />}
         onPress={() => router.push('/tasks')}
