@@ -73,8 +73,8 @@ function horizonFacts(horizon: Sky['horizon']): Fact[] {
   }
   const times = (list: Time[]) => joinFacts(...list.map(formatTime)) || t`Not on this day`;
   return [
-    { icon: 'moonrise', tone: 'water', label: t`Moonrise`, value: times(rises) },
-    { icon: 'moonset', tone: 'water', label: t`Moonset`, value: times(sets) },
+    { icon: 'rise', tone: 'water', label: t`Moonrise`, value: times(rises) },
+    { icon: 'set', tone: 'water', label: t`Moonset`, value: times(sets) },
   ];
 }
 
