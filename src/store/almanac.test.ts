@@ -17,7 +17,7 @@ beforeAll(async () => {
     await plant('Unknown');
     await plant('Old', { speciesId: 'carrot', archivedOn: '2027-04-01' });
     const task = (title, more) =>
-      changes.save('customTask', { id: title, title, dueOn: '2027-04-17', ...more });
+      changes.save('customTask', { id: title.split(' ')[0], title, dueOn: '2027-04-17', ...more });
     await task('Pruning the hedge');
     await task('Thin', { plantId: 'Nantes' });
     await task('Mend the gate');
@@ -34,7 +34,7 @@ test('each advice lists the plants and tasks that it speaks of', async () => {
   expect(await suited({ advice: 'plant' }, 'Plant')).toEqual([['Boskoop', 'Roma'], []]);
   expect(await suited({ advice: 'prune' }, 'Prune')).toEqual([
     ['Boskoop', 'Nantes', 'Radish'],
-    ['custom Pruning the hedge'],
+    ['custom Pruning'],
   ]);
   expect(await suited({ advice: 'harvest' }, 'Harvest')).toEqual([[], ['harvest Roma']]);
   expect(await suited({ advice: 'rest' }, 'Rest')).toEqual([[], []]);

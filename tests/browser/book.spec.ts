@@ -62,10 +62,10 @@ test('Today loads neither encyclopedia nor almanac, and a page loads one languag
 test('a true full moon that the formula misses is full on Today and in the calendar', async ({
   page,
 }) => {
-  await setDay(page, 'FULLDAY');
+  await setDay(page, '2030-09-11');
   await page.goto('/');
   await press(page, /^Full moon/);
-  await expect(page.getByTestId('moon-day-FULLDAY')).toHaveAccessibleName(/Full moon · Harvest/);
+  await expect(page.getByTestId('moon-day-2030-09-11')).toHaveAccessibleName(/Full moon · Harvest/);
   await expect(shown(page, '100%')).toBeVisible();
 });
 

@@ -31,7 +31,11 @@ function EntryRow({ found: { kind, entry } }: { found: Found }) {
       title={entry.name}
       detail={kind === 'plant' ? entry.botanical : entry.scientific}
       leading={
-        kind === 'plant' ? <Tile {...plantLook(entry)} /> : <Tile icon={animalPicture(entry.id)} tone="harvest" />
+        kind === 'plant' ? (
+          <Tile {...plantLook(entry)} />
+        ) : (
+          <Tile icon={animalPicture(entry.id)} tone="harvest" />
+        )
       }
       onPress={() => router.push(entryPath(kind, entry.id))}
     />
@@ -66,7 +70,7 @@ export function EncyclopediaScreen() {
           router.setParams({ q: text || undefined });
         }}
       />
-      <Chips
+      <Chips<Found['kind'] | null>
         segmented
         label={t`Show`}
         value={kind}
@@ -95,7 +99,13 @@ export function EncyclopediaScreen() {
     <Screen
       list
       title={t`Encyclopedia`}
-      action={<IconButton icon="info" label={t`Sources`} onPress={() => router.push('/encyclopedia/sources')} />}
+      action={
+        <IconButton
+          icon="info"
+          label={t`Sources`}
+          onPress={() => router.push('/encyclopedia/sources')}
+        />
+      }
     >
       <List
         source={{ data: rows, error, retry }}
