@@ -1,0 +1,125 @@
+import { addDays, daysBetween, laterDay, type Day } from '../days';
+import type { PlantFacts, Range } from '../encyclopedia/entries';
+import { seasonIn, type Season } from './season';
+
+/** The ways to start a crop. */
+export const starts = ['startIndoors', 'sow', 'plantOut'] as const;
+export type Start = (typeof starts)[number];
+export type Stage = Start | 'harvest';
+
+/** Both ends included. */
+export interface Span {
+  from: Day;
+  to: Day;
+}
+export interface Window<Of extends Stage = Stage> extends Span {
+  stage: Of;
+}
+
+export type Crop = Pick<PlantFacts, 'life' | 'frost' | 'harvest' | 'weeks' | 'autumnWeeks'>;
+
+/** Hardy crops grow for this long after the first frost, and again this long before the last. */
+const SHOULDER_DAYS = 28;
+/** A figure this high is for a crop that stands through winter, and already counts it. */
+const WINTERED_DAYS = 180;
+/** A season without frost that is this long has no end. */
+const ALL_YEAR_DAYS = 350;
+
+const earlierDay = (a: Day, b: Day) => (a < b ? a : b);
+const weeksFrom = (day: Day, [low, high]: Range): Span => ({
+  from: addDays(day, low * 7),
+  to: addDays(day, high * 7),
+});
+export const overlaps = (a: Span, b: Span): boolean => a.from <= b.to && b.from <= a.to;
+
+/** The days that a seedling spends indoors. */
+function nurseryDays({ weeks }: Crop): number {
+  const { startIndoors, plantOut } = weeks ?? {};
+  return startIndoors && plantOut ? (plantOut[0] - startIndoors[0]) * 7 : 0;
+}
+
+/** Days to harvest for a crop started this way. Without a way, the encyclopedia's own figure. */
+export function daysToHarvest(crop: Crop, start?: Start | null): number | null {
+  if (!crop.harvest) return null;
+  const { days, from } = crop.harvest;
+  if (from === 'transplanting') return start && start !== 'plantOut' ? days + nurseryDays(crop) : days;
+  // Seedlings lose about half of their head start when they are moved.
+  return start === 'plantOut' ? days - Math.round(Math.min(nurseryDays(crop), days) / 2) : days;
+}
+
+const autumnStart = ({ weeks }: Crop): Start => (weeks?.plantOut && !weeks.sow ? 'plantOut' : 'sow');
+
+/** Counted from the frost dates. What frost kills must ripen before it comes. */
+function withFrost(crop: Crop, startsOn: Day, endsOn: Day): Window<Start>[] {
+  if (crop.frost === 'tender' && crop.life === 'perennial') return [];
+  const windows = starts.flatMap((stage) => {
+    const weeks = crop.weeks?.[stage];
+    return weeks ? [{ stage, ...weeksFrom(startsOn, weeks) }] : [];
+  });
+  if (crop.autumnWeeks) windows.push({ stage: autumnStart(crop), ...weeksFrom(endsOn, crop.autumnWeeks) });
+  if (crop.frost !== 'tender') return windows;
+  const ripening = windows
+    .map((it) => ({
+      ...it,
+      to: earlierDay(it.to, addDays(endsOn, -(daysToHarvest(crop, it.stage) ?? 0))),
+    }))
+    .filter((it) => it.from <= it.to);
+  return ripening.some((it) => it.stage !== 'startIndoors') ? ripening : [];
+}
+
+/** Nothing waits for a frost: a crop can start whenever it still ripens within the season. */
+function withoutFrost(crop: Crop, startsOn: Day, endsOn: Day): Window<Start>[] {
+  const length = daysBetween(startsOn, endsOn);
+  const stages = crop.weeks ? starts.filter((it) => crop.weeks?.[it]) : [autumnStart(crop)];
+  return stages.flatMap((stage) => {
+    const days = daysToHarvest(crop, stage) ?? length / 2;
+    const from = addDays(startsOn, stage === 'startIndoors' ? -nurseryDays(crop) : 0);
+    if (length >= ALL_YEAR_DAYS) return { stage, from, to: addDays(from, 365) };
+    const to = addDays(endsOn, -Math.round(days));
+    return from <= to ? { stage, from, to } : [];
+  });
+}
+
+function harvestOf(crop: Crop, window: Window<Start>, winter: Span | null): Window[] {
+  const days = daysToHarvest(crop, window.stage);
+  if (days === null || window.stage === 'startIndoors') return [];
+  const [from, to] = [addDays(window.from, days), addDays(window.to, days)];
+  const rests = winter && crop.weeks && days < WINTERED_DAYS && to > winter.from;
+  if (!rests) return [{ stage: 'harvest', from, to }];
+  if (from <= winter.from) return [{ stage: 'harvest', from, to: winter.from }];
+  const ripeOn = (sownOn: Day) =>
+    addDays(laterDay(winter.to, sownOn), days - Math.max(0, daysBetween(sownOn, winter.from)));
+  return [{ stage: 'harvest', from: ripeOn(window.from), to: ripeOn(window.to) }];
+}
+
+function windowsOfSeason(crop: Crop, season: Season, year: number): Window[] {
+  const { startsOn, endsOn } = seasonIn(season, year);
+  const rest = {
+    from: addDays(endsOn, SHOULDER_DAYS),
+    to: addDays(seasonIn(season, year + 1).startsOn, -SHOULDER_DAYS),
+  };
+  const winter = season.hasFrost && rest.from < rest.to ? rest : null;
+  const windows = (season.hasFrost ? withFrost : withoutFrost)(crop, startsOn, endsOn);
+  return [...windows, ...windows.flatMap((it) => harvestOf(crop, it, winter))];
+}
+
+/** A crop's windows that touch a span, earliest first. Those of one stage that meet are joined. */
+export function windowsOf(crop: Crop, season: Season, span: Span): Window[] {
+  const all: Window[] = [];
+  const lastYear = Number(span.to.slice(0, 4)) + 1;
+  for (let year = Number(span.from.slice(0, 4)) - 2; year <= lastYear; year++)
+    all.push(...windowsOfSeason(crop, season, year));
+  const joined: Window[] = [];
+  for (const window of all.sort((a, b) => (a.from < b.from ? -1 : 1))) {
+    const open = joined.find((it) => it.stage === window.stage && it.to >= window.from);
+    if (open) open.to = laterDay(open.to, window.to);
+    else joined.push({ ...window });
+  }
+  return joined.filter((it) => overlaps(it, span));
+}
+
+/** The ways in which a crop can be started within the seven days from today. */
+export const startsThisWeek = (crop: Crop, season: Season, today: Day) =>
+  windowsOf(crop, season, { from: today, to: addDays(today, 6) }).filter(
+    (it): it is Window<Start> => it.stage !== 'harvest',
+  );
