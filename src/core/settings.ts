@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { isTime } from './days';
+import { seasonSchema } from './garden/season';
 import { languages } from './languages';
 
 const on = v.optional(v.boolean(), true);
@@ -12,6 +13,7 @@ export const settingsSchema = v.object({
   language: v.optional(v.nullable(v.picklist(languages)), null),
   units: v.optional(v.picklist(['metric', 'imperial']), 'metric'),
   location: v.optional(v.nullable(v.object({ lat: within(90), lon: within(180) })), null),
+  season: v.optional(v.nullable(seasonSchema), null),
   reminderTime: v.optional(v.pipe(v.string(), v.check(isTime)), '07:00'),
   toggles: v.optional(
     v.object({ tasks: on, feeding: on, vet: on, vaccination: on, weather: on }),

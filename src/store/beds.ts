@@ -13,7 +13,12 @@ export const findBed = (db: Db, name: string) =>
     .executeTakeFirst();
 
 export const firstIndoorBed = (db: Db) =>
-  db.selectFrom('bed').select('name').where('cover', '=', 'indoors').orderBy('id').executeTakeFirst();
+  db
+    .selectFrom('bed')
+    .select('name')
+    .where('cover', '=', 'indoors')
+    .orderBy('id')
+    .executeTakeFirst();
 
 /** In natural order, each with the number of plants that grow there. */
 export const listBeds = (
@@ -25,7 +30,9 @@ export const listBeds = (
     .selectFrom('bed')
     .select(['id', 'name', 'cover', 'sortKey'])
     .select(
-      sql<number>`(select count(*) from plant where bedId = bed.id and archivedOn is null)`.as('plants'),
+      sql<number>`(select count(*) from plant where bedId = bed.id and archivedOn is null)`.as(
+        'plants',
+      ),
     )
     .where(query ? matches('nameKey', query) : sql<boolean>`true`)
     .where(beyond(['sortKey', 'id'], [after?.sortKey ?? '', after?.id ?? '']))

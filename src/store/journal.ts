@@ -63,7 +63,13 @@ const strands = {
     owners: { plant: 'task.plantId', animal: 'task.animalId' },
     text: 'title',
   },
-  production: { from: 'production it', owners: ofPlant, text: 'note', quantity: 'quantity', unit: 'unit' },
+  production: {
+    from: 'production it',
+    owners: ofPlant,
+    text: 'note',
+    quantity: 'quantity',
+    unit: 'unit',
+  },
   journalEntry: {
     from: 'journalEntry it',
     owners: { ...ofPlant, ...ofAnimal },
@@ -110,7 +116,9 @@ export async function listJournal(
     const details = (['type', 'text', 'quantity', 'unit', 'time', 'photo'] as const).map(
       (name) => `${strand[name] ?? null} as "${name}"`,
     );
-    const rest = after && beyond([date, sql.lit(place), 'it.id'], [after.date, after.place, after.refId], 'desc');
+    const rest =
+      after &&
+      beyond([date, sql.lit(place), 'it.id'], [after.date, after.place, after.refId], 'desc');
     return sql`select * from (
       select ${sql.lit(kind)} kind, it.id refId, ${date} date, ${sql.lit(place)} place, ${sql.raw(details.join(', '))}
       from ${sql.raw(strand.from)}

@@ -6,14 +6,14 @@ import { listOf } from './records';
 
 const taskDueOn = (kind: 'water' | 'plant') =>
   sql<Day | null>`(select dueOn from task where refId = plant.id and kind = ${kind})`;
-const dueDates = [taskDueOn('water').as('waterOn'), taskDueOn('plant').as('plannedOn')];
+const dueDates = [taskDueOn('water').as('waterOn'), taskDueOn('plant').as('plannedOn')] as const;
 
 export async function readPlant(db: Db, id: string) {
   const plant = await db
     .selectFrom('plant')
     .leftJoin('bed', 'bed.id', 'plant.bedId')
     .selectAll('plant')
-    .select(['bed.name as location', taskDueOn('water').as('waterOn'), taskDueOn('plant').as('plannedOn')])
+    .select(['bed.name as location', ...dueDates])
     .where('plant.id', '=', id)
     .executeTakeFirst();
   return plant ?? null;

@@ -25,6 +25,8 @@ interface ListProps<Item> {
   row: (item: Item) => ReactElement;
   /** A heading stands above each run of rows for which this is the same. */
   section?: (item: Item) => string;
+  /** Stands in place of the plain heading, given the first row of its run. */
+  heading?: (item: Item) => ReactNode;
   header?: ReactNode;
   footer?: ReactElement;
   /** What to do next when there are no rows. */
@@ -35,6 +37,7 @@ export function List<Item extends { id: string }>({
   source,
   row,
   section,
+  heading,
   header,
   footer,
   empty,
@@ -64,7 +67,7 @@ export function List<Item extends { id: string }>({
         const first = startsRun(data?.[index - 1]);
         return (
           <RowPlace value={{ first, last: startsRun(data?.[index + 1]) }}>
-            {first && section && <Heading>{section(item)}</Heading>}
+            {first && section && (heading?.(item) ?? <Heading>{section(item)}</Heading>)}
             {row(item)}
           </RowPlace>
         );

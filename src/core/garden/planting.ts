@@ -3,7 +3,11 @@ import type { PlantEntry } from '../encyclopedia/entries';
 import { daysToHarvest, type Crop, type Start } from './sowing';
 
 /** Null for what takes years, and while the planted date is still being typed. */
-export function harvestDate(crop: Crop | null | undefined, plantedOn?: Day | null, start?: Start | null) {
+export function harvestDate(
+  crop: Crop | null | undefined,
+  plantedOn?: Day | null,
+  start?: Start | null,
+) {
   const days = crop ? daysToHarvest(crop, start) : null;
   return days !== null && plantedOn && isDay(plantedOn) ? addDays(plantedOn, days) : null;
 }

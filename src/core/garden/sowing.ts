@@ -42,12 +42,14 @@ function nurseryDays({ weeks }: Crop): number {
 export function daysToHarvest(crop: Crop, start?: Start | null): number | null {
   if (!crop.harvest) return null;
   const { days, from } = crop.harvest;
-  if (from === 'transplanting') return start && start !== 'plantOut' ? days + nurseryDays(crop) : days;
+  if (from === 'transplanting')
+    return start && start !== 'plantOut' ? days + nurseryDays(crop) : days;
   // Seedlings lose about half of their head start when they are moved.
   return start === 'plantOut' ? days - Math.round(Math.min(nurseryDays(crop), days) / 2) : days;
 }
 
-const autumnStart = ({ weeks }: Crop): Start => (weeks?.plantOut && !weeks.sow ? 'plantOut' : 'sow');
+const autumnStart = ({ weeks }: Crop): Start =>
+  weeks?.plantOut && !weeks.sow ? 'plantOut' : 'sow';
 
 /** Counted from the frost dates. What frost kills must ripen before it comes. */
 function withFrost(crop: Crop, startsOn: Day, endsOn: Day): Window<Start>[] {
@@ -56,7 +58,8 @@ function withFrost(crop: Crop, startsOn: Day, endsOn: Day): Window<Start>[] {
     const weeks = crop.weeks?.[stage];
     return weeks ? [{ stage, ...weeksFrom(startsOn, weeks) }] : [];
   });
-  if (crop.autumnWeeks) windows.push({ stage: autumnStart(crop), ...weeksFrom(endsOn, crop.autumnWeeks) });
+  if (crop.autumnWeeks)
+    windows.push({ stage: autumnStart(crop), ...weeksFrom(endsOn, crop.autumnWeeks) });
   if (crop.frost !== 'tender') return windows;
   const ripening = windows
     .map((it) => ({

@@ -3,6 +3,7 @@ import { searchKey, sortKey } from '../text';
 import {
   choice,
   day,
+  flag,
   id,
   instant,
   link,
@@ -25,6 +26,8 @@ export const plant = defineKind({
     speciesId: optional(id),
     bedId: optional(link('bed')),
     plantedOn: day,
+    /** Entered for a day ahead, and not yet ticked off as sown or planted. */
+    planned: flag(),
     waterEveryDays: optional(whole(1, 60)),
     /** Null keeps the usual interval through winter; 0 is no watering then. */
     winterWaterEveryDays: optional(whole(0, 60)),

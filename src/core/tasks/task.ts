@@ -8,6 +8,7 @@ interface Traits {
 }
 
 export const taskTraits = {
+  plant: { toggle: 'tasks', canSnooze: true },
   water: { toggle: 'tasks', canSnooze: true },
   harvest: { toggle: 'tasks', canSnooze: true },
   feed: { toggle: 'feeding', canSnooze: false },

@@ -5,6 +5,7 @@ import type { Task, TaskKind } from './task';
 type Title = (name: string, count: number) => MessageDescriptor;
 
 const titles: Record<Exclude<TaskKind, 'custom'>, Title> = {
+  plant: (name) => msg`Sow or plant ${name}`,
   water: (name) => msg`Water ${name}`,
   harvest: (name) => msg`Harvest ${name}`,
   feed: (name, count) =>

@@ -70,17 +70,24 @@ export const addPlant = (engine: Engine, values: PlantValues): Promise<Undo> =>
   engine.writeUndoable((changes) => putPlant(changes, values));
 
 /** A second tap within the minute is the same watering. */
-const waterOnce = (engine: Engine, plantsOf: (changes: Changes) => Promise<string[]>): Promise<Undo> =>
+const waterOnce = (
+  engine: Engine,
+  plantsOf: (changes: Changes) => Promise<string[]>,
+): Promise<Undo> =>
   engine.write(async (changes) => {
     const plantIds = await plantsOf(changes);
     const repeats = await wateringsAt(changes.db, plantIds, changes.today, changes.time);
     const watered = new Set(repeats.map((it) => it.plantId));
-    const added = await logWatering(changes, plantIds.filter((id) => !watered.has(id)));
+    const added = await logWatering(
+      changes,
+      plantIds.filter((id) => !watered.has(id)),
+    );
     const ids = (added.length > 0 ? added : repeats).map((it) => it.id);
     return () => engine.write((later) => later.remove('watering', ids));
   });
 
-export const waterNow = (engine: Engine, plantId: string) => waterOnce(engine, async () => [plantId]);
+export const waterNow = (engine: Engine, plantId: string) =>
+  waterOnce(engine, async () => [plantId]);
 
 /** Null is the plants without a location. */
 export const waterBed = (engine: Engine, bedId: string | null) =>

@@ -16,7 +16,10 @@ export interface SeasonValues {
 export async function saveSeason(engine: Engine, values: SeasonValues): Promise<void> {
   const problems = (['startsOn', 'endsOn'] as const)
     .filter((field) => !isDay(values[field] ?? ''))
-    .map((field) => ({ field, message: values[field] ? msg`This is not a valid date.` : required }));
+    .map((field) => ({
+      field,
+      message: values[field] ? msg`This is not a valid date.` : required,
+    }));
   if (problems.length > 0) throw new Refusal(problems);
   const [starts, ends] = [dayOfYearOf(values.startsOn ?? ''), dayOfYearOf(values.endsOn ?? '')];
   if (starts === ends) refuse('endsOn', msg`Choose two different days.`);

@@ -3,6 +3,7 @@ import { snoozedTo, type TaskKind, type TaskRef } from '@/core/tasks/task';
 import { taskMembers, type TaskMember } from '@/store/tasks/queries';
 import type { Changes } from '../changes';
 import type { Engine, Undo } from '../engine';
+import { plantPlanned } from '../plants/planned';
 import { logWatering } from '../plants/watering';
 import { completeCustomTasks } from './custom';
 import { markTasks } from './marks';
@@ -15,6 +16,7 @@ const markDone: Completion = (changes, members) =>
 
 /** What a tick writes. A kind that is absent is closed by saving a form. */
 const completions: Partial<Record<TaskKind, Completion>> = {
+  plant: (changes, members) => plantPlanned(changes, refIds(members)),
   water: (changes, members) => logWatering(changes, refIds(members)),
   feed: markDone,
   dose: (changes, members) =>

@@ -16,6 +16,7 @@ import { useEngine } from '../shared/engine-context';
 import { useAction } from '../shared/use-action';
 
 const looks: Record<TaskKind, [IconName, Tone]> = {
+  plant: ['seed', 'leaf'],
   water: ['water', 'water'],
   harvest: ['harvest', 'leaf'],
   feed: ['feed', 'harvest'],

@@ -19,6 +19,7 @@ create table plant (
   id text primary key, name text not null, speciesId text, bedId text ${link('bed')},
   plantedOn text not null, waterEveryDays integer, winterWaterEveryDays integer, harvestOn text,
   soilType text, soilPhTarget real, soilNotes text, notes text, photo text, archivedOn text,
+  planned integer not null default 0,
   createdAt text not null, updatedAt text not null,
   sortKey text not null, searchKey text not null, notesKey text
 ) without rowid;

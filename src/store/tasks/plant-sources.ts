@@ -1,20 +1,31 @@
 import { watch } from '../derived/projection';
-import { plusDays, type TaskSource } from './source';
+import type { TaskSource } from './source';
+import { watchHemisphere, wateringDueOn } from './watering-due';
 
 const ofPlant = { ownerId: 'plant.id', refId: 'plant.id', plantId: 'plant.id' };
 
-const lastWateredOn = `coalesce(
-  (select max(date) from watering where plantId = plant.id), plant.plantedOn)`;
-
 export const plantSources: TaskSource[] = [
+  {
+    kind: 'plant',
+    ...ofPlant,
+    // What has been watered is in the ground.
+    from: `plant where planned and archivedOn is null
+      and not exists (select 1 from watering where plantId = plant.id)`,
+    dueOn: 'plant.plantedOn',
+    watches: [
+      watch('plant', 'id', ['plantedOn', 'planned', 'archivedOn']),
+      watch('watering', 'plantId', []),
+    ],
+  },
   {
     kind: 'water',
     ...ofPlant,
     from: 'plant where archivedOn is null',
-    dueOn: plusDays(lastWateredOn, 'plant.waterEveryDays'),
+    dueOn: wateringDueOn,
     watches: [
-      watch('plant', 'id', ['plantedOn', 'waterEveryDays', 'archivedOn']),
+      watch('plant', 'id', ['plantedOn', 'waterEveryDays', 'winterWaterEveryDays', 'archivedOn']),
       watch('watering', 'plantId', ['date']),
+      watchHemisphere,
     ],
   },
   {

@@ -11,7 +11,10 @@ const monthsIntoWinter = `(strftime('%m', day) + 12 -
   iif(${isSouthern}, ${WINTER_STARTS.south}, ${WINTER_STARTS.north})) % 12`;
 
 const after = (days: string) =>
-  plusDays(`coalesce((select max(date) from watering where plantId = plant.id), plant.plantedOn)`, days);
+  plusDays(
+    `coalesce((select max(date) from watering where plantId = plant.id), plant.plantedOn)`,
+    days,
+  );
 
 /**
  * The first day on which the interval of that day's season has passed. Each interval gives a day,
