@@ -31,6 +31,7 @@ async function build() {
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: '/index.html',
     clientsClaim: true,
+    importScripts: ['notification-click.js'],
     sourcemap: false,
   });
 }

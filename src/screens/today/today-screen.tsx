@@ -14,6 +14,7 @@ import { Text } from '@/ui/text';
 import { useToday } from '../shared/engine-context';
 import { useLive, usePaged } from '../shared/use-live';
 import { MoonCard } from './moon-card';
+import { ReminderBanner } from './reminder-banner';
 import { TaskRow } from './task-row';
 import { WithheldToday } from './withheld-today';
 
@@ -63,6 +64,7 @@ export function TodayScreen() {
         header={
           <>
             <Text variant="detail">{formatDay(today, 'long')}</Text>
+            <ReminderBanner hasTasks={Boolean(tasks?.length)} />
             <MoonCard today={today} />
             <WithheldToday today={today} />
             <Inline>
