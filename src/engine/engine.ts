@@ -2,20 +2,22 @@ import type { Day } from '@/core/days';
 import type { Settings } from '@/core/settings';
 import type { PhotoFolder } from '@/device/photos/port';
 import type { Device } from '@/device/port';
+import { noteChange } from '@/store/backup/state';
 import type { Db } from '@/store/connection';
-import { openStore } from '@/store/open';
 import { readSettings } from '@/store/settings';
 import { Changes } from './changes';
+import { OWN_FARM, photosOf } from './farm';
+import { openDatabase } from './open-database';
 
 /**
  * `write`: records or settings changed. `localState`: something stored that is no record did.
  * `day`: the local date or the time zone changed. `permission`: that to notify did.
+ * `damage`: a statement found the database file damaged.
  */
 export type EngineEvent =
-  'write' | 'localState' | 'day' | 'minute' | 'foreground' | 'language' | 'permission';
+  'write' | 'localState' | 'day' | 'minute' | 'foreground' | 'language' | 'permission' | 'damage';
 
-/** The user's real farm, and the only one that has reminders. */
-export const OWN_FARM = 'farm';
+export { OWN_FARM };
 
 export type Undo = () => Promise<void>;
 
@@ -42,9 +44,10 @@ export async function openEngine<OnDevice extends Device>(
   farm = OWN_FARM,
 ): Promise<Engine<OnDevice>> {
   const { clock } = device;
-  const db = await openStore(await device.sqlite.open(`${farm}.db`));
-  let settings = await readSettings(db);
   const listeners = new Set<(event: EngineEvent) => void>();
+  const opened = await openDatabase(device, farm, () => announce('damage'));
+  const { db } = opened;
+  let { settings } = opened;
   const today = () => clock.local(clock.now()).day;
 
   function announce(event: EngineEvent) {
@@ -59,11 +62,10 @@ export async function openEngine<OnDevice extends Device>(
   }
 
   async function write<Result>(work: (changes: Changes) => Promise<Result>) {
-    const [result, latest] = await db
-      .transaction()
-      .execute(
-        async (it) => [await work(new Changes(it, device)), await readSettings(it)] as const,
-      );
+    const [result, latest] = await db.transaction().execute(async (it) => {
+      await noteChange(it, today());
+      return [await work(new Changes(it, device)), await readSettings(it)] as const;
+    });
     if (JSON.stringify(latest) !== JSON.stringify(settings)) settings = latest;
     announce('write');
     return result;
@@ -82,7 +84,7 @@ export async function openEngine<OnDevice extends Device>(
     device,
     farm,
     db,
-    photos: device.photos.folder(`${farm}-photos`),
+    photos: photosOf(device, farm),
     settings: () => settings,
     today,
     write,

@@ -1,10 +1,32 @@
-import { compact, eraseTables } from '@/store/erase';
-import { OWN_FARM, type Engine } from './engine';
+import type { Device } from '@/device/port';
+import { compact } from '@/store/erase';
+import { startOver } from '@/store/schema';
+import type { Engine } from './engine';
+import { databaseOf, EXISTS_MARK, OWN_FARM, photosOf, type Farm } from './farm';
+import { listSafetyCopies } from './safety-copies';
 
+async function eraseCopies({ device, farm }: Pick<Farm, 'device' | 'farm'>) {
+  for (const { name } of await listSafetyCopies(device, farm)) await device.files.kept.remove(name);
+  await device.files.clearExports();
+}
+
+async function eraseTraces({ device, farm, photos }: Omit<Farm, 'db'>) {
+  for (const name of await photos.list()) await photos.remove(name);
+  if (farm === OWN_FARM) await device.notifications.clear();
+}
+
+/** The copies go first: once the app shows onboarding, nobody would think to delete again. */
 export async function eraseEverything(engine: Engine): Promise<void> {
-  await engine.write((changes) => eraseTables(changes.db));
-  if (engine.farm === OWN_FARM) await engine.device.notifications.clear();
-  for (const name of await engine.photos.list()) await engine.photos.remove(name);
-  await engine.device.files.clearExports();
-  await compact(engine.db);
+  await eraseCopies(engine);
+  await engine.write((changes) => startOver(changes.db));
+  await Promise.all([compact(engine.db), eraseTraces(engine)]);
+}
+
+/** The same for a closed database that cannot be read. */
+export async function eraseDamaged(device: Device): Promise<void> {
+  const farm = { device, farm: OWN_FARM, photos: photosOf(device, OWN_FARM) };
+  await eraseCopies(farm);
+  await eraseTraces(farm);
+  await device.sqlite.remove(databaseOf(OWN_FARM));
+  await device.files.kept.remove(EXISTS_MARK);
 }

@@ -24,10 +24,14 @@ function restoreFlags(rows: Record<string, unknown>[]) {
   }
 }
 
+/** In place of a query's parameters, it marks SQL of several statements. */
+const SCRIPT = Symbol();
+
 /** One connection behind a mutex. Inside a transaction use its own handle, or it waits on itself. */
 function createDriver(sqlite: SqlConnection): Driver {
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
+      if (parameters[0] === SCRIPT) return sqlite.script(sql).then(() => ({ rows: [] }));
       const values = parameters.map((it) => (typeof it === 'boolean' ? Number(it) : it));
       const { rows, changes } = await sqlite.run(sql, values as SqlValue[]);
       restoreFlags(rows);
@@ -75,4 +79,8 @@ export const connect = (sqlite: SqlConnection): Db =>
 
 export async function runAll(db: Db, statements: string[]): Promise<void> {
   for (const statement of statements) await db.executeQuery(CompiledQuery.raw(statement));
+}
+
+export async function runScript(db: Db, sql: string): Promise<void> {
+  await db.executeQuery(CompiledQuery.raw(sql, [SCRIPT]));
 }

@@ -1,18 +1,11 @@
-import { kindNames } from '@/core/records/registry';
+import { sql } from 'kysely';
 import { runAll, type Db } from './connection';
-import { buildDerived, dropDerived } from './derived/rebuild';
 
-/** Within a transaction. Deleted text is overwritten in the file, not only unlinked. */
-export async function eraseTables(db: Db): Promise<void> {
-  await runAll(db, ['pragma secure_delete = on']);
-  await dropDerived(db);
-  const tables = [...kindNames].reverse();
-  await runAll(
-    db,
-    [...tables, 'setting', 'localState'].map((table) => `delete from ${table}`),
-  );
-  await buildDerived(db);
-}
-
-/** Drops free pages, which can hold text that was deleted earlier. */
+/** Writes the file afresh without its free pages, which still hold the text that was deleted. */
 export const compact = (db: Db) => runAll(db, ['vacuum']);
+
+/** For an app that was killed between emptying its database and compacting it. */
+export async function finishErasing(db: Db): Promise<void> {
+  const { rows } = await sql<{ freelist_count: number }>`pragma freelist_count`.execute(db);
+  if (rows[0]?.freelist_count) await compact(db);
+}

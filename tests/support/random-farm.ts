@@ -34,7 +34,7 @@ function valueOf(name: string, field: Field): fc.Arbitrary<unknown> {
   );
 }
 
-const draftOf = (kind: KindName) =>
+export const draftOf = (kind: KindName) =>
   fc.record({
     ...Object.fromEntries(
       fieldsOf(kind).map(([name, field]) => [

@@ -37,3 +37,6 @@ export const exportAll = (engine: Engine, job = startJob()) =>
     `farm-garden-export-${engine.today()}.zip`,
     snapshot(engine.db, (db) => zipOf(everyCsv(db, job))),
   );
+
+export { exportCalendar } from './calendar';
+export { exportReadable } from './salvage';

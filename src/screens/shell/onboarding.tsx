@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { getLocales } from 'expo-localization';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import type { UnitSystem } from '@/core/settings';
 import { saveSettings } from '@/engine/records';
 import { useLanguage } from '@/i18n/language';
@@ -12,10 +12,13 @@ import { LanguageChoice } from '../shared/language-choice';
 import { LocationChoice, UnitsChoice } from '../shared/preferences';
 import { useAction } from '../shared/use-action';
 
+const FirstRestore = lazy(async () => ({ default: (await import('./recovery')).FirstRestore }));
+
 export function Onboarding() {
   const engine = useEngine();
   const run = useAction();
   const [isLastStep, setLastStep] = useState(false);
+  const [isRestoring, setRestoring] = useState(false);
   const language = useLanguage();
   const [units, setUnits] = useState<UnitSystem>(
     getLocales()[0].regionCode === 'US' ? 'imperial' : 'metric',
@@ -23,6 +26,13 @@ export function Onboarding() {
   const finish = () => saveSettings(engine, { language, units, onboarded: true });
   const allow = () => engine.device.notifications.askPermission().then(finish);
 
+  if (isRestoring) {
+    return (
+      <Suspense>
+        <FirstRestore onBack={() => setRestoring(false)} />
+      </Suspense>
+    );
+  }
   if (isLastStep) {
     return (
       <Screen
@@ -56,6 +66,12 @@ export function Onboarding() {
       <LanguageChoice />
       <UnitsChoice value={units} onChange={setUnits} />
       <LocationChoice />
+      <Button
+        tone="neutral"
+        icon="restore"
+        label={t`Restore a backup`}
+        onPress={() => setRestoring(true)}
+      />
     </Screen>
   );
 }
