@@ -68,6 +68,8 @@ describe('with records', () => {
       '/encyclopedia/plant/tomato': 'Can poison livestock',
       '/encyclopedia/animal/goat': 'Normal temperature',
       '/encyclopedia/sources': 'FAO EcoCrop',
+      '/backup': 'Back up now',
+      '/erase': 'Delete everything',
       '/settings': 'Delete all data',
     }),
   )('%s renders', async (initialUrl, text) => {

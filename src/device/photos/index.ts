@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { pick } from './picker';
+import { Platform } from 'react-native';
+import { pick, takePending } from './picker';
 import type { Photos } from './port';
 
 const temporary = {
@@ -11,6 +12,7 @@ const temporary = {
 
 export const photos: Photos = {
   pick: (source) => pick(source, temporary),
+  takePending: Platform.OS === 'android' ? () => takePending(temporary) : undefined,
   folder(folderName) {
     const directory = () => new Directory(Paths.document, folderName);
     const existing = (name: string) => {

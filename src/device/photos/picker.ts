@@ -51,3 +51,8 @@ export async function pick(
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
   return shrink(await ImagePicker.launchCameraAsync(options), temporary);
 }
+
+export async function takePending(temporary: Temporary): Promise<PickedPhoto> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? shrink(result, temporary) : 'cancelled';
+}

@@ -13,5 +13,7 @@ export type PickedPhoto = { jpeg: Uint8Array } | 'cancelled' | 'denied';
 export interface Photos {
   /** Cropped to a square, scaled down, and encoded afresh, which drops location data. */
   pick(source: 'camera' | 'library'): Promise<PickedPhoto>;
+  /** The photo that was picked while the system ended the app, once. Only Android does that. */
+  takePending?: () => Promise<PickedPhoto>;
   folder(name: string): PhotoFolder;
 }

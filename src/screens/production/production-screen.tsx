@@ -3,7 +3,6 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { productionLabels } from '@/core/records/production';
-import { exportProduction } from '@/engine/export';
 import { formatDay, formatQuantity, joinFacts } from '@/i18n/format';
 import { listProduction } from '@/store/production';
 import { IconButton } from '@/ui/button';
@@ -15,7 +14,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine } from '../shared/engine-context';
 import { productionLooks } from '../shared/production-look';
-import { useAction } from '../shared/use-action';
+import { useJob } from '../shared/use-job';
 import { usePaged, type Paged } from '../shared/use-live';
 import { Charts } from './charts';
 
@@ -43,7 +42,11 @@ const Entries = ({ header, entries }: { header: ReactNode; entries: Paged<Entry>
 
 export function ProductionScreen() {
   const engine = useEngine();
-  const run = useAction();
+  const { run, dialog } = useJob();
+  const exportCsv = () =>
+    run(t`Exporting`, async (job) =>
+      (await import('@/engine/export')).exportProduction(engine, job),
+    );
   const [charting, setCharting] = useState(false);
   const entries = usePaged(listProduction, null);
   const header = (
@@ -63,13 +66,7 @@ export function ProductionScreen() {
       root
       list
       title={t`Production`}
-      action={
-        <IconButton
-          icon="export"
-          label={t`Export CSV`}
-          onPress={() => run(() => exportProduction(engine))}
-        />
-      }
+      action={<IconButton icon="export" label={t`Export CSV`} onPress={exportCsv} />}
       add={{ label: t`Add entry`, onPress: () => router.push('/production/new') }}
     >
       {charting ? (
@@ -77,6 +74,7 @@ export function ProductionScreen() {
       ) : (
         <Entries header={header} entries={entries} />
       )}
+      {dialog}
     </Screen>
   );
 }

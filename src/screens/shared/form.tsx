@@ -14,6 +14,7 @@ import { ErrorText } from '@/ui/layout';
 import { confirm } from '@/ui/overlays';
 import { goBack, Screen } from '@/ui/screen';
 import { useEngine } from './engine-context';
+import { takeRecoveredValues } from './recovered-form';
 import { saveFailed, useAction } from './use-action';
 
 const RefusedContext = createContext(false);
@@ -52,6 +53,11 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
     finished.current = true;
     goBack();
   };
+
+  useEffect(() => {
+    const recovered = takeRecoveredValues();
+    if (recovered) form.reset(recovered as Values, { keepDefaultValues: true });
+  }, [form]);
 
   const { isDirty } = form.formState;
   useEffect(() => (isDirty ? askBeforeLeaving(t`Leave without saving?`) : undefined), [isDirty]);

@@ -1,5 +1,8 @@
 import { t } from '@lingui/core/macro';
+import { useLocalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useRef, useState, type ComponentProps } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { pickPhoto } from '@/engine/photo-recovery';
 import { addPhoto, releasePhoto } from '@/engine/photos';
 import { Button } from '@/ui/button';
 import { Tile } from '@/ui/icon';
@@ -25,6 +28,9 @@ export function PhotoTile({
 function PhotoInput({ value, onChange }: InputProps<string>) {
   const engine = useEngine();
   const run = useAction();
+  const pathname = usePathname();
+  const params = useLocalSearchParams();
+  const { getValues } = useFormContext();
   const added = useRef<string[]>([]);
   useEffect(() => {
     const names = added.current;
@@ -32,7 +38,7 @@ function PhotoInput({ value, onChange }: InputProps<string>) {
   }, []);
   const pick = (source: 'camera' | 'library') =>
     run(async () => {
-      const picked = await engine.device.photos.pick(source);
+      const picked = await pickPhoto(engine, source, { pathname, params, values: getValues() });
       if (picked === 'denied') toast(t`Camera access is off. You can save without a photo.`);
       if (typeof picked === 'string') return;
       const name = await addPhoto(engine, picked.jpeg);

@@ -5,6 +5,7 @@ import { device } from '@/device';
 import { Overlays } from '@/ui/overlays';
 import { useTheme } from '@/ui/theme';
 import { EngineProvider, useSettings } from '../shared/engine-context';
+import { FormRecovery } from '../shared/recovered-form';
 import { LanguageProvider, screenLayout } from './language';
 import { Onboarding } from './onboarding';
 import { Reminders } from './reminders';
@@ -31,6 +32,7 @@ export function RootLayout() {
       <LanguageProvider>
         <Routes />
         <Overlays />
+        <FormRecovery />
         <Reminders />
       </LanguageProvider>
     </EngineProvider>

@@ -13,6 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useToday } from '../shared/engine-context';
 import { useLive, usePaged } from '../shared/use-live';
+import { BackupMention } from './backup-mention';
 import { MoonCard } from './moon-card';
 import { ReminderBanner } from './reminder-banner';
 import { TaskRow } from './task-row';
@@ -86,6 +87,7 @@ export function TodayScreen() {
                 onPress={() => router.push('/production/new?type=crop')}
               />
             </Inline>
+            <BackupMention today={today} />
             {tasks?.every((task) => task.showOn > today) && (
               <Card>
                 <Text variant="heading">{t`No tasks today`}</Text>

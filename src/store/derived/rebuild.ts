@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { runAll, type Db } from '../connection';
+import { runScript, type Db } from '../connection';
 import { DERIVED_MARK, type Trigger } from './projection';
 import { projections } from './projections';
 
@@ -20,15 +20,12 @@ export async function dropDerived(db: Db): Promise<void> {
     select type, name from sqlite_schema
     where type = 'trigger' or (type = 'table' and instr(sql, ${DERIVED_MARK}))
     order by type desc`.execute(db);
-  await runAll(
-    db,
-    rows.map(({ type, name }) => `drop ${type} ${name}`),
-  );
+  await runScript(db, rows.map(({ type, name }) => `drop ${type} ${name};`).join(''));
 }
 
 export async function buildDerived(db: Db): Promise<void> {
   const statements = definition();
-  await runAll(db, statements);
+  await runScript(db, statements.join(';\n'));
   await db
     .replaceInto('localState')
     .values({ key: DEFINITION_KEY, value: statements.join(';') })

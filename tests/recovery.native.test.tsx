@@ -1,0 +1,40 @@
+import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { device } from '@/device';
+import { openEngine } from '@/engine/engine';
+import { pickPhoto } from '@/engine/photo-recovery';
+import { saveSettings } from '@/engine/records';
+
+jest.mock('@/device', () => ({ device: jest.requireActual('@/device/fake').fakeDevice() }));
+jest.mock('@/i18n/polyfills', () => ({}));
+
+const found = (text) => screen.findByText(text, {}, { timeout: 30_000 });
+
+test('a photo taken while Android ended the app comes back in its form, with what was typed', async () => {
+  const engine = await openEngine(device);
+  await saveSettings(engine, { onboarded: true });
+  const pending = [{ jpeg: new Uint8Array([9]) }];
+  device.photos.takePending = async () => pending.pop() ?? 'cancelled';
+  const cameraOpens = new Promise((opens) => (device.photos.pick = () => new Promise(opens)));
+  const values = { name: 'Basil', plantedOn: '2027-04-01' };
+  void pickPhoto(engine, 'camera', { pathname: '/plants/new', params: {}, values });
+  await cameraOpens;
+
+  renderRouter('src/app');
+  expect(await screen.findByDisplayValue('Basil', {}, { timeout: 30_000 })).toBeTruthy();
+  fireEvent.press(screen.getByText('Save'));
+  const saved = () => engine.db.selectFrom('plant').selectAll().executeTakeFirstOrThrow();
+  const { name, photo } = await waitFor(saved);
+  expect([name, ...(await engine.photos.read(photo))]).toEqual(['Basil', 9]);
+});
+
+test('a lost database leads to the recovery screen, and from there to a fresh start', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await device.sqlite.remove('farm.db');
+  renderRouter('src/app');
+  fireEvent.press(await found('Delete all data'));
+  expect(screen.getByText('Your records are damaged')).toBeTruthy();
+  fireEvent.changeText(screen.getByLabelText('Type DELETE'), 'Delete');
+  fireEvent.press(screen.getByText('Delete everything'));
+  fireEvent.press(await found('Restore a backup'));
+  expect(await found('Restore from a file')).toBeTruthy();
+});
