@@ -12,6 +12,10 @@ import { Platform } from 'react-native';
 import { runInBackground } from '../background';
 import { notifications } from '.';
 
+// Jest's preset has no stand-ins for these native halves.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   ...jest.requireActual('expo-background-task/build/BackgroundTask.types'),

@@ -1,16 +1,16 @@
 import { i18n } from '@lingui/core';
 import { fakeDevice } from '@/device/fake';
-import { activateLanguage } from '@/i18n/activate';
 import { openFarm, openTasks } from '../../../tests/support/farm';
 import { addGoats, addPlants, feedAll } from '../../../tests/support/reminders';
 import { holdEngine } from '../hold';
 import { saveSettings } from '../records';
 import { refreshWeather } from '../weather/refresh';
 import { keepRemindersCurrent } from '.';
-import { refreshInBackground, respondInBackground } from './background';
 
 // It reads the device's locale through a native module.
-jest.mock('@/i18n/activate', () => ({ activateLanguage: jest.fn() }));
+const activateLanguage = jest.fn();
+jest.doMock('@/i18n/activate', () => ({ activateLanguage }));
+const { refreshInBackground, respondInBackground } = jest.requireActual('./background');
 
 const location = { lat: 59.91, lon: 10.75 };
 
