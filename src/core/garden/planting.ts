@@ -1,6 +1,7 @@
 import { addDays, isDay, type Day } from '../days';
 import type { PlantEntry } from '../encyclopedia/entries';
-import { daysToHarvest, type Crop, type Start } from './sowing';
+import type { Season } from './season';
+import { daysToHarvest, windowsOf, type Crop, type Start } from './sowing';
 
 /** Null for what takes years, and while the planted date is still being typed. */
 export function harvestDate(
@@ -25,3 +26,14 @@ export const plantingOf = (entry: PlantEntry, plantedOn: Day, start?: Start | nu
   plantedOn,
   harvestOn: harvestDate(entry, plantedOn, start),
 });
+
+const MOST_REPEATS = 8;
+
+/** The days for repeat sowings. With a known season, only those on which the crop can be started. */
+export function repeatDays(entry: PlantEntry, plantedOn: Day, season: Season | null): Day[] {
+  const every = entry.repeatEveryDays;
+  if (!every || plantedOn >= '2200') return [];
+  return Array.from({ length: MOST_REPEATS }, (_, index) => addDays(plantedOn, (index + 1) * every)).filter(
+    (day) => !season || windowsOf(entry, season, { from: day, to: day }).some((it) => it.stage !== 'harvest'),
+  );
+}

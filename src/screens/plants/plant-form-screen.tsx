@@ -1,15 +1,27 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { daysBetween } from '@/core/days';
+import { addMonths, daysBetween, type Day } from '@/core/days';
+import type { PlantEntry } from '@/core/encyclopedia/entries';
+import { harvestDate, isPlantingDay, plantingOf } from '@/core/garden/planting';
+import { isSouthern, WINTER_MONTHS, WINTER_STARTS } from '@/core/garden/season';
+import { starts, type Start } from '@/core/garden/sowing';
 import { savePlant, type PlantValues } from '@/engine/plants/actions';
+import { formatDay } from '@/i18n/format';
 import { readPlant } from '@/store/plants';
-import { useToday } from '../shared/engine-context';
-import { ChoiceField, DateField, NumberField, optionsOf, TextField } from '../shared/fields';
+import { NumberInput } from '@/ui/input';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useSettings, useToday } from '../shared/engine-context';
+import { ChoiceField, DateField, Field, NumberField, optionsOf, TextField } from '../shared/fields';
 import { MoreFields, RecordForm } from '../shared/form';
 import { PhotoField } from '../shared/photo';
+import { useEncyclopedia } from '../shared/use-encyclopedia';
 import { useLive } from '../shared/use-live';
 import { Loaded } from '../shared/with-record';
+import { LocationFields } from './location-fields';
+import { RepeatSowingsField, SpeciesChoice } from './species-fields';
 import { soilLabels } from './wording';
 
 /** Without it, a plant entered long after planting would start out overdue. */
@@ -20,21 +32,43 @@ function LastWateredField() {
   return isOld ? <DateField name="lastWateredOn" label={t`Last watered`} /> : null;
 }
 
-const PlantForm = ({ initial }: { initial: PlantValues }) => (
+function WinterWateringField() {
+  const firstMonth = WINTER_STARTS[isSouthern(useSettings()) ? 'south' : 'north'];
+  const [from, to] = [firstMonth - 1, firstMonth + WINTER_MONTHS - 2].map((months) =>
+    formatDay(addMonths('2001-01-01', months), 'month'),
+  );
+  return (
+    <Field<number> name="winterWaterEveryDays" label={t`Interval in winter`}>
+      {(input) => (
+        <>
+          <NumberInput {...input} />
+          <Text variant="detail">
+            {t`Days between waterings from ${from} to ${to}. 0 is no watering; empty keeps the usual interval.`}
+          </Text>
+        </>
+      )}
+    </Field>
+  );
+}
+
+const PlantForm = ({ initial, start }: { initial: PlantValues; start: Start | null }) => (
   <RecordForm
     kind="plant"
     title={initial.id ? t`Edit plant` : t`New plant`}
-    initial={initial}
+    initial={{ cover: 'outdoors', ...initial }}
     save={savePlant}
     deletable={false}
   >
-    <TextField name="name" label={t`Name`} autoFocus={!initial.id} />
-    <TextField name="location" label={t`Location`} />
+    <TextField name="name" label={t`Name`} autoFocus={!initial.name} />
+    <SpeciesChoice start={start} />
+    <LocationFields />
     <NumberField name="waterEveryDays" label={t`Watering interval in days`} />
     <DateField name="plantedOn" label={t`Planted date`} />
     {!initial.id && <LastWateredField />}
+    {!initial.id && <RepeatSowingsField />}
     <DateField ahead name="harvestOn" label={t`Expected harvest date`} />
     <MoreFields>
+      <WinterWateringField />
       <ChoiceField
         name="soilType"
         label={t`Soil type`}
@@ -48,9 +82,47 @@ const PlantForm = ({ initial }: { initial: PlantValues }) => (
   </RecordForm>
 );
 
-export const NewPlantScreen = () => <PlantForm initial={{ plantedOn: useToday() }} />;
+interface WithEntryProps {
+  speciesId: string | null | undefined;
+  children: (entry: PlantEntry | undefined) => ReactNode;
+}
+
+/** Waits for the species, if there is one. The form still opens when the encyclopedia cannot. */
+function WithEntry({ speciesId, children }: WithEntryProps) {
+  const { data, error } = useEncyclopedia(Boolean(speciesId));
+  return speciesId && !data && !error ? <Screen title="" /> : children(data?.plants.get(speciesId ?? ''));
+}
+
+type Prefill = { speciesId?: string; plantedOn?: Day; start?: string; location?: string };
+
+export function NewPlantScreen() {
+  const { speciesId, location, ...params } = useLocalSearchParams<Prefill>();
+  const today = useToday();
+  const plantedOn = isPlantingDay(params.plantedOn) ? params.plantedOn : today;
+  const start = starts.find((it) => it === params.start) ?? null;
+  const place = { location, ...(start === 'startIndoors' && { cover: 'indoors' as const }) };
+  return (
+    <WithEntry speciesId={speciesId}>
+      {(entry) => (
+        <PlantForm start={start} initial={{ ...place, plantedOn, ...(entry && plantingOf(entry, plantedOn, start)) }} />
+      )}
+    </WithEntry>
+  );
+}
 
 export function EditPlantScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <Loaded live={useLive(readPlant, id)}>{(plant) => <PlantForm initial={plant} />}</Loaded>;
+  return (
+    <Loaded live={useLive(readPlant, id)}>
+      {(plant) => (
+        <WithEntry speciesId={plant.speciesId}>
+          {(entry) => {
+            // A harvest date that the species explains was never edited, and goes on following.
+            const start = [null, ...starts].find((it) => harvestDate(entry, plant.plantedOn, it) === plant.harvestOn);
+            return <PlantForm initial={plant} start={start ?? null} />;
+          }}
+        </WithEntry>
+      )}
+    </Loaded>
+  );
 }

@@ -1,120 +1,130 @@
-import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { convert, displayUnits } from '@/core/units';
+import { View } from 'react-native';
 import { deletePlant, waterNow } from '@/engine/plants/actions';
-import { saveRecord } from '@/engine/records';
-import { formatDay, formatNumber, formatQuantity, formatTime, joinFacts } from '@/i18n/format';
-import { listWaterings } from '@/store/logs';
-import { readPlant } from '@/store/plants';
+import { plantPlanned } from '@/engine/plants/planned';
+import { readPlant, type PlantDetail } from '@/store/plants';
 import { Button, IconButton } from '@/ui/button';
-import { Card, Inline } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { confirm } from '@/ui/overlays';
-import { Row } from '@/ui/row';
+import { Inline } from '@/ui/layout';
+import { Menu, type MenuItem } from '@/ui/menu';
+import { choose } from '@/ui/overlays';
 import { goBack, Screen } from '@/ui/screen';
+import { SectionHeader } from '@/ui/section-header';
 import { Text } from '@/ui/text';
-import { useEngine, useSettings, useToday } from '../shared/engine-context';
-import { PhotoTile } from '../shared/photo';
+import { useEngine, useToday } from '../shared/engine-context';
+import { EntryLink } from '../shared/entry-link';
+import { addNote, Journal } from '../shared/journal/journal';
+import { addTask, SubjectTasks } from '../shared/subject-tasks';
 import { useAction } from '../shared/use-action';
-import { useLive, usePaged } from '../shared/use-live';
+import { useLive } from '../shared/use-live';
 import { Loaded } from '../shared/with-record';
-import { harvestText, soilLabels } from './wording';
+import { PlantFacts } from './plant-facts';
+import { PlantTile } from './plant-tile';
 
-function PlantPage({ plant }: { plant: NonNullable<Awaited<ReturnType<typeof readPlant>>> }) {
-  const { id, name, archivedOn } = plant;
+function useArchive({ id, archivedOn }: PlantDetail) {
   const engine = useEngine();
   const today = useToday();
+  return () =>
+    engine.writeUndoable((changes) => changes.patch('plant', [id], { archivedOn: archivedOn ? null : today }));
+}
+
+function PlantMenu({ plant }: { plant: PlantDetail }) {
+  const { id, name, archivedOn } = plant;
+  const engine = useEngine();
   const run = useAction();
-  const { volume } = displayUnits[useSettings().units];
-  const planted = formatDay(plant.plantedOn);
-  const nextWatering = plant.waterOn && formatDay(plant.waterOn);
-  const ph = plant.soilPhTarget && formatNumber(plant.soilPhTarget);
-  const facts = [
-    joinFacts(plant.location, t`Planted ${planted}`),
-    !archivedOn && plant.harvestOn && harvestText(plant.harvestOn, today),
-    nextWatering && t`Next watering ${nextWatering}`,
-    joinFacts(
-      plant.soilType && i18n._(soilLabels[plant.soilType]),
-      ph ? t`pH ${ph}` : null,
-      plant.soilNotes,
-    ),
-    plant.notes,
-  ];
+  const archive = useArchive(plant);
   async function remove() {
-    if (
-      !(await confirm(
-        t`Delete ${name} with its waterings, tasks and photo? Its harvests stay under its name.`,
-        t`Delete plant`,
-      ))
-    )
-      return;
+    const answers = [...(archivedOn ? [] : [t`Archive instead`]), t`Delete plant`];
+    const answer = await choose(
+      t`Delete ${name} with its waterings, journal, tasks and photos? It also leaves the history of its location. Its harvests stay under its name.`,
+      answers,
+    );
+    if (answer === null) return;
+    if (answer < answers.length - 1) return archive();
     await deletePlant(engine, plant);
     goBack();
   }
+  const items: MenuItem[] = [
+    {
+      icon: 'water',
+      label: t`Log a watering with amount or date`,
+      onPress: () => router.push(`/waterings/new?plantId=${id}`),
+    },
+    addTask({ link: 'plantId', id }),
+    { icon: 'chart', label: t`Charts`, onPress: () => router.push(`/source-chart?kind=plant&id=${id}`) },
+    {
+      icon: 'archive',
+      label: archivedOn ? t`Restore` : t`Archive`,
+      onPress: () => run(archive, archivedOn ? undefined : t`Archived`),
+    },
+    { icon: 'delete', tone: 'alarm', label: t`Delete`, onPress: () => run(remove) },
+  ];
+  return <Menu title={name} items={items} />;
+}
+
+function MainActions({ plant }: { plant: PlantDetail }) {
+  const { id, name } = plant;
+  const engine = useEngine();
+  const run = useAction();
+  const restore = useArchive(plant);
+  if (plant.archivedOn) return <Button icon="archive" label={t`Restore`} onPress={() => run(restore)} />;
+  if (plant.plannedOn) {
+    const putIn = () => engine.writeUndoable((changes) => plantPlanned(changes, [id]));
+    return <Button primary icon="seed" label={t`Planted today`} onPress={() => run(putIn, t`Planted: ${name}`)} />;
+  }
+  return (
+    <Button
+      primary
+      tone="water"
+      icon="water"
+      label={t`Watered now`}
+      onPress={() => run(() => waterNow(engine, id), t`Watering logged`)}
+    />
+  );
+}
+
+function PlantPage({ plant }: { plant: PlantDetail }) {
+  const { id, name, bedId, location } = plant;
   return (
     <Screen
       list
-      title={name}
+      title=""
       action={
-        <IconButton icon="edit" label={t`Edit`} onPress={() => router.push(`/plants/${id}/edit`)} />
+        <>
+          <IconButton icon="edit" label={t`Edit`} onPress={() => router.push(`/plants/${id}/edit`)} />
+          <PlantMenu plant={plant} />
+        </>
       }
     >
-      <List
-        source={usePaged(listWaterings, id)}
-        section={() => t`Watering log`}
-        empty={t`No watering is logged yet.`}
-        row={(it) => (
-          <Row
-            title={formatDay(it.date)}
-            detail={joinFacts(
-              it.time && formatTime(it.time),
-              it.amountL !== null && formatQuantity(convert(it.amountL, 'L', volume), volume),
-            )}
-            onPress={() => router.push(`/waterings/${it.id}`)}
-          />
-        )}
+      <Journal
+        owner="plant"
+        id={id}
         header={
           <>
-            <Card>
-              <PhotoTile
-                photo={plant.photo}
-                icon="plant"
-                tone="leaf"
-                size={plant.photo ? 160 : 64}
-              />
-              {facts.map((fact, index) => (fact ? <Text key={index}>{fact}</Text> : null))}
-            </Card>
-            {!archivedOn && (
-              <Button
-                primary
-                tone="water"
-                icon="water"
-                label={t`Watered now`}
-                onPress={() => run(() => waterNow(engine, id), t`Watering logged`)}
-              />
-            )}
+            <View style={{ flexDirection: 'row', alignItems: 'center', gap: 14 }}>
+              <PlantTile plant={plant} size={plant.photo ? 112 : 64} />
+              <View style={{ flex: 1 }}>
+                <Text variant="title" role="heading" aria-level={1}>
+                  {name}
+                </Text>
+                {location ? <SectionHeader title={location} onPress={() => router.push(`/beds/${bedId}`)} /> : null}
+              </View>
+            </View>
             <Inline>
+              <MainActions plant={plant} />
               <Button
-                tone="water"
-                label={t`Log with amount or date`}
-                onPress={() => router.push(`/waterings/new?plantId=${id}`)}
-              />
-              <Button
+                icon="harvest"
+                tone="harvest"
                 label={t`Harvest`}
                 onPress={() => router.push(`/production/new?type=crop&plantId=${id}`)}
               />
-              <Button
-                tone="neutral"
-                label={archivedOn ? t`Restore` : t`Archive`}
-                onPress={() =>
-                  run(() =>
-                    saveRecord(engine, 'plant', { id, archivedOn: archivedOn ? null : today }),
-                  )
-                }
-              />
-              <Button tone="alarm" label={t`Delete`} onPress={() => run(remove)} />
             </Inline>
+            <PlantFacts plant={plant} />
+            <SubjectTasks link="plantId" id={id} />
+            <EntryLink speciesId={plant.speciesId} />
+            <View style={{ marginVertical: -8 }}>
+              <SectionHeader title={t`Journal`} action={addNote('plant', id)} />
+            </View>
           </>
         }
       />

@@ -1,51 +1,119 @@
 import { msg, t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import type { Draft } from '@/core/records/registry';
+import { joinMonths, splitMonths } from '@/core/tasks/repeat';
 import { saveCustomTask } from '@/engine/tasks/custom';
+import { formatDay } from '@/i18n/format';
+import { Chips } from '@/ui/chips';
+import { Stack } from '@/ui/layout';
+import { SwitchRow } from '@/ui/switch-row';
+import { Text } from '@/ui/text';
+import { ToggleChips } from '@/ui/toggle-chips';
 import { useToday } from '../shared/engine-context';
-import {
-  ChoiceField,
-  DateField,
-  NumberField,
-  optionsOf,
-  TextField,
-  TimeField,
-  YesNoField,
-} from '../shared/fields';
+import { ChoiceField, DateField, Field, NumberField, optionsOf, TextField, TimeField, YesNoField } from '../shared/fields';
 import { MoreFields, RecordForm } from '../shared/form';
 import { RecordField } from '../shared/record-picker';
 import { WithDraft } from '../shared/with-record';
 
+type Values = Draft<'customTask'>;
+
 const unitLabels = { day: msg`Days`, week: msg`Weeks`, month: msg`Months`, year: msg`Years` };
 const fromLabels = { due: msg`The due date`, done: msg`When it was done` };
+const links = ['plantId', 'bedId', 'animalId'] as const;
+
+function MonthsField() {
+  const options = Array.from({ length: 12 }, (_, index) => ({
+    value: index + 1,
+    label: formatDay(`2001-${String(index + 1).padStart(2, '0')}-01`, 'month'),
+  }));
+  return (
+    <Field<string> name="repeatMonths" label={t`Only in these months`}>
+      {({ label, value, onChange }) => (
+        <>
+          <ToggleChips
+            label={label}
+            options={options}
+            values={splitMonths(value ?? null)}
+            onChange={(months) => onChange(joinMonths(months))}
+          />
+          {!value && <Text variant="detail">{t`With none chosen, it repeats all year.`}</Text>}
+        </>
+      )}
+    </Field>
+  );
+}
+
+function RepeatFields() {
+  const { getValues, setValue } = useFormContext<Values>();
+  const [repeats, setRepeats] = useState(Boolean(getValues('repeatEvery')));
+  function toggle(isOn: boolean) {
+    setRepeats(isOn);
+    setValue('repeatEvery', isOn ? 1 : null, { shouldDirty: true });
+  }
+  return (
+    <>
+      <SwitchRow label={t({ message: 'Repeat', context: 'a task' })} value={repeats} onChange={toggle} />
+      {repeats && (
+        <>
+          <NumberField name="repeatEvery" label={t`Repeat every`} />
+          <ChoiceField name="repeatUnit" label={t`Counted in`} options={optionsOf(unitLabels)} />
+          <ChoiceField name="repeatFrom" label={t`Counted from`} options={optionsOf(fromLabels)} />
+          <MonthsField />
+        </>
+      )}
+    </>
+  );
+}
+
+/** A task is for one plant, location or animal, or for nothing. */
+function SubjectFields() {
+  const { getValues, setValue } = useFormContext<Values>();
+  const [link, setLink] = useState(links.find((it) => getValues(it)) ?? null);
+  const options = [
+    { value: null, label: t`Nothing` },
+    { value: 'plantId' as const, label: t`Plant` },
+    { value: 'bedId' as const, label: t`Location` },
+    { value: 'animalId' as const, label: t`Animal` },
+  ];
+  function choose(chosen: typeof link) {
+    setLink(chosen);
+    for (const other of links.filter((it) => it !== chosen && getValues(it)))
+      setValue(other, null, { shouldDirty: true });
+  }
+  return (
+    <>
+      <Stack gap={6}>
+        <Text variant="strong">{t`What is it for?`}</Text>
+        <Chips label={t`What is it for?`} options={options} value={link} onChange={choose} />
+      </Stack>
+      {link === 'plantId' && <RecordField name={link} label={t`Plant`} filter={{ kind: 'plant', gone: false }} />}
+      {link === 'bedId' && <RecordField name={link} label={t`Location`} filter={{ kind: 'bed' }} />}
+      {link === 'animalId' && <RecordField name={link} label={t`Animal`} filter={{ kind: 'animal', gone: false }} />}
+    </>
+  );
+}
 
 export function TaskFormScreen() {
-  const defaults = { dueOn: useToday(), repeatUnit: 'day', repeatFrom: 'due' } as const;
+  const { plantId, bedId, animalId } = useLocalSearchParams<Record<(typeof links)[number], string>>();
+  const defaults = { dueOn: useToday(), repeatUnit: 'week', repeatFrom: 'due' } as const;
   return (
     <WithDraft kind="customTask">
       {(stored) => (
         <RecordForm
           kind="customTask"
           title={t`Task`}
-          initial={{ ...defaults, ...stored }}
+          initial={{ ...defaults, plantId, bedId, animalId, ...stored }}
           save={saveCustomTask}
         >
           <TextField name="title" label={t`Title`} autoFocus={!stored.id} />
           <DateField ahead name="dueOn" label={t`Due date`} />
           {stored.done && <YesNoField name="done" label={t`Done`} />}
+          <SubjectFields />
+          <RepeatFields />
           <MoreFields>
             <TimeField name="time" label={t`Time`} />
-            <NumberField name="repeatEvery" label={t`Repeat every`} />
-            <ChoiceField name="repeatUnit" label={t`Counted in`} options={optionsOf(unitLabels)} />
-            <ChoiceField
-              name="repeatFrom"
-              label={t`Counted from`}
-              options={optionsOf(fromLabels)}
-            />
-            <RecordField name="plantId" label={t`Plant`} filter={{ kind: 'plant', gone: false }} />
-            <RecordField
-              name="animalId"
-              label={t`Animal`}
-              filter={{ kind: 'animal', gone: false }}
-            />
             <TextField multiline name="notes" label={t`Notes`} />
           </MoreFields>
         </RecordForm>

@@ -1,0 +1,1 @@
+export { AnimalJournalScreen as default } from '@/screens/journal/animal-journal-screen';

@@ -1,0 +1,1 @@
+export { BedFormScreen as default } from '@/screens/plants/bed-form-screen';

@@ -1,0 +1,1 @@
+export { BedScreen as default } from '@/screens/plants/bed-screen';

@@ -1,0 +1,1 @@
+export { NoteFormScreen as default } from '@/screens/journal/note-form-screen';

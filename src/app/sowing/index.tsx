@@ -1,0 +1,1 @@
+export { SowingScreen as default } from '@/screens/sowing/sowing-screen';

@@ -1,0 +1,1 @@
+export { TaskDoneFormScreen as default } from '@/screens/journal/task-done-form-screen';

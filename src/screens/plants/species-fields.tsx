@@ -1,0 +1,62 @@
+import { t } from '@lingui/core/macro';
+import { useEffect, useRef } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { isDay, type Day } from '@/core/days';
+import type { PlantEntry } from '@/core/encyclopedia/entries';
+import { harvestDate, repeatDays, speciesDefaults } from '@/core/garden/planting';
+import type { Start } from '@/core/garden/sowing';
+import type { PlantValues } from '@/engine/plants/actions';
+import { formatDay } from '@/i18n/format';
+import { ToggleChips } from '@/ui/toggle-chips';
+import { useSettings } from '../shared/engine-context';
+import { Field } from '../shared/fields';
+import { SpeciesField } from '../shared/species-field';
+import { usePlantEntry } from '../shared/use-encyclopedia';
+
+/** A species fills what is empty or came from the species before, and leaves what the user typed. */
+export function SpeciesChoice({ start }: { start: Start | null }) {
+  const { getValues, setValue } = useFormContext<PlantValues>();
+  const { speciesId, plantedOn } = useWatch<PlantValues>();
+  const entry = usePlantEntry(speciesId);
+
+  const expected = harvestDate(entry, plantedOn, start);
+  const followed = useRef(expected);
+  useEffect(() => {
+    const follows = (getValues('harvestOn') ?? null) === followed.current;
+    if (follows && expected !== followed.current) setValue('harvestOn', expected);
+    followed.current = expected;
+  }, [expected, getValues, setValue]);
+
+  function fillFrom(chosen: PlantEntry | null) {
+    if (!chosen) return;
+    const [before, after] = [entry && speciesDefaults(entry), speciesDefaults(chosen)];
+    for (const name of ['name', 'waterEveryDays', 'soilPhTarget'] as const) {
+      const value = getValues(name);
+      if (!value || value === before?.[name]) setValue(name, after[name]);
+    }
+  }
+  return <SpeciesField onChoose={fillFrom} />;
+}
+
+/** For crops that are sown little and often. */
+export function RepeatSowingsField() {
+  const { setValue } = useFormContext<PlantValues>();
+  const { speciesId, plantedOn } = useWatch<PlantValues>();
+  const entry = usePlantEntry(speciesId);
+  const { season } = useSettings();
+  useEffect(() => setValue('sowAgainOn', undefined), [speciesId, plantedOn, setValue]);
+  const days = entry && plantedOn && isDay(plantedOn) ? repeatDays(entry, plantedOn, season) : [];
+  if (days.length === 0) return null;
+  return (
+    <Field<Day[]> name="sowAgainOn" label={t`Sow again`}>
+      {({ label, value, onChange }) => (
+        <ToggleChips
+          label={label}
+          options={days.map((day) => ({ value: day, label: formatDay(day, 'short') }))}
+          values={value ?? []}
+          onChange={onChange}
+        />
+      )}
+    </Field>
+  );
+}

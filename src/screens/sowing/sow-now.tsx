@@ -1,0 +1,122 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { addDays, laterDay, type Day } from '@/core/days';
+import type { PlantEntry } from '@/core/encyclopedia/entries';
+import { plantingOf } from '@/core/garden/planting';
+import { starts, startsThisWeek, type Start, type Window } from '@/core/garden/sowing';
+import { addPlant } from '@/engine/plants/actions';
+import { formatDay, joinFacts } from '@/i18n/format';
+import { firstIndoorBed } from '@/store/beds';
+import { IconButton } from '@/ui/button';
+import { Tile } from '@/ui/icon';
+import { List } from '@/ui/list';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useEngine, useToday } from '../shared/engine-context';
+import { plantLook } from '../shared/plant-look';
+import { useAction } from '../shared/use-action';
+import { useAlmanac } from '../shared/use-almanac';
+import { useLive } from '../shared/use-live';
+import { stages } from './stages';
+import type { ViewProps } from './view-props';
+
+const MOON_DAYS_SHOWN = 2;
+const DOUBLE_TAP_MS = 1000;
+let lastAdded = { key: '', at: -Infinity };
+
+/** Adding is quicker than a finger, so a double tap would otherwise plant two. */
+function isSecondTap(key: string): boolean {
+  const before = lastAdded;
+  lastAdded = { key, at: performance.now() };
+  return before.key === key && lastAdded.at - before.at < DOUBLE_TAP_MS;
+}
+
+interface CropRowProps {
+  crop: PlantEntry;
+  window: Window<Start>;
+  /** Where seedlings go, so that no frost alert names them. */
+  indoors: string;
+}
+
+function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
+  const engine = useEngine();
+  const today = useToday();
+  const run = useAction();
+  const { name } = crop;
+  const firstOn = laterDay(from, today);
+  const almanac = useAlmanac().data;
+  const moonDays = useMemo(
+    () => almanac?.favourableDays(crop.part, firstOn, MOON_DAYS_SHOWN).filter((day) => day <= to) ?? [],
+    [almanac, crop.part, firstOn, to],
+  );
+  const place = stage === 'startIndoors' ? { location: indoors, cover: 'indoors' as const } : null;
+
+  function addOn(day: Day) {
+    const date = formatDay(day, 'short');
+    const add = () => addPlant(engine, { ...plantingOf(crop, day, stage), ...place });
+    return {
+      label: day === today ? t`Plant today: ${name}` : t`Plan for ${date}: ${name}`,
+      onPress: () =>
+        isSecondTap(crop.id + day) || run(add, day === today ? t`Planted: ${name}` : t`Planned for ${date}: ${name}`),
+    };
+  }
+  const date = formatDay(from > today ? from : to, 'short');
+  const dates = joinFacts(...moonDays.map((day) => formatDay(day, 'short')));
+  const isAllYear = to > addDays(today, 300);
+  const span = from > today ? t`From ${date}` : isAllYear ? t`All year` : t`Until ${date}`;
+  const moonOn = moonDays.find((day) => day > firstOn);
+  const params = { speciesId: crop.id, start: stage, plantedOn: firstOn, ...(place && { location: indoors }) };
+  return (
+    <Row
+      title={name}
+      detail={[span, dates && t`Moon: ${dates}`].filter(Boolean).join('\n')}
+      leading={<Tile {...plantLook(crop)} />}
+      onPress={() => router.push({ pathname: '/plants/new', params })}
+    >
+      {moonOn && <IconButton icon="moon" {...addOn(moonOn)} />}
+      <IconButton ringed icon="add" {...addOn(firstOn)} />
+    </Row>
+  );
+}
+
+export function SowNow({ season, crops, isSearch, header }: ViewProps) {
+  const today = useToday();
+  const indoors = useLive(firstIndoorBed).data?.name ?? t`Indoors`;
+  const data = useMemo(
+    () =>
+      crops.data
+        ?.flatMap((crop) =>
+          startsThisWeek(crop, season, today).map((window) => ({
+            id: `${crop.id}/${window.stage}/${window.from}`,
+            crop,
+            window,
+          })),
+        )
+        .sort((a, b) => starts.indexOf(a.window.stage) - starts.indexOf(b.window.stage)),
+    [crops.data, season, today],
+  );
+  return (
+    <List
+      source={{ ...crops, data }}
+      section={(it) => i18n._(stages[it.window.stage].label)}
+      row={({ crop, window }) => <CropRow {...{ crop, window, indoors }} />}
+      empty={
+        isSearch
+          ? t`Nothing by that name is sown this week. The whole year shows when it is.`
+          : t`Nothing to sow this week. The whole year shows what comes next.`
+      }
+      header={
+        <>
+          {header}
+          {data?.length ? (
+            <Text variant="detail">
+              {t`Plus adds a crop at once, and its name lets you choose a location and repeat sowings. The moon plans it for a day that tradition favours.`}
+            </Text>
+          ) : null}
+        </>
+      }
+    />
+  );
+}
