@@ -11,6 +11,7 @@ const dayStyles = {
   weekday: { weekday: 'short' },
   initial: { weekday: 'narrow' },
   month: { month: 'short' },
+  monthInitial: { month: 'narrow' },
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

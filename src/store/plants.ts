@@ -19,6 +19,8 @@ export async function readPlant(db: Db, id: string) {
   return plant ?? null;
 }
 
+export type PlantDetail = NonNullable<Awaited<ReturnType<typeof readPlant>>>;
+
 export interface PlantRow {
   id: string;
   name: string;

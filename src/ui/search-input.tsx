@@ -5,7 +5,12 @@ import { Icon } from './icon';
 import { useInputStyle, type InputProps } from './input';
 import { RADIUS, TARGET, useTheme } from './theme';
 
-export function SearchInput({ label, placeholder = label, value, onChange }: InputProps<string> & { placeholder?: string }) {
+export function SearchInput({
+  label,
+  placeholder = label,
+  value,
+  onChange,
+}: InputProps<string> & { placeholder?: string }) {
   const { neutral, muted } = useTheme();
   const field = { backgroundColor: neutral.tint, borderWidth: 0, borderRadius: RADIUS };
   const edge = { position: 'absolute', width: TARGET, alignItems: 'center' } as const;

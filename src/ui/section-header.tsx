@@ -40,6 +40,18 @@ export function SectionHeader({ title, onPress, action }: SectionHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
-  part: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', paddingHorizontal: 2 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  part: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 2,
+  },
 });

@@ -14,7 +14,11 @@ interface ToggleChipsProps<Value> {
 export function ToggleChips<Value>({ label, options, values, onChange }: ToggleChipsProps<Value>) {
   const { leaf, card, line, ink } = useTheme();
   return (
-    <View role="group" aria-label={label} style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 8 }}>
+    <View
+      role="group"
+      aria-label={label}
+      style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 8 }}
+    >
       {options.map(({ value, label }) => {
         const isOn = values.includes(value);
         return (
@@ -22,7 +26,9 @@ export function ToggleChips<Value>({ label, options, values, onChange }: ToggleC
             key={String(value)}
             role="checkbox"
             aria-checked={isOn}
-            onPress={() => onChange(isOn ? values.filter((it) => it !== value) : [...values, value])}
+            onPress={() =>
+              onChange(isOn ? values.filter((it) => it !== value) : [...values, value])
+            }
             style={{
               minHeight: TARGET,
               minWidth: 72,

@@ -1,7 +1,13 @@
-import { addDays, isDay, type Day } from '../days';
+import * as v from 'valibot';
+import { addDays, type Day } from '../days';
 import type { PlantEntry } from '../encyclopedia/entries';
+import { day as dayField } from '../records/field';
 import type { Season } from './season';
 import { daysToHarvest, windowsOf, type Crop, type Start } from './sowing';
+
+/** A date field holds all sorts of things while a year is being typed. */
+export const isPlantingDay = (day: Day | null | undefined): day is Day =>
+  v.is(dayField.schema, day);
 
 /** Null for what takes years, and while the planted date is still being typed. */
 export function harvestDate(
@@ -10,7 +16,7 @@ export function harvestDate(
   start?: Start | null,
 ) {
   const days = crop ? daysToHarvest(crop, start) : null;
-  return days !== null && plantedOn && isDay(plantedOn) ? addDays(plantedOn, days) : null;
+  return days !== null && isPlantingDay(plantedOn) ? addDays(plantedOn, days) : null;
 }
 
 /** What choosing a species fills in, apart from the harvest date. */
@@ -32,8 +38,12 @@ const MOST_REPEATS = 8;
 /** The days for repeat sowings. With a known season, only those on which the crop can be started. */
 export function repeatDays(entry: PlantEntry, plantedOn: Day, season: Season | null): Day[] {
   const every = entry.repeatEveryDays;
-  if (!every || plantedOn >= '2200') return [];
-  return Array.from({ length: MOST_REPEATS }, (_, index) => addDays(plantedOn, (index + 1) * every)).filter(
-    (day) => !season || windowsOf(entry, season, { from: day, to: day }).some((it) => it.stage !== 'harvest'),
+  if (!every) return [];
+  return Array.from({ length: MOST_REPEATS }, (_, index) =>
+    addDays(plantedOn, (index + 1) * every),
+  ).filter(
+    (day) =>
+      !season ||
+      windowsOf(entry, season, { from: day, to: day }).some((it) => it.stage !== 'harvest'),
   );
 }

@@ -13,9 +13,8 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { animalPicture } from '../shared/animal-picture';
 import { entryPath } from '../shared/entry-link';
-import { plantLook } from '../shared/plant-look';
+import { groupLabels, plantLook } from '../shared/plant-look';
 import { useEncyclopedia } from '../shared/use-encyclopedia';
-import { groupLabels } from './wording';
 
 const groups = Object.keys(groupLabels) as PlantGroup[];
 

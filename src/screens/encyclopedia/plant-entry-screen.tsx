@@ -7,11 +7,19 @@ import { Facts } from '@/ui/facts';
 import { Card, Inline } from '@/ui/layout';
 import { Badge } from '@/ui/row';
 import { useSettings, useToday } from '../shared/engine-context';
-import { partDayLabels, partLooks, plantLook } from '../shared/plant-look';
+import { groupLabels, partDayLabels, partLooks, plantLook } from '../shared/plant-look';
 import { useAlmanac } from '../shared/use-almanac';
 import { Ailment, EntryPage, Prose, Section, WithEntry } from './entry-page';
 import {
-  formatHarvest, formatInterval, formatLength, formatRange, formatWeeks, frostLabels, groupLabels, lifeLabels, problemLabels, sunLabels,
+  formatHarvest,
+  formatInterval,
+  formatLength,
+  formatRange,
+  formatWeeks,
+  frostLabels,
+  lifeLabels,
+  problemLabels,
+  sunLabels,
 } from './wording';
 
 function Glance({ plant }: { plant: PlantEntry }) {
@@ -21,13 +29,44 @@ function Glance({ plant }: { plant: PlantEntry }) {
     <Card>
       <Facts
         facts={[
-          { icon: 'sunny', tone: 'harvest', label: t({ message: 'Light', context: 'sunlight' }), value: i18n._(sunLabels[plant.sun]) },
-          { icon: 'frost', tone: 'water', label: t`Frost`, value: i18n._(frostLabels[plant.frost]) },
-          !!waterEveryDays && { icon: 'water', tone: 'water', label: t`Watering`, value: formatInterval(waterEveryDays) },
+          {
+            icon: 'sunny',
+            tone: 'harvest',
+            label: t({ message: 'Light', context: 'sunlight' }),
+            value: i18n._(sunLabels[plant.sun]),
+          },
+          {
+            icon: 'frost',
+            tone: 'water',
+            label: t`Frost`,
+            value: i18n._(frostLabels[plant.frost]),
+          },
+          !!waterEveryDays && {
+            icon: 'water',
+            tone: 'water',
+            label: t`Watering`,
+            value: formatInterval(waterEveryDays),
+          },
           { icon: 'ph', tone: 'plum', label: t`Soil pH`, value: formatRange(plant.soilPh, 1) },
-          !!spacingCm && { icon: 'ruler', tone: 'leaf', label: t`Spacing`, value: formatLength(spacingCm, units) },
-          !!depthCm && { icon: 'depth', tone: 'leaf', label: t`Depth`, value: formatLength(depthCm, units) },
-          harvest && { wide: true, icon: 'harvest', tone: 'harvest', label: t`First harvest`, value: formatHarvest(harvest) },
+          !!spacingCm && {
+            icon: 'ruler',
+            tone: 'leaf',
+            label: t`Spacing`,
+            value: formatLength(spacingCm, units),
+          },
+          !!depthCm && {
+            icon: 'depth',
+            tone: 'leaf',
+            label: t`Depth`,
+            value: formatLength(depthCm, units),
+          },
+          harvest && {
+            wide: true,
+            icon: 'harvest',
+            tone: 'harvest',
+            label: t`First harvest`,
+            value: formatHarvest(harvest),
+          },
         ]}
       />
     </Card>
@@ -43,11 +82,28 @@ function Timing({ plant }: { plant: PlantEntry }) {
     <Card>
       <Facts
         facts={[
-          weeks.startIndoors && { ...step, label: t`Start indoors`, value: formatWeeks(weeks.startIndoors, 'last') },
+          weeks.startIndoors && {
+            ...step,
+            label: t`Start indoors`,
+            value: formatWeeks(weeks.startIndoors, 'last'),
+          },
           weeks.sow && { ...step, label: t`Sow outdoors`, value: formatWeeks(weeks.sow, 'last') },
-          weeks.plantOut && { ...step, label: t`Plant out`, value: formatWeeks(weeks.plantOut, 'last') },
-          autumnWeeks && { ...step, label: t`Sow or plant in autumn`, value: formatWeeks(autumnWeeks, 'first') },
-          !!repeatEveryDays && { ...step, icon: 'repeat', label: t`Sow again`, value: formatInterval(repeatEveryDays) },
+          weeks.plantOut && {
+            ...step,
+            label: t`Plant out`,
+            value: formatWeeks(weeks.plantOut, 'last'),
+          },
+          autumnWeeks && {
+            ...step,
+            label: t`Sow or plant in autumn`,
+            value: formatWeeks(autumnWeeks, 'first'),
+          },
+          !!repeatEveryDays && {
+            ...step,
+            icon: 'repeat',
+            label: t`Sow again`,
+            value: formatInterval(repeatEveryDays),
+          },
           moonDays && {
             ...step,
             icon: 'moon',
@@ -76,7 +132,9 @@ function PlantPage({ book, plant }: { book: Encyclopedia; plant: PlantEntry }) {
         <Badge tone="neutral" label={i18n._(lifeLabels[plant.life])} />
       </Inline>
       <Glance plant={plant} />
-      {plant.toxic ? <Banner icon="alert" tone="alarm" title={t`Can poison livestock`} detail={plant.toxic} /> : null}
+      {plant.toxic ? (
+        <Banner icon="alert" tone="alarm" title={t`Can poison livestock`} detail={plant.toxic} />
+      ) : null}
       <Section icon="leaf" title={t`Care`}>
         <Prose>{plant.care}</Prose>
       </Section>
@@ -91,7 +149,13 @@ function PlantPage({ book, plant }: { book: Encyclopedia; plant: PlantEntry }) {
         {plant.problems
           .flatMap((id) => book.problems.get(id) ?? [])
           .map(({ id, name, kind, signs, remedy }) => (
-            <Ailment key={id} name={name} kind={i18n._(problemLabels[kind])} signs={signs} response={{ label: t`Remedy`, text: remedy, tone: 'leaf' }} />
+            <Ailment
+              key={id}
+              name={name}
+              kind={i18n._(problemLabels[kind])}
+              signs={signs}
+              response={{ label: t`Remedy`, text: remedy, tone: 'leaf' }}
+            />
           ))}
       </Section>
     </EntryPage>

@@ -4,16 +4,6 @@ import type { PlantFacts, Range } from '@/core/encyclopedia/entries';
 import type { UnitSystem } from '@/core/settings';
 import { temperatureIn } from '@/i18n/weather-units';
 
-export const groupLabels = {
-  vegetable: msg`Vegetables`,
-  herb: msg`Herbs`,
-  fruit: msg({ message: 'Fruit', context: 'group of crops' }),
-  nut: msg`Nuts`,
-  grain: msg`Grains`,
-  fodder: msg`Fodder crops`,
-  greenManure: msg`Green manures`,
-};
-
 export const lifeLabels = {
   annual: msg({ message: 'Annual', context: 'plant' }),
   biennial: msg({ message: 'Biennial', context: 'plant' }),
@@ -85,9 +75,21 @@ export function formatWeeks([low, high]: Range, frost: 'last' | 'first'): string
   const range = formatRange(low < 0 ? [Math.abs(high), most] : [low, most]);
   if (low < 0)
     return frost === 'last'
-      ? plural(most, { one: `${range} week before the last frost`, other: `${range} weeks before the last frost` })
-      : plural(most, { one: `${range} week before the first frost`, other: `${range} weeks before the first frost` });
+      ? plural(most, {
+          one: `${range} week before the last frost`,
+          other: `${range} weeks before the last frost`,
+        })
+      : plural(most, {
+          one: `${range} week before the first frost`,
+          other: `${range} weeks before the first frost`,
+        });
   return frost === 'last'
-    ? plural(most, { one: `${range} week after the last frost`, other: `${range} weeks after the last frost` })
-    : plural(most, { one: `${range} week after the first frost`, other: `${range} weeks after the first frost` });
+    ? plural(most, {
+        one: `${range} week after the last frost`,
+        other: `${range} weeks after the last frost`,
+      })
+    : plural(most, {
+        one: `${range} week after the first frost`,
+        other: `${range} weeks after the first frost`,
+      });
 }

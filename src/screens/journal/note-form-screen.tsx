@@ -12,7 +12,11 @@ export function NoteFormScreen() {
   return (
     <WithDraft kind="journalEntry">
       {(stored) => (
-        <RecordForm kind="journalEntry" title={t`Note`} initial={{ plantId, animalId, date, ...stored }}>
+        <RecordForm
+          kind="journalEntry"
+          title={t`Note`}
+          initial={{ plantId, animalId, date, ...stored }}
+        >
           <TextField multiline name="notes" label={t`Note`} autoFocus={!stored.id} />
           <PhotoField size={280} />
           <DateField name="date" label={t`Date`} />

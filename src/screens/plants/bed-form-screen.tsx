@@ -8,7 +8,13 @@ import { coverLabels } from './wording';
 export const BedFormScreen = () => (
   <WithDraft kind="bed">
     {(stored) => (
-      <RecordForm kind="bed" title={t`Location`} initial={{ cover: 'outdoors', ...stored }} save={saveBed} deletable={false}>
+      <RecordForm
+        kind="bed"
+        title={t`Location`}
+        initial={{ cover: 'outdoors', ...stored }}
+        save={saveBed}
+        deletable={false}
+      >
         <TextField name="name" label={t`Name`} autoFocus={!stored.id} />
         <ChoiceField name="cover" label={t`Where is it?`} options={optionsOf(coverLabels)} />
       </RecordForm>

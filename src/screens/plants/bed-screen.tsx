@@ -26,7 +26,8 @@ import { coverLabels, plannedText } from './wording';
 function YearRow({ plant }: { plant: BedYearRow }) {
   const { speciesId, plantedOn, archivedOn } = plant;
   const family = useFacts(speciesId !== null).data?.plants.get(speciesId ?? '')?.family;
-  const written = (day: string) => formatDay(day, day.startsWith(String(plant.year)) ? 'short' : 'date');
+  const written = (day: string) =>
+    formatDay(day, day.startsWith(String(plant.year)) ? 'short' : 'date');
   const [from, to] = [written(plantedOn), archivedOn && written(archivedOn)];
   const standing = plantedOn > useToday() ? plannedText(plantedOn) : t`Since ${from}`;
   return (
@@ -94,5 +95,7 @@ function BedPage({ bed: { id, name, cover } }: { bed: Bed }) {
 
 export function BedScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <Loaded live={useLive(getRecord<'bed'>, 'bed', id)}>{(bed) => <BedPage bed={bed} />}</Loaded>;
+  return (
+    <Loaded live={useLive(getRecord<'bed'>, 'bed', id)}>{(bed) => <BedPage bed={bed} />}</Loaded>
+  );
 }

@@ -12,7 +12,11 @@ import { coverLabels, coverLooks, plantsText } from './wording';
 
 export function BedsScreen() {
   return (
-    <Screen list title={t`Locations`} add={{ label: t`Add location`, onPress: () => router.push('/beds/new') }}>
+    <Screen
+      list
+      title={t`Locations`}
+      add={{ label: t`Add location`, onPress: () => router.push('/beds/new') }}
+    >
       <List
         source={usePaged(listBeds, {})}
         empty={t`Name your beds, greenhouses and fields, and each remembers what grew there.`}

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
-import { isDay } from '@/core/days';
 import { plantNamed } from '@/core/encyclopedia/search';
+import { isPlantingDay } from '@/core/garden/planting';
 import { earlierOfFamily } from '@/core/garden/rotation';
 import { fold } from '@/core/text';
 import type { PlantValues } from '@/engine/plants/actions';
@@ -22,16 +22,21 @@ async function suggestBeds(db: Db, typed: string) {
   const matching = await listBeds(db, { query: typed });
   const chosen = matching.find((it) => fold(it.name) === fold(typed));
   const beds = (chosen ? await listBeds(db, {}) : matching).slice(0, SUGGESTIONS);
-  return { names: beds.map((it) => it.name), chosen: chosen?.name, isNew: fold(typed) !== '' && !chosen };
+  return {
+    names: beds.map((it) => it.name),
+    chosen: chosen?.name,
+    isNew: fold(typed) !== '' && !chosen,
+  };
 }
 
 function RotationNote() {
   const { id, name, speciesId, location, plantedOn } = useWatch<PlantValues>();
-  const day = plantedOn && isDay(plantedOn) ? plantedOn : '1900-01-01';
+  const day = isPlantingDay(plantedOn) ? plantedOn : '1900-01-01';
   const others = useLive(plantingsBefore, location ?? '', day, id ?? '').data ?? [];
   const book = useEncyclopedia(others.length > 0).data;
   const entryOf = (plant: { name?: string | null; speciesId?: string | null }) =>
-    book && (plant.speciesId ? book.plants.get(plant.speciesId) : plantNamed(book, plant.name ?? ''));
+    book &&
+    (plant.speciesId ? book.plants.get(plant.speciesId) : plantNamed(book, plant.name ?? ''));
   const family = entryOf({ name, speciesId })?.family;
   const earlier = family && earlierOfFamily(family, day, others, entryOf);
   if (!earlier) return null;
@@ -66,7 +71,9 @@ export function LocationFields() {
           </>
         )}
       </Field>
-      {isNew && <ChoiceField name="cover" label={t`Where is it?`} options={optionsOf(coverLabels)} />}
+      {isNew && (
+        <ChoiceField name="cover" label={t`Where is it?`} options={optionsOf(coverLabels)} />
+      )}
       <RotationNote />
     </>
   );

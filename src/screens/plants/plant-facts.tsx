@@ -45,9 +45,19 @@ export function PlantFacts({ plant }: { plant: PlantDetail }) {
               label: harvestText(harvestOn, today),
               value: formatDay(harvestOn),
             },
-          archivedOn !== null && { icon: 'archive', tone: 'neutral', label: t`Archived`, value: formatDay(archivedOn) },
+          archivedOn !== null && {
+            icon: 'archive',
+            tone: 'neutral',
+            label: t`Archived`,
+            value: formatDay(archivedOn),
+          },
           totals !== undefined &&
-            totals.length > 0 && { icon: 'chart', tone: 'harvest', label: t`Total yield`, value: joinFacts(...totals) },
+            totals.length > 0 && {
+              icon: 'chart',
+              tone: 'harvest',
+              label: t`Total yield`,
+              value: joinFacts(...totals),
+            },
           soil !== '' && { icon: 'ph', tone: 'plum', label: t`Soil`, value: soil },
         ]}
       />

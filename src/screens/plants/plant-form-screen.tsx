@@ -90,7 +90,11 @@ interface WithEntryProps {
 /** Waits for the species, if there is one. The form still opens when the encyclopedia cannot. */
 function WithEntry({ speciesId, children }: WithEntryProps) {
   const { data, error } = useEncyclopedia(Boolean(speciesId));
-  return speciesId && !data && !error ? <Screen title="" /> : children(data?.plants.get(speciesId ?? ''));
+  return speciesId && !data && !error ? (
+    <Screen title="" />
+  ) : (
+    children(data?.plants.get(speciesId ?? ''))
+  );
 }
 
 type Prefill = { speciesId?: string; plantedOn?: Day; start?: string; location?: string };
@@ -104,7 +108,10 @@ export function NewPlantScreen() {
   return (
     <WithEntry speciesId={speciesId}>
       {(entry) => (
-        <PlantForm start={start} initial={{ ...place, plantedOn, ...(entry && plantingOf(entry, plantedOn, start)) }} />
+        <PlantForm
+          start={start}
+          initial={{ ...place, plantedOn, ...(entry && plantingOf(entry, plantedOn, start)) }}
+        />
       )}
     </WithEntry>
   );
@@ -118,7 +125,9 @@ export function EditPlantScreen() {
         <WithEntry speciesId={plant.speciesId}>
           {(entry) => {
             // A harvest date that the species explains was never edited, and goes on following.
-            const start = [null, ...starts].find((it) => harvestDate(entry, plant.plantedOn, it) === plant.harvestOn);
+            const start = [null, ...starts].find(
+              (it) => harvestDate(entry, plant.plantedOn, it) === plant.harvestOn,
+            );
             return <PlantForm initial={plant} start={start ?? null} />;
           }}
         </WithEntry>

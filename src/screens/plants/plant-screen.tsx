@@ -25,7 +25,9 @@ function useArchive({ id, archivedOn }: PlantDetail) {
   const engine = useEngine();
   const today = useToday();
   return () =>
-    engine.writeUndoable((changes) => changes.patch('plant', [id], { archivedOn: archivedOn ? null : today }));
+    engine.writeUndoable((changes) =>
+      changes.patch('plant', [id], { archivedOn: archivedOn ? null : today }),
+    );
 }
 
 function PlantMenu({ plant }: { plant: PlantDetail }) {
@@ -51,7 +53,12 @@ function PlantMenu({ plant }: { plant: PlantDetail }) {
       onPress: () => router.push(`/waterings/new?plantId=${id}`),
     },
     addTask({ link: 'plantId', id }),
-    { icon: 'chart', label: t`Charts`, onPress: () => router.push(`/source-chart?kind=plant&id=${id}`) },
+    {
+      icon: 'chart',
+      label: t`Charts`,
+      onPress: () =>
+        router.push({ pathname: '/source-chart', params: { kind: 'plant', id, name } }),
+    },
     {
       icon: 'archive',
       label: archivedOn ? t`Restore` : t`Archive`,
@@ -67,10 +74,18 @@ function MainActions({ plant }: { plant: PlantDetail }) {
   const engine = useEngine();
   const run = useAction();
   const restore = useArchive(plant);
-  if (plant.archivedOn) return <Button icon="archive" label={t`Restore`} onPress={() => run(restore)} />;
+  if (plant.archivedOn)
+    return <Button icon="archive" label={t`Restore`} onPress={() => run(restore)} />;
   if (plant.plannedOn) {
     const putIn = () => engine.writeUndoable((changes) => plantPlanned(changes, [id]));
-    return <Button primary icon="seed" label={t`Planted today`} onPress={() => run(putIn, t`Planted: ${name}`)} />;
+    return (
+      <Button
+        primary
+        icon="seed"
+        label={t`Planted today`}
+        onPress={() => run(putIn, t`Planted: ${name}`)}
+      />
+    );
   }
   return (
     <Button
@@ -91,7 +106,11 @@ function PlantPage({ plant }: { plant: PlantDetail }) {
       title=""
       action={
         <>
-          <IconButton icon="edit" label={t`Edit`} onPress={() => router.push(`/plants/${id}/edit`)} />
+          <IconButton
+            icon="edit"
+            label={t`Edit`}
+            onPress={() => router.push(`/plants/${id}/edit`)}
+          />
           <PlantMenu plant={plant} />
         </>
       }
@@ -107,7 +126,9 @@ function PlantPage({ plant }: { plant: PlantDetail }) {
                 <Text variant="title" role="heading" aria-level={1}>
                   {name}
                 </Text>
-                {location ? <SectionHeader title={location} onPress={() => router.push(`/beds/${bedId}`)} /> : null}
+                {location ? (
+                  <SectionHeader title={location} onPress={() => router.push(`/beds/${bedId}`)} />
+                ) : null}
               </View>
             </View>
             <Inline>

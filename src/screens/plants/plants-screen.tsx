@@ -76,7 +76,12 @@ export function PlantsScreen() {
   const isRanked = typeof first?.lead === 'number';
   const count = gone ? archived : growing;
   return (
-    <Screen root list title={t`Plants`} add={{ label: t`Add plant`, onPress: () => router.push('/plants/new') }}>
+    <Screen
+      root
+      list
+      title={t`Plants`}
+      add={{ label: t`Add plant`, onPress: () => router.push('/plants/new') }}
+    >
       <List
         source={plants}
         empty={query ? t`Nothing matches.` : t`No plants yet. Add your first one below.`}
@@ -87,7 +92,11 @@ export function PlantsScreen() {
           <>
             <SearchInput
               label={t`Search plants`}
-              placeholder={count > 1 ? plural(count, { one: 'Search # plant', other: 'Search # plants' }) : undefined}
+              placeholder={
+                count > 1
+                  ? plural(count, { one: 'Search # plant', other: 'Search # plants' })
+                  : undefined
+              }
               value={query}
               onChange={setQuery}
             />

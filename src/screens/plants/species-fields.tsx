@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useEffect, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { isDay, type Day } from '@/core/days';
+import type { Day } from '@/core/days';
 import type { PlantEntry } from '@/core/encyclopedia/entries';
-import { harvestDate, repeatDays, speciesDefaults } from '@/core/garden/planting';
+import { harvestDate, isPlantingDay, repeatDays, speciesDefaults } from '@/core/garden/planting';
 import type { Start } from '@/core/garden/sowing';
 import type { PlantValues } from '@/engine/plants/actions';
 import { formatDay } from '@/i18n/format';
@@ -45,7 +45,7 @@ export function RepeatSowingsField() {
   const entry = usePlantEntry(speciesId);
   const { season } = useSettings();
   useEffect(() => setValue('sowAgainOn', undefined), [speciesId, plantedOn, setValue]);
-  const days = entry && plantedOn && isDay(plantedOn) ? repeatDays(entry, plantedOn, season) : [];
+  const days = entry && isPlantingDay(plantedOn) ? repeatDays(entry, plantedOn, season) : [];
   if (days.length === 0) return null;
   return (
     <Field<Day[]> name="sowAgainOn" label={t`Sow again`}>

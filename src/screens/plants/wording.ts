@@ -43,7 +43,10 @@ export function wateringBadge(waterOn: Day, today: Day): { label: string; tone: 
   if (days < 0) return { label: formatDue(waterOn, today), tone: 'alarm' };
   if (days <= 1) return { label: days === 0 ? t`Water today` : t`Water tomorrow`, tone: 'water' };
   const day = formatDay(waterOn, days < 7 ? 'weekday' : 'short');
-  return { label: t({ message: `Water ${day}`, context: 'on a weekday or date' }), tone: 'neutral' };
+  return {
+    label: t({ message: `Water ${day}`, context: 'on a weekday or date' }),
+    tone: 'neutral',
+  };
 }
 
 export const plantsText = (count: number) => plural(count, { one: '# plant', other: '# plants' });

@@ -14,6 +14,11 @@ export const MoreScreen = () => (
         onPress={() => router.push('/moon')}
       />
       <Row
+        title={t`Sowing calendar`}
+        leading={<Tile icon="seed" tone="water" />}
+        onPress={() => router.push('/sowing')}
+      />
+      <Row
         title={t`Encyclopedia`}
         leading={<Tile icon="book" tone="harvest" />}
         onPress={() => router.push('/encyclopedia')}

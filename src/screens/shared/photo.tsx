@@ -25,7 +25,7 @@ export function PhotoTile({
   return <Tile {...tile} uri={shown?.photo === photo ? shown?.uri : null} />;
 }
 
-function PhotoInput({ value, onChange }: InputProps<string>) {
+function PhotoInput({ value, onChange, size }: InputProps<string> & { size: number }) {
   const engine = useEngine();
   const run = useAction();
   const pathname = usePathname();
@@ -47,7 +47,7 @@ function PhotoInput({ value, onChange }: InputProps<string>) {
     });
   return (
     <Inline>
-      {value ? <PhotoTile photo={value} icon="plant" tone="neutral" size={72} /> : null}
+      {value ? <PhotoTile photo={value} icon="plant" tone="neutral" size={size} /> : null}
       <Button label={t`Take photo`} onPress={() => pick('camera')} />
       <Button label={t`Choose photo`} onPress={() => pick('library')} />
       {value ? (
@@ -57,8 +57,8 @@ function PhotoInput({ value, onChange }: InputProps<string>) {
   );
 }
 
-export const PhotoField = () => (
+export const PhotoField = ({ size = 72 }: { size?: number }) => (
   <Field<string> name="photo" label={t`Photo`}>
-    {(input) => <PhotoInput {...input} />}
+    {(input) => <PhotoInput {...input} size={size} />}
   </Field>
 );

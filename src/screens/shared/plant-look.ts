@@ -15,6 +15,16 @@ export const partLooks: Record<PlantPart, Look> = {
   fruit: { icon: 'fruit', tone: 'alarm' },
 };
 
+export const groupLabels = {
+  vegetable: msg`Vegetables`,
+  herb: msg`Herbs`,
+  fruit: msg({ message: 'Fruit', context: 'group of crops' }),
+  nut: msg`Nuts`,
+  grain: msg`Grains`,
+  fodder: msg`Fodder crops`,
+  greenManure: msg`Green manures`,
+};
+
 export const partDayLabels = {
   root: msg`Root day`,
   leaf: msg`Leaf day`,

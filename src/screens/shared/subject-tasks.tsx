@@ -10,7 +10,10 @@ import { Row, RowPlace } from '@/ui/row';
 import { useToday } from './engine-context';
 import { useLive } from './use-live';
 
-export function repeatText({ repeatEvery: count, repeatUnit }: Pick<CustomTask, 'repeatEvery' | 'repeatUnit'>) {
+export function repeatText({
+  repeatEvery: count,
+  repeatUnit,
+}: Pick<CustomTask, 'repeatEvery' | 'repeatUnit'>) {
   if (count === null) return null;
   return {
     day: plural(count, { one: 'Every day', other: 'Every # days' }),

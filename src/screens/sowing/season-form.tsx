@@ -34,14 +34,27 @@ export function SeasonForm({ onSaved }: { onSaved?: () => void }) {
     }
   }
   return (
-    <Screen title={t`Your growing season`} footer={<Button primary label={t`Save`} onPress={() => run(submit)} />}>
+    <Screen
+      title={t`Your growing season`}
+      footer={<Button primary label={t`Save`} onPress={() => run(submit)} />}
+    >
       <Text>{t`The sowing calendar counts from these dates. A rough guess will do, and the year does not matter.`}</Text>
       <FormProvider {...form}>
         <YesNoField name="hasFrost" label={t`Does your garden get frost?`} />
-        <DateField ahead name="startsOn" label={hasFrost ? t`Usual last frost in spring` : t`The season starts`} />
-        <DateField ahead name="endsOn" label={hasFrost ? t`Usual first frost in autumn` : t`The season ends`} />
+        <DateField
+          ahead
+          name="startsOn"
+          label={hasFrost ? t`Usual last frost in spring` : t`The season starts`}
+        />
+        <DateField
+          ahead
+          name="endsOn"
+          label={hasFrost ? t`Usual first frost in autumn` : t`The season ends`}
+        />
       </FormProvider>
-      {!hasFrost && <Text variant="detail">{t`If you grow all year, choose 1 January and 31 December.`}</Text>}
+      {!hasFrost && (
+        <Text variant="detail">{t`If you grow all year, choose 1 January and 31 December.`}</Text>
+      )}
     </Screen>
   );
 }

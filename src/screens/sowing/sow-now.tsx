@@ -48,7 +48,8 @@ function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
   const firstOn = laterDay(from, today);
   const almanac = useAlmanac().data;
   const moonDays = useMemo(
-    () => almanac?.favourableDays(crop.part, firstOn, MOON_DAYS_SHOWN).filter((day) => day <= to) ?? [],
+    () =>
+      almanac?.favourableDays(crop.part, firstOn, MOON_DAYS_SHOWN).filter((day) => day <= to) ?? [],
     [almanac, crop.part, firstOn, to],
   );
   const place = stage === 'startIndoors' ? { location: indoors, cover: 'indoors' as const } : null;
@@ -59,7 +60,8 @@ function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
     return {
       label: day === today ? t`Plant today: ${name}` : t`Plan for ${date}: ${name}`,
       onPress: () =>
-        isSecondTap(crop.id + day) || run(add, day === today ? t`Planted: ${name}` : t`Planned for ${date}: ${name}`),
+        isSecondTap(crop.id + day) ||
+        run(add, day === today ? t`Planted: ${name}` : t`Planned for ${date}: ${name}`),
     };
   }
   const date = formatDay(from > today ? from : to, 'short');
@@ -67,7 +69,12 @@ function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
   const isAllYear = to > addDays(today, 300);
   const span = from > today ? t`From ${date}` : isAllYear ? t`All year` : t`Until ${date}`;
   const moonOn = moonDays.find((day) => day > firstOn);
-  const params = { speciesId: crop.id, start: stage, plantedOn: firstOn, ...(place && { location: indoors }) };
+  const params = {
+    speciesId: crop.id,
+    start: stage,
+    plantedOn: firstOn,
+    ...(place && { location: indoors }),
+  };
   return (
     <Row
       title={name}

@@ -33,8 +33,16 @@ function Calendar({ season }: { season: Season }) {
     <Screen
       list
       title={t`Sowing calendar`}
-      overline={season.hasFrost ? t`No frost from ${from} to ${to}` : t`Season from ${from} to ${to}`}
-      action={<IconButton icon="edit" label={t`Your growing season`} onPress={() => router.push('/sowing/season')} />}
+      overline={
+        season.hasFrost ? t`No frost from ${from} to ${to}` : t`Season from ${from} to ${to}`
+      }
+      action={
+        <IconButton
+          icon="edit"
+          label={t`Your growing season`}
+          onPress={() => router.push('/sowing/season')}
+        />
+      }
     >
       <View
         season={season}

@@ -37,7 +37,8 @@ function placeIn(year: Span, { from, to }: Span) {
   return { start: `${start * 100}%`, width: `${(end - start) * 100}%` } as const;
 }
 
-const monthsOf = (year: Span) => Array.from({ length: 12 }, (_, index) => addMonths(year.from, index));
+const monthsOf = (year: Span) =>
+  Array.from({ length: 12 }, (_, index) => addMonths(year.from, index));
 
 function CropYear({ crop, season, year }: { crop: PlantEntry; season: Season; year: Span }) {
   const theme = useTheme();
@@ -45,7 +46,11 @@ function CropYear({ crop, season, year }: { crop: PlantEntry; season: Season; ye
   const lanes = useMemo(() => {
     const windows = windowsOf(crop, season, year);
     return order
-      .map((stage) => ({ ...stages[stage], stage, spans: windows.filter((it) => it.stage === stage) }))
+      .map((stage) => ({
+        ...stages[stage],
+        stage,
+        spans: windows.filter((it) => it.stage === stage),
+      }))
       .filter((lane) => lane.spans.length > 0);
   }, [crop, season, year]);
   const spoken = lanes.flatMap(({ label, spans }) => [
@@ -68,13 +73,24 @@ function CropYear({ crop, season, year }: { crop: PlantEntry; season: Season; ye
         <View aria-hidden>
           <View style={styles.grid}>
             {monthsOf(year).map((month, index) => (
-              <View key={month} style={[styles.month, index % 2 === 0 && { backgroundColor: theme.paper }]}>
+              <View
+                key={month}
+                style={[styles.month, index % 2 === 0 && { backgroundColor: theme.paper }]}
+              >
                 <Text variant="tiny" tone="neutral" numberOfLines={1} maxFontSizeMultiplier={1.2}>
                   {formatDay(month, 'monthInitial')}
                 </Text>
               </View>
             ))}
-            <View style={[styles.today, { start: placeIn(year, { from: today, to: today }).start, backgroundColor: theme.alarm.ink }]} />
+            <View
+              style={[
+                styles.today,
+                {
+                  start: placeIn(year, { from: today, to: today }).start,
+                  backgroundColor: theme.alarm.ink,
+                },
+              ]}
+            />
           </View>
           <View style={{ height: ICON + 2 }} />
           {lanes.map(({ stage, icon, tone, spans }) => (
@@ -82,7 +98,10 @@ function CropYear({ crop, season, year }: { crop: PlantEntry; season: Season; ye
               <Icon name={icon} color={theme[tone].ink} size={ICON} />
               <View style={{ flex: 1, height: 10 }}>
                 {spans.map((span) => (
-                  <View key={span.from} style={[styles.bar, placeIn(year, span), { backgroundColor: theme[tone].ink }]} />
+                  <View
+                    key={span.from}
+                    style={[styles.bar, placeIn(year, span), { backgroundColor: theme[tone].ink }]}
+                  />
                 ))}
               </View>
             </View>

@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { listCustomTasks } from '@/store/tasks/custom-queries';
-import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
+import { Tile } from '@/ui/icon';
 import { List } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { repeatText } from '../shared/subject-tasks';
 import { usePaged } from '../shared/use-live';
 
 export function CustomTasksScreen() {
@@ -16,9 +17,7 @@ export function CustomTasksScreen() {
     <Screen
       list
       title={t`My tasks`}
-      footer={
-        <Button primary icon="add" label={t`Add task`} onPress={() => router.push('/tasks/new')} />
-      }
+      add={{ label: t`Add task`, onPress: () => router.push('/tasks/new') }}
     >
       <List
         source={usePaged(listCustomTasks, { done })}
@@ -38,7 +37,8 @@ export function CustomTasksScreen() {
         row={(it) => (
           <Row
             title={it.title}
-            detail={joinFacts(formatDay(it.dueOn), it.subject)}
+            detail={joinFacts(formatDay(it.dueOn), repeatText(it), it.subject)}
+            leading={<Tile icon={it.repeatEvery ? 'repeat' : 'task'} tone="neutral" />}
             onPress={() => router.push(`/tasks/${it.id}`)}
           />
         )}

@@ -1,20 +1,33 @@
 import { msg, t } from '@lingui/core/macro';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { Draft } from '@/core/records/registry';
 import { joinMonths, splitMonths } from '@/core/tasks/repeat';
 import { saveCustomTask } from '@/engine/tasks/custom';
 import { formatDay } from '@/i18n/format';
+import { listBeds } from '@/store/beds';
+import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Stack } from '@/ui/layout';
+import { LoadFailure } from '@/ui/list';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { ToggleChips } from '@/ui/toggle-chips';
 import { useToday } from '../shared/engine-context';
-import { ChoiceField, DateField, Field, NumberField, optionsOf, TextField, TimeField, YesNoField } from '../shared/fields';
+import {
+  ChoiceField,
+  DateField,
+  Field,
+  NumberField,
+  optionsOf,
+  TextField,
+  TimeField,
+  YesNoField,
+} from '../shared/fields';
 import { MoreFields, RecordForm } from '../shared/form';
 import { RecordField } from '../shared/record-picker';
+import { usePaged } from '../shared/use-live';
 import { WithDraft } from '../shared/with-record';
 
 type Values = Draft<'customTask'>;
@@ -54,7 +67,11 @@ function RepeatFields() {
   }
   return (
     <>
-      <SwitchRow label={t({ message: 'Repeat', context: 'a task' })} value={repeats} onChange={toggle} />
+      <SwitchRow
+        label={t({ message: 'Repeat', context: 'a task' })}
+        value={repeats}
+        onChange={toggle}
+      />
       {repeats && (
         <>
           <NumberField name="repeatEvery" label={t`Repeat every`} />
@@ -62,6 +79,21 @@ function RepeatFields() {
           <ChoiceField name="repeatFrom" label={t`Counted from`} options={optionsOf(fromLabels)} />
           <MonthsField />
         </>
+      )}
+    </>
+  );
+}
+
+function BedField() {
+  const { data, error, retry, hasMore, loadMore } = usePaged(listBeds, {});
+  if (error) return <LoadFailure retry={retry} />;
+  const options = data?.map((it) => ({ value: it.id, label: it.name })) ?? [];
+  return (
+    <>
+      <ChoiceField name="bedId" label={t`Location`} options={options} />
+      {hasMore && <Button tone="neutral" label={t`Show more`} onPress={loadMore} />}
+      {data?.length === 0 && (
+        <Button icon="add" label={t`Add location`} onPress={() => router.push('/beds/new')} />
       )}
     </>
   );
@@ -88,15 +120,20 @@ function SubjectFields() {
         <Text variant="strong">{t`What is it for?`}</Text>
         <Chips label={t`What is it for?`} options={options} value={link} onChange={choose} />
       </Stack>
-      {link === 'plantId' && <RecordField name={link} label={t`Plant`} filter={{ kind: 'plant', gone: false }} />}
-      {link === 'bedId' && <RecordField name={link} label={t`Location`} filter={{ kind: 'bed' }} />}
-      {link === 'animalId' && <RecordField name={link} label={t`Animal`} filter={{ kind: 'animal', gone: false }} />}
+      {link === 'plantId' && (
+        <RecordField name={link} label={t`Plant`} filter={{ kind: 'plant', gone: false }} />
+      )}
+      {link === 'bedId' && <BedField />}
+      {link === 'animalId' && (
+        <RecordField name={link} label={t`Animal`} filter={{ kind: 'animal', gone: false }} />
+      )}
     </>
   );
 }
 
 export function TaskFormScreen() {
-  const { plantId, bedId, animalId } = useLocalSearchParams<Record<(typeof links)[number], string>>();
+  const { plantId, bedId, animalId } =
+    useLocalSearchParams<Record<(typeof links)[number], string>>();
   const defaults = { dueOn: useToday(), repeatUnit: 'week', repeatFrom: 'due' } as const;
   return (
     <WithDraft kind="customTask">

@@ -3,10 +3,15 @@ import type { Day } from '@/core/days';
 import type { Db } from '../connection';
 import { beyond, PAGE_SIZE } from '../page';
 
+export interface TaskSubject {
+  link: 'plantId' | 'bedId' | 'animalId';
+  id: string;
+}
+
 /** Open tasks soonest first, or finished ones latest first. */
 export function listCustomTasks(
   db: Db,
-  { done }: { done: boolean },
+  { done, subject }: { done: boolean; subject?: TaskSubject },
   after?: { dueOn: Day; id: string },
 ) {
   const direction = done ? 'desc' : 'asc';
@@ -19,7 +24,9 @@ export function listCustomTasks(
     .select(
       sql<string | null>`coalesce(plant.name, bed.name, animal.name, animal.tag)`.as('subject'),
     )
-    .where('done', '=', done)
+    // The plus keeps a subject's few tasks on their own index.
+    .where(subject ? sql`+done` : sql`done`, '=', done)
+    .where((eb) => (subject ? eb(`customTask.${subject.link}`, '=', subject.id) : eb.lit(true)))
     .orderBy('dueOn', direction)
     .orderBy('customTask.id', direction)
     .limit(PAGE_SIZE);

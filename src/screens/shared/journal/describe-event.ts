@@ -54,7 +54,10 @@ export const eventLooks: Record<EventKind, { icon: IconName; tone: Tone; route?:
   archived: { icon: 'archive', tone: 'neutral' },
 };
 
-export function describeEvent(event: JournalEvent, system: UnitSystem): { title: string; detail?: string | null } {
+export function describeEvent(
+  event: JournalEvent,
+  system: UnitSystem,
+): { title: string; detail?: string | null } {
   const { kind, text, quantity } = event;
   const amount = formatQuantity(quantity ?? 0, (event.unit ?? 'count') as Unit);
   const type = () => i18n._(typeLabels[event.type as Type]);

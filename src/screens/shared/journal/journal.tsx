@@ -20,7 +20,11 @@ function EventRow({ event }: { event: JournalEvent }) {
   return (
     <Row
       title={title}
-      detail={joinFacts(!isYear(date) && formatDay(date, 'short'), time && formatTime(time), detail)}
+      detail={joinFacts(
+        !isYear(date) && formatDay(date, 'short'),
+        time && formatTime(time),
+        detail,
+      )}
       leading={<PhotoTile {...look} photo={photo} size={photo ? 96 : undefined} />}
       onPress={route ? () => router.push(`/${route}/${refId}`) : undefined}
     />
