@@ -34,9 +34,8 @@ function LastWateredField() {
 
 function WinterWateringField() {
   const firstMonth = WINTER_STARTS[isSouthern(useSettings()) ? 'south' : 'north'];
-  const [from, to] = [firstMonth - 1, firstMonth + WINTER_MONTHS - 2].map((months) =>
-    formatDay(addMonths('2001-01-01', months), 'month'),
-  );
+  const monthName = (month: number) => formatDay(addMonths('2001-01-01', month - 1), 'month');
+  const [from, to] = [monthName(firstMonth), monthName(firstMonth + WINTER_MONTHS - 1)];
   return (
     <Field<number> name="winterWaterEveryDays" label={t`Interval in winter`}>
       {(input) => (
