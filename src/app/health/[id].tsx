@@ -1,1 +1,1 @@
-export { HealthFormScreen as default } from '@/screens/animals/health-form-screen';
+export { HealthFormScreen as default } from '@/screens/medicine/health-form-screen';

@@ -64,40 +64,79 @@ function relationships(herd: Numbered, inbreeding: Float64Array, animal: number,
   return values;
 }
 
-/** A sire at a time, oldest first, as one pair of passes serves all of his young. */
-function computeInbreeding(herd: Numbered): Float64Array {
-  const inbreeding = new Float64Array(herd.ids.length);
+/**
+ * Fills in the animals up to `last`. A sire at a time, oldest first, as one pair of passes serves
+ * all of his young. It yields after each.
+ */
+function* computeInbreeding(herd: Numbered, inbreeding: Float64Array, last: number) {
   // With this value the variance above holds for unknown parents too.
   inbreeding[0] = -1;
   const youngBySire = herd.ids.map((): number[] => []);
-  herd.fathers.forEach(
-    (sire, index) => sire && herd.mothers[index] && youngBySire[sire]?.push(index),
-  );
-  youngBySire.forEach((young, sire) => {
-    if (young.length === 0) return;
-    const lastDam = young.reduce((last, index) => Math.max(last, at(herd.mothers, index)), 0);
+  for (let index = 1; index <= last; index++) {
+    const sire = at(herd.fathers, index);
+    if (sire && herd.mothers[index]) youngBySire[sire]?.push(index);
+  }
+  for (const [sire, young] of youngBySire.entries()) {
+    if (young.length === 0) continue;
+    const lastDam = young.reduce((most, index) => Math.max(most, at(herd.mothers, index)), 0);
     const related = relationships(herd, inbreeding, sire, lastDam);
     for (const index of young) inbreeding[index] = at(related, at(herd.mothers, index)) / 2;
-  });
-  return inbreeding;
+    yield;
+  }
 }
 
-const byId = (herd: Numbered, valueOf: (index: number) => number) =>
+const byId = <Value>(herd: Numbered, valueOf: (index: number) => Value) =>
   new Map([...herd.numbers].map(([id, index]) => [id, valueOf(index)]));
 
 /** Wright's coefficient of every animal, over the whole pedigree, as a fraction. */
 export function inbreedingById(links: PedigreeLink[]): Map<string, number> {
   const herd = numberParentsFirst(links);
-  const inbreeding = computeInbreeding(herd);
+  const inbreeding = new Float64Array(herd.ids.length);
+  Array.from(computeInbreeding(herd, inbreeding, herd.ids.length - 1));
   return byId(herd, (index) => at(inbreeding, index));
 }
 
-/** The coefficient that the young of `damId` would have, by each possible mate. */
-export function inbreedingOfYoung(links: PedigreeLink[], damId: string): Map<string, number> {
-  const herd = numberParentsFirst(links);
-  const dam = herd.numbers.get(damId) ?? 0;
-  const related = relationships(herd, computeInbreeding(herd), dam, herd.ids.length - 1);
-  return byId(herd, (index) => at(related, index) / 2);
+export interface Pairing {
+  coefficient: number;
+  /** The dam with whom it is that high; none where it is 0. */
+  damId: string | null;
+}
+
+/**
+ * By each possible mate, the highest coefficient that the young of any of the dams would have.
+ * It awaits `pause` between short steps.
+ */
+export async function inbreedingOfYoung(
+  links: PedigreeLink[],
+  damIds: readonly string[],
+  pause?: () => Promise<void>,
+): Promise<Map<string, Pairing>> {
+  // With the dams first, only they and their ancestors need coefficients of their own.
+  const isDam = new Set(damIds);
+  const dams = links.filter((it) => isDam.has(it.id));
+  const herd = numberParentsFirst([...dams, ...links]);
+  const numbers = dams.map((it) => herd.numbers.get(it.id) ?? 0);
+  const size = herd.ids.length;
+  const inbreeding = new Float64Array(size);
+  const lastDam = numbers.reduce((most, it) => Math.max(most, it), 0);
+  const steps = computeInbreeding(herd, inbreeding, lastDam);
+  while (!steps.next().done) await pause?.();
+
+  const highest = new Float64Array(size);
+  const closestDam = new Uint32Array(size);
+  for (const dam of numbers) {
+    const related = relationships(herd, inbreeding, dam, size - 1);
+    for (let index = 1; index < size; index++) {
+      if (at(related, index) <= at(highest, index)) continue;
+      highest[index] = at(related, index);
+      closestDam[index] = dam;
+    }
+    await pause?.();
+  }
+  return byId(herd, (index) => ({
+    coefficient: at(highest, index) / 2,
+    damId: herd.ids[at(closestDam, index)] || null,
+  }));
 }
 
 /**

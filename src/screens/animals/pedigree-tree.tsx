@@ -6,36 +6,62 @@ import { Touchable } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 
+const GENERATIONS = 3;
+
 interface TreeProps {
   animal?: Animal;
   pedigree: Record<string, Animal>;
   generations?: number;
 }
 
-/** An animal's two parents, each with its own beside it. */
-export function PedigreeTree({ animal, pedigree, generations = 3 }: TreeProps) {
+type Link = 'motherId' | 'fatherId';
+
+function Ancestor({ link, animal }: { link: Link; animal?: Animal }) {
   const theme = useTheme();
+  const name = animal ? animalLabel(animal) : t`Unknown`;
+  const [tone, sign, label] =
+    link === 'motherId'
+      ? (['plum', '♀', t`Mother: ${name}`] as const)
+      : (['water', '♂', t`Father: ${name}`] as const);
+  const look = animal
+    ? { backgroundColor: theme[tone].tint }
+    : [styles.unknown, { borderColor: theme.muted }];
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={!animal}
+      onPress={() => router.push(`/animals/${animal?.id}?tab=family`)}
+      style={styles.target}
+    >
+      <View style={[styles.node, look]}>
+        <Text variant="detail" tone={animal && tone} style={styles.name}>
+          {animal ? `${sign}\u00a0${name}` : name}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** An animal's two parents, each with its own beside it. Only start and end place the lines. */
+export function PedigreeTree({ animal, pedigree, generations = GENERATIONS }: TreeProps) {
+  const ink = { borderColor: useTheme().muted };
   return (['motherId', 'fatherId'] as const).map((link) => {
     const parent = pedigree[animal?.[link] ?? ''];
-    const name = parent ? animalLabel(parent) : t`Unknown`;
-    const [tone, sign, label] =
-      link === 'motherId'
-        ? (['plum', '♀', t`Mother: ${name}`] as const)
-        : (['water', '♂', t`Father: ${name}`] as const);
+    const goesOn = parent && generations > 1;
     return (
       <View key={link} style={styles.branch}>
-        <View style={{ width: `${100 / generations}%` }}>
-          <Touchable
-            aria-label={label}
-            disabled={!parent}
-            onPress={() => router.push(`/animals/${parent?.id}?tab=family`)}
-            style={[styles.node, { backgroundColor: theme[parent ? tone : 'neutral'].tint }]}
-          >
-            <Text variant="detail" tone={parent ? tone : 'neutral'}>{`${sign} ${name}`}</Text>
-          </Touchable>
+        <View style={[styles.cell, { width: `${100 / generations}%` }]}>
+          {generations < GENERATIONS && (
+            <View style={styles.line}>
+              <View style={[styles.half, link === 'fatherId' && styles.up, ink]} />
+              <View style={[styles.half, link === 'motherId' && styles.down, ink]} />
+            </View>
+          )}
+          <Ancestor link={link} animal={parent} />
+          {generations > 1 && <View style={[styles.line, goesOn && styles.stem, ink]} />}
         </View>
-        {parent && generations > 1 && (
-          <View style={[styles.parents, { borderColor: theme.muted }]}>
+        {goesOn && (
+          <View style={{ flex: 1, justifyContent: 'center' }}>
             <PedigreeTree animal={parent} pedigree={pedigree} generations={generations - 1} />
           </View>
         )}
@@ -45,14 +71,15 @@ export function PedigreeTree({ animal, pedigree, generations = 3 }: TreeProps) {
 }
 
 const styles = StyleSheet.create({
-  branch: { flexDirection: 'row', alignItems: 'center' },
-  node: { minHeight: 48, justifyContent: 'center', padding: 6, borderRadius: 10 },
-  parents: {
-    flex: 1,
-    gap: 4,
-    marginStart: 4,
-    paddingStart: 6,
-    borderStartWidth: 1,
-    borderRadius: 10,
-  },
+  branch: { flexDirection: 'row' },
+  cell: { flexDirection: 'row' },
+  target: { flex: 1, alignSelf: 'center', minHeight: 44, justifyContent: 'center' },
+  node: { marginVertical: 3, paddingHorizontal: 7, paddingVertical: 8, borderRadius: 10 },
+  unknown: { borderWidth: 1, borderStyle: 'dashed', paddingVertical: 7 },
+  name: { fontWeight: '600' },
+  line: { width: 8, opacity: 0.4 },
+  stem: { alignSelf: 'center', borderTopWidth: 1.5 },
+  half: { flex: 1 },
+  down: { borderStartWidth: 1.5, borderTopWidth: 1.5 },
+  up: { borderStartWidth: 1.5, borderBottomWidth: 1.5 },
 });

@@ -1,30 +1,14 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import type { Day } from '@/core/days';
-import { OPEN_END, produceLabels, type Produce, type Withdrawal } from '@/core/medicine/withdrawal';
-import { formatDay, joinFacts } from '@/i18n/format';
+import { produceLabels, type Produce, type Withdrawal } from '@/core/medicine/withdrawal';
+import { joinFacts } from '@/i18n/format';
+import { withholdText } from '@/i18n/medicine';
 import { withdrawalOf } from '@/store/medicine/withdrawals';
 import { Banner } from '@/ui/banner';
 import { LoadFailure } from '@/ui/list';
 import { Badge } from '@/ui/row';
 import { useToday } from './engine-context';
 import { useLive } from './use-live';
-
-export function withholdText({ produce, throughOn }: Omit<Withdrawal, 'entered'>, today: Day) {
-  if (throughOn === OPEN_END) {
-    return {
-      milk: t`Withhold milk: the course is not finished`,
-      eggs: t`Withhold eggs: the course is not finished`,
-      meat: t`Withhold meat: the course is not finished`,
-    }[produce];
-  }
-  const day = formatDay(throughOn, throughOn.slice(0, 4) === today.slice(0, 4) ? 'short' : 'date');
-  return {
-    milk: t`Withhold milk through ${day}`,
-    eggs: t`Withhold eggs through ${day}`,
-    meat: t`Withhold meat through ${day}`,
-  }[produce];
-}
 
 export const withheldLabel = (produce: Produce) =>
   ({ milk: t`Milk withheld`, eggs: t`Eggs withheld`, meat: t`Meat withheld` })[produce];

@@ -1,12 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { Day } from '@/core/days';
+import { withholdText } from '@/i18n/medicine';
 import { summariseWithheld } from '@/store/medicine/withdrawals';
 import { Banner } from '@/ui/banner';
 import { Touchable } from '@/ui/button';
 import { LoadFailure } from '@/ui/list';
 import { useLive } from '../shared/use-live';
-import { withheldLabel, withholdText } from '../shared/withdrawal';
+import { withheldLabel } from '../shared/withdrawal';
 
 export function WithheldToday({ today }: { today: Day }) {
   const { data = [], error, retry } = useLive(summariseWithheld, today);

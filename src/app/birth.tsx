@@ -1,0 +1,1 @@
+export { BirthScreen as default } from '@/screens/breeding/birth-screen';

@@ -1,0 +1,1 @@
+export { BreedingFormScreen as default } from '@/screens/breeding/breeding-form-screen';

@@ -1,0 +1,1 @@
+export { DoseFormScreen as default } from '@/screens/medicine/dose-form-screen';

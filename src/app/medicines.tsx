@@ -1,0 +1,1 @@
+export { MedicineBookScreen as default } from '@/screens/medicine/medicine-book-screen';

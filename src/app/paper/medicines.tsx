@@ -1,0 +1,1 @@
+export { PrintMedicinesScreen as default } from '@/screens/paper/book-screens';

@@ -1,0 +1,1 @@
+export { PrintRegisterScreen as default } from '@/screens/paper/book-screens';

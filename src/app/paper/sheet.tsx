@@ -1,0 +1,1 @@
+export { PrintSheetScreen as default } from '@/screens/paper/sheet-screen';

@@ -1,0 +1,1 @@
+export { WithheldScreen as default } from '@/screens/medicine/withheld-screen';

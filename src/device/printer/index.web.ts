@@ -1,0 +1,27 @@
+import type { Printer } from './port';
+
+let frame: HTMLIFrameElement | undefined;
+
+/** expo-print's web half prints the app's own page, whatever HTML it is given. */
+export const printer: Printer = {
+  print: ({ html, title }) =>
+    new Promise((resolve) => {
+      frame?.remove();
+      const own = (frame = document.createElement('iframe'));
+      own.title = title;
+      own.inert = true;
+      own.setAttribute('sandbox', 'allow-same-origin allow-modals');
+      Object.assign(own.style, { position: 'fixed', width: 0, height: 0, border: 0 });
+      own.srcdoc = html;
+      own.onload = () => {
+        // Resolved first, since most browsers block in `print` until their dialog closes.
+        resolve();
+        setTimeout(() => own.contentWindow?.print());
+      };
+      document.body.append(own);
+    }),
+};
+
+/** Phone browsers render the frame long after `print` returns, so it stays until the user is back. */
+if (typeof window !== 'undefined')
+  window.addEventListener('pointerdown', () => frame?.remove(), { capture: true });

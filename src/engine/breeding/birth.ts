@@ -1,0 +1,74 @@
+import { msg } from '@lingui/core/macro';
+import { animalLabel, type Animal } from '@/core/records/animal';
+import { required } from '@/core/records/field';
+import type { Draft } from '@/core/records/registry';
+import { Refusal, refuse } from '@/core/refusal';
+import { getRecord } from '@/store/records';
+import { checkFamily } from '../animals/actions';
+import type { Changes } from '../changes';
+import type { Engine } from '../engine';
+import { markTasks } from '../tasks/marks';
+import { settleSteps } from './steps';
+
+export const LARGEST_LITTER = 30;
+
+export type Young = Pick<Draft<'animal'>, 'name' | 'tag' | 'sex'>;
+
+export type BirthValues = Draft<'breeding'> & {
+  /** The first `count` of them are created. A flock's hatch adds to its head count instead. */
+  young?: Young[];
+  /** The clutch that hatched. */
+  clutch?: { id: string; dueOn: string };
+};
+
+/** For young that have neither name nor tag yet. */
+export const youngLabel = (dam: Animal, date: string, index: number): string =>
+  `${animalLabel(dam).slice(0, 30)} ${date.slice(0, 4)}-${index + 1}`;
+
+async function addYoung(changes: Changes, draft: Draft<'animal'>, index: number) {
+  const formFields: Record<string, string> = { motherId: 'date', fatherId: 'sireId' };
+  try {
+    await checkFamily(changes.db, await changes.save('animal', draft), null);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(
+      error.problems.map((it) => ({
+        ...it,
+        field: formFields[it.field] ?? `young.${index}.${it.field}`,
+      })),
+    );
+  }
+}
+
+export const recordBirth = (engine: Engine, { young = [], clutch, ...draft }: BirthValues) =>
+  engine.writeUndoable(async (changes) => {
+    const step = await changes.save('breeding', { ...draft, type: 'birth' });
+    const { date, count, animalId, sireId } = step;
+    const dam = await getRecord(changes.db, 'animal', animalId);
+    if (count === null || !dam) refuse('count', required);
+    await settleSteps(changes, [step]);
+    if (clutch)
+      await markTasks(changes, [{ kind: 'hatch', refId: clutch.id, dueOn: clutch.dueOn }], {
+        doneOn: date,
+      });
+    if (count === 0) return;
+    if (dam.isFlock)
+      return changes.save('flockChange', { animalId, date, reason: 'hatched', head: count });
+
+    const limit = LARGEST_LITTER;
+    if (count > limit) refuse('count', msg`Enter at most ${limit}, or keep the young as a flock.`);
+    if (dam.sex !== 'female') await changes.patch('animal', [dam.id], { sex: 'female' });
+    const sire = await getRecord(changes.db, 'animal', sireId ?? '');
+    const inherited = {
+      species: dam.species,
+      breed: sire?.breed && sire.breed !== dam.breed ? null : dam.breed,
+      birthDate: date,
+      motherId: dam.id,
+      fatherId: sireId,
+    };
+    for (let index = 0; index < count; index++) {
+      const { name, tag, sex } = young[index] ?? {};
+      const label = name?.trim() || (tag?.trim() ? null : youngLabel(dam, date, index));
+      await addYoung(changes, { ...inherited, name: label, tag, sex }, index);
+    }
+  });
