@@ -6,6 +6,7 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { photos } from './photos';
 import type { Device } from './port';
+import { printer } from './printer';
 import { sqlite } from './sqlite';
 import { weather } from './weather';
 
@@ -18,6 +19,7 @@ export const device: Device = {
   newId,
   notifications,
   photos,
+  printer,
   sqlite,
   weather,
 };

@@ -5,6 +5,7 @@ import type { Locate } from './location/port';
 import type { Network } from './network/port';
 import type { Notifications } from './notifications/port';
 import type { Photos } from './photos/port';
+import type { Printer } from './printer/port';
 import type { Sqlite } from './sqlite/port';
 import type { WeatherSource } from './weather/port';
 
@@ -17,6 +18,7 @@ export interface Device {
   newId: NewId;
   notifications: Notifications;
   photos: Photos;
+  printer: Printer;
   sqlite: Sqlite;
   weather: WeatherSource;
 }

@@ -47,6 +47,11 @@ export async function leaveNameOnRecords(
     .where('animalId', '=', id)
     .where('type', 'in', ['checkup', 'note'])
     .execute();
+  await db
+    .updateTable('breeding')
+    .set({ sireName: name ?? tag })
+    .where('sireId', '=', id)
+    .execute();
   for (const table of ['healthEvent', 'movement'] as const) {
     await db
       .updateTable(table)

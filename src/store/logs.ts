@@ -5,7 +5,6 @@ import { beyond, PAGE_SIZE } from './page';
 
 const logs = {
   watering: { owner: 'plantId', order: ['date', 'id'] },
-  healthEvent: { owner: 'animalId', order: ['date', 'id'] },
   vetVisit: { owner: 'animalId', order: ['date', 'id'] },
   feeding: { owner: 'animalId', order: ['id'] },
 };
@@ -29,6 +28,5 @@ const logOf =
   };
 
 export const listWaterings = logOf('watering');
-export const listHealthEvents = logOf('healthEvent');
 export const listVetVisits = logOf('vetVisit');
 export const listFeedings = logOf('feeding');

@@ -6,9 +6,11 @@ export function pageOf({
   refId,
   plantId,
   animalId,
-}: Pick<Task, 'kind' | 'refId' | 'plantId' | 'animalId'>): string {
+  count = 1,
+}: Pick<Task, 'kind' | 'refId' | 'plantId' | 'animalId'> & { count?: number }): string {
   if (kind === 'custom') return `/tasks/${refId}`;
-  if (kind === 'heat' || kind === 'birth' || kind === 'hatch') return '/breeding';
+  if (kind === 'heat' || kind === 'birth' || kind === 'hatch')
+    return count > 1 ? '/breeding' : `/breeding?animalId=${animalId}`;
   if (kind === 'feed') return `/feeding-round?time=${refId}`;
   return plantId
     ? `/plants/${plantId}`

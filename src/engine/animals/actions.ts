@@ -18,7 +18,7 @@ const parentSexes = [
 const bornAfter = (a: string | null, b: string | null) =>
   a !== null && b !== null && a.slice(0, b.length) > b.slice(0, a.length);
 
-async function checkFamily(db: Db, animal: Animal, before: Animal | null) {
+export async function checkFamily(db: Db, animal: Animal, before: Animal | null) {
   for (const [link, sex] of parentSexes) {
     const parent = await getRecord(db, 'animal', animal[link] ?? '');
     if (parent && (await descendsFrom(db, parent.id, animal.id)))

@@ -1,9 +1,10 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { flockReasonLabels, signedHead } from '@/core/animals/flock';
 import { speciesLabels } from '@/core/animals/species';
 import { lines, table, tableRow, type Markup } from '@/core/paper/html';
 import { hasLeft, sexLabels, statusLabels } from '@/core/records/animal';
-import { flockGains, flockReasonLabels, type FlockChange } from '@/core/records/flock-change';
+import type { FlockChange } from '@/core/records/flock-change';
 import type { Movement } from '@/core/records/movement';
 import { formatDay, formatNumber, joinFacts } from '@/i18n/format';
 import {
@@ -30,9 +31,9 @@ export const movementLines = (movements: Movement[], direction: Movement['direct
     .filter((it) => it.direction === direction)
     .flatMap((it) => lines(formatDay(it.date), it.holding));
 
-const isGain = (it: FlockChange) => flockGains.some((reason) => reason === it.reason);
+const isGain = (it: FlockChange) => signedHead(it) > 0;
 const headOf = (changes: FlockChange[]) =>
-  formatNumber(changes.reduce((sum, it) => sum + (isGain(it) ? it.head : -it.head), 0));
+  formatNumber(changes.reduce((sum, it) => sum + signedHead(it), 0));
 const changeLines = (changes: FlockChange[]) =>
   lines(
     ...changes.map((it) =>

@@ -6,12 +6,13 @@ import type { Animal } from '@/core/records/animal';
 import type { Engine } from '@/engine/engine';
 import type { IconName } from '@/ui/icon-paths';
 import { entryPath } from '../shared/entry-link';
+import { WithdrawalBanner } from '../shared/withdrawal';
 import { FeedingTab, VetTab } from './care-tabs';
 import { FamilyTab } from './family-tab';
 import { HealthTab } from './health-tab';
 
 /** They stand under the name, and render nothing where they do not apply. */
-export const banners: ComponentType<{ animal: Animal }>[] = [];
+export const banners: ComponentType<{ animal: Animal }>[] = [WithdrawalBanner];
 
 export const tabs = {
   health: { label: msg`Health`, Tab: HealthTab },
@@ -29,6 +30,13 @@ export interface PageAction {
 
 /** In the page's menu, after the forms of `herdActions`. */
 export const pageActions: PageAction[] = [
+  {
+    label: msg`Record birth or hatch`,
+    icon: 'birth',
+    run: ({ id }) => router.push(`/birth?animalId=${id}`),
+    applies: ({ sex }) => sex !== 'male',
+  },
+  { label: msg`Print`, icon: 'print', run: ({ id }) => router.push(`/paper/sheet?animalId=${id}`) },
   {
     label: msg`Read in the encyclopedia`,
     icon: 'book',

@@ -1,15 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { readPedigree } from '@/store/animals';
 import { listAnimals } from '@/store/named';
-import { Card, Heading } from '@/ui/layout';
-import { List, LoadFailure } from '@/ui/list';
-import { useLive, usePaged } from '../shared/use-live';
+import { List } from '@/ui/list';
+import { usePaged } from '../shared/use-live';
 import { animalRow } from './animal-row';
-import { PedigreeTree } from './pedigree-tree';
+import { BreedingLink, Pedigree } from './family-parts';
 import type { TabProps } from './tab-props';
 
-export function FamilyTab({ id, header }: TabProps) {
-  const { data, error, retry } = useLive(readPedigree, id);
+export function FamilyTab({ id, animal, header }: TabProps) {
   return (
     <List
       source={usePaged(listAnimals, { parentId: id })}
@@ -19,13 +16,8 @@ export function FamilyTab({ id, header }: TabProps) {
       header={
         <>
           {header}
-          <Heading>{t`Pedigree`}</Heading>
-          {error && <LoadFailure retry={retry} />}
-          {data && (
-            <Card>
-              <PedigreeTree animal={data[id]} pedigree={data} />
-            </Card>
-          )}
+          {!animal.isFlock && <Pedigree animal={animal} />}
+          <BreedingLink animal={animal} />
         </>
       }
     />

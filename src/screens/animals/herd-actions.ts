@@ -24,8 +24,13 @@ export const herdActions: HerdAction[] = [
   },
   { label: msg`Treat`, icon: 'treat', pathname: '/health/new', params: { type: 'treatment' } },
   { label: msg`Book the vet`, icon: 'vet', pathname: '/vet-visits/new' },
+  { label: msg`Breeding`, icon: 'breeding', pathname: '/breeding/new' },
   { label: msg`Set feeding`, icon: 'feed', pathname: '/feedings/new' },
 ];
 
 /** The menu of the Animals tab. */
-export const listLinks: HerdLink[] = [];
+export const listLinks: HerdLink[] = [
+  { label: msg`Medicine book`, icon: 'medicine', pathname: '/medicines' },
+  { label: msg`Breeding`, icon: 'breeding', pathname: '/breeding' },
+  { label: msg`Herd register`, icon: 'print', pathname: '/paper/register' },
+];

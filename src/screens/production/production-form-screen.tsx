@@ -8,7 +8,7 @@ import {
   type ProductionType,
 } from '@/core/records/production';
 import { displayUnits, unitLabels, type Unit } from '@/core/units';
-import { saveProduction, type ProductionValues } from '@/engine/production';
+import type { ProductionValues } from '@/engine/production';
 import { lastUnits } from '@/store/production';
 import { Chips } from '@/ui/chips';
 import { useSettings, useToday } from '../shared/engine-context';
@@ -25,10 +25,11 @@ import { RecordForm } from '../shared/form';
 import { RecordField } from '../shared/record-picker';
 import { useLive } from '../shared/use-live';
 import { Loaded, WithDraft } from '../shared/with-record';
+import { saveAskingIfWithheld } from './ask-withheld';
 
 function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
   const { setValue } = useFormContext<ProductionValues>();
-  const { id, type, plantId } = useWatch<ProductionValues>();
+  const { id, type, animalId, plantId } = useWatch<ProductionValues>();
   return (
     <>
       <Field<ProductionType> name="type" label={t`Type`}>
@@ -65,6 +66,9 @@ function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
       {!id && type === 'crop' && plantId ? (
         <YesNoField name="finished" label={t`Is this crop finished? Yes archives the plant.`} />
       ) : null}
+      {id && !animalId && (type === 'milk' || type === 'eggs') ? (
+        <YesNoField name="withheld" label={t`Withheld`} />
+      ) : null}
       <TextField multiline name="note" label={t`Note`} />
     </>
   );
@@ -92,7 +96,7 @@ export function ProductionFormScreen() {
                 kind="production"
                 title={t`Production entry`}
                 initial={{ ...prefill, unit: unitFor(type), ...stored }}
-                save={saveProduction}
+                save={saveAskingIfWithheld}
               >
                 <EntryFields unitFor={unitFor} />
               </RecordForm>

@@ -77,7 +77,7 @@ create table healthEvent (
   nameKey text not null, notesKey text
 ) without rowid;
 create index healthEventByAnimal on healthEvent (animalId, date);
-create index medicineByDate on healthEvent (date, coalesce(batchId, id), type)
+create index medicineByDate on healthEvent (date, coalesce(batchId, id))
   where type in ('vaccination', 'treatment');
 create index healthEventByBatch on healthEvent (batchId) where batchId is not null;
 
