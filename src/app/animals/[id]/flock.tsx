@@ -1,0 +1,1 @@
+export { FlockScreen as default } from '@/screens/animals/flocks/flock-screen';

@@ -1,0 +1,1 @@
+export { AnimalProductionScreen as default } from '@/screens/animals/animal-production-screen';

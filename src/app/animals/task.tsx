@@ -1,0 +1,1 @@
+export { TaskAnimalsScreen as default } from '@/screens/animals/task-animals-screen';

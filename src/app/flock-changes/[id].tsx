@@ -1,0 +1,1 @@
+export { FlockChangeFormScreen as default } from '@/screens/animals/flocks/flock-change-form-screen';

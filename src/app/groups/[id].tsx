@@ -1,0 +1,1 @@
+export { GroupFormScreen as default } from '@/screens/animals/groups/group-form-screen';

@@ -1,0 +1,1 @@
+export { MoveFormScreen as default } from '@/screens/animals/groups/move-form-screen';

@@ -1,0 +1,1 @@
+export { MilkingRoundScreen as default } from '@/screens/animals/rounds/milking-round-screen';

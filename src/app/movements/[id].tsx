@@ -1,0 +1,1 @@
+export { MovementFormScreen as default } from '@/screens/animals/movements/movement-form-screen';

@@ -1,0 +1,1 @@
+export { MovementsScreen as default } from '@/screens/animals/movements/movements-screen';

@@ -1,0 +1,1 @@
+export { WeighingRoundScreen as default } from '@/screens/animals/rounds/weighing-round-screen';

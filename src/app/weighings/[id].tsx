@@ -1,0 +1,1 @@
+export { WeighingFormScreen as default } from '@/screens/animals/weights/weighing-form-screen';

@@ -1,0 +1,41 @@
+import { msg } from '@lingui/core/macro';
+import type { Draft } from '@/core/records/registry';
+import { Refusal, refuse } from '@/core/refusal';
+import { groupNamed, leaveGroupNameOnProduction } from '@/store/livestock/groups';
+import { getRecord } from '@/store/records';
+import type { Changes } from '../changes';
+import type { Engine } from '../engine';
+import { needAnimals } from './batch';
+
+/** The group of this name, which is made if there is none. No name is no group. */
+export async function groupIdFor(changes: Changes, name: string | null): Promise<string | null> {
+  if (!name?.trim()) return null;
+  try {
+    return ((await groupNamed(changes.db, name)) ?? (await changes.save('animalGroup', { name })))
+      .id;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(error.problems.map((it) => ({ ...it, field: 'groupName' })));
+  }
+}
+
+export const moveToGroup = (engine: Engine, animalIds: string[], groupName: string | null) =>
+  engine.writeUndoable(async (changes) => {
+    needAnimals(animalIds);
+    await changes.patch('animal', animalIds, { groupId: await groupIdFor(changes, groupName) });
+  });
+
+export const saveGroup = (engine: Engine, draft: Draft<'animalGroup'>) =>
+  engine.write(async (changes) => {
+    const twin = await groupNamed(changes.db, draft.name ?? '');
+    if (twin && twin.id !== draft.id) refuse('name', msg`Another group has this name.`);
+    return changes.save('animalGroup', draft);
+  });
+
+/** Its animals stay, in no group, and its production stays under its name. */
+export const deleteGroup = (engine: Engine, id: string) =>
+  engine.write(async (changes) => {
+    const group = await getRecord(changes.db, 'animalGroup', id);
+    if (group) await leaveGroupNameOnProduction(changes.db, id, group.name);
+    await changes.remove('animalGroup', [id]);
+  });

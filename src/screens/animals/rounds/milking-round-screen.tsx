@@ -1,0 +1,154 @@
+import { t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { createContext, use, useState } from 'react';
+import {
+  lastYield,
+  milkingAt,
+  restOfDay,
+  usualIfFar,
+  weekDrop,
+  type Slot,
+} from '@/core/animals/milking';
+import type { Day } from '@/core/days';
+import { unitsByType } from '@/core/records/production';
+import { displayUnits, type Unit } from '@/core/units';
+import { keepMilk } from '@/engine/animals/rounds';
+import { formatQuantity, joinFacts } from '@/i18n/format';
+import type { Db } from '@/store/connection';
+import { listGroups } from '@/store/livestock/groups';
+import { milkingStops, recentYields, type MilkerFilter, type Stop } from '@/store/livestock/rounds';
+import { withdrawalsOf } from '@/store/medicine/withdrawals';
+import { lastUnits } from '@/store/production';
+import { Button } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { Inline } from '@/ui/layout';
+import { Badge } from '@/ui/row';
+import { useEngine } from '../../shared/engine-context';
+import { useLive, usePaged } from '../../shared/use-live';
+import { Loaded } from '../../shared/with-record';
+import { WithdrawalBadge } from '../../shared/withdrawal';
+import { dropText } from '../animal-figures';
+import { Round, type StopProps } from './round';
+import { RoundOptions } from './round-options';
+
+type Choice = Slot & MilkerFilter & { unit: Unit };
+
+const ChoiceContext = createContext<Choice>({} as Choice);
+
+async function readMilkers(db: Db, ids: string[], day: Day) {
+  const [yields, withdrawals] = await Promise.all([
+    recentYields(db, ids, day),
+    withdrawalsOf(db, ids, day),
+  ]);
+  return { yields, withdrawals };
+}
+
+function AboutMilker({ stop, near, children }: StopProps) {
+  const { unit, ...slot } = use(ChoiceContext);
+  const { data } = useLive(readMilkers, near, slot.date);
+  const yields = data?.yields[stop.id] ?? [];
+  const withdrawals = data?.withdrawals[stop.id]?.filter((it) => it.produce === 'milk') ?? [];
+  const [before, rest] = [lastYield(yields, slot, unit), restOfDay(yields, slot, unit)];
+  const last = before !== null && formatQuantity(before, unit);
+  const total = rest > 0 && formatQuantity(rest + (stop.kept ?? 0), unit);
+  const drop = weekDrop(yields, slot.date);
+  return children(
+    joinFacts(last && t`Last ${last}`, total && t`Day's total ${total}`),
+    (withdrawals.length > 0 || drop !== null) && (
+      <Inline>
+        <WithdrawalBadge withdrawals={withdrawals} produce="milk" />
+        {drop !== null && <Badge tone="harvest" label={dropText(drop)} />}
+      </Inline>
+    ),
+  );
+}
+
+function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
+  const engine = useEngine();
+  const params = useLocalSearchParams<{ groupId?: string }>();
+  const groups = usePaged(listGroups, null).data ?? [];
+  const [choice, setChoice] = useState<Choice>(() => {
+    const { day, time } = engine.device.clock.local(engine.device.clock.now());
+    return {
+      date: day,
+      milking: milkingAt(time),
+      unit: lastUnit ?? displayUnits[engine.settings().units].volume,
+      groupId: params.groupId ?? null,
+      everyFemale: false,
+    };
+  });
+  const { date, milking, unit, groupId } = choice;
+  const slot = { date, milking };
+
+  async function doubt({ id, label: name }: Stop, value: number) {
+    const yields = (await recentYields(engine.db, [id], date))[id] ?? [];
+    const far = usualIfFar(yields, slot, value, unit);
+    if (far === null) return null;
+    const [typed, usual] = [formatQuantity(value, unit), formatQuantity(far, unit)];
+    return t`${name} usually gives ${usual}. Is ${typed} a typing slip?`;
+  }
+
+  function header(settled: (change: () => void) => void, { isAllListed }: { isAllListed: boolean }) {
+    const change = (part: Partial<Choice>) => settled(() => setChoice({ ...choice, ...part }));
+    return (
+      <>
+        <Chips
+          segmented
+          label={t`Milking`}
+          value={milking}
+          onChange={(chosen) => change({ milking: chosen })}
+          options={[
+            { value: 'morning' as const, label: t`Morning` },
+            { value: 'evening' as const, label: t`Evening` },
+          ]}
+        />
+        <RoundOptions
+          {...{ date, unit }}
+          units={unitsByType.milk}
+          summary={groups.find((it) => it.id === groupId)?.name}
+          onChange={change}
+        >
+          {groups.length > 0 && (
+            <Chips
+              label={t`Group`}
+              value={groupId}
+              onChange={(chosen) => change({ groupId: chosen })}
+              options={[
+                { value: null, label: t`All animals` },
+                ...groups.map((it) => ({ value: it.id, label: it.name })),
+              ]}
+            />
+          )}
+          {!isAllListed && (
+            <Button
+              label={t`Show dry animals too`}
+              onPress={() => change({ everyFemale: true })}
+            />
+          )}
+        </RoundOptions>
+      </>
+    );
+  }
+
+  return (
+    <ChoiceContext value={choice}>
+      <Round
+        key={`${groupId} ${choice.everyFemale}`}
+        rules={{
+          key: `milk ${date} ${milking} ${unit}`,
+          title: t`Milking round`,
+          empty: t`No milkers here. Add a cow, a doe or a ewe, and she joins the round.`,
+          load: (db) => milkingStops(db, choice, slot, unit),
+          keep: keepMilk(slot, unit),
+          About: AboutMilker,
+          showTotal: true,
+          ...{ unit, doubt, header },
+        }}
+      />
+    </ChoiceContext>
+  );
+}
+
+export const MilkingRoundScreen = () => (
+  <Loaded live={useLive(lastUnits)}>{(last) => <MilkingRound lastUnit={last.milk} />}</Loaded>
+);

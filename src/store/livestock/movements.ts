@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import type { Db } from '../connection';
+import { beyond, PAGE_SIZE } from '../page';
+
+/** Latest first: one animal's, or the whole farm's. */
+export function listMovements(db: Db, animalId: string | null, after?: { date: Day; id: string }) {
+  const page = db
+    .selectFrom('movement')
+    .leftJoin('animal', 'animal.id', 'movement.animalId')
+    .select(['movement.id', 'direction', 'date', 'holding', 'movement.notes'])
+    .select(sql<string | null>`coalesce(name, tag, animalName, animalTag)`.as('label'))
+    .$if(animalId !== null, (it) => it.where('animalId', '=', animalId))
+    .orderBy('date', 'desc')
+    .orderBy('movement.id', 'desc')
+    .limit(PAGE_SIZE);
+  return (
+    after ? page.where(beyond(['date', 'movement.id'], [after.date, after.id], 'desc')) : page
+  ).execute();
+}
