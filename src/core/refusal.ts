@@ -16,3 +16,16 @@ export class Refusal extends Error {
 export function refuse(field: string, message: MessageDescriptor): never {
   throw new Refusal([{ field, message }]);
 }
+
+/** For a form whose fields are named otherwise than those of the record that `work` saves. */
+export async function refusedAs<Result>(
+  names: Record<string, string>,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(error.problems.map((it) => ({ ...it, field: names[it.field] ?? it.field })));
+  }
+}

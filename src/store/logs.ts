@@ -6,6 +6,7 @@ import { beyond, PAGE_SIZE } from './page';
 const logs = {
   watering: { owner: 'plantId', order: ['date', 'id'] },
   vetVisit: { owner: 'animalId', order: ['date', 'id'] },
+  flockChange: { owner: 'animalId', order: ['date', 'id'] },
   feeding: { owner: 'animalId', order: ['id'] },
 };
 
@@ -30,3 +31,4 @@ const logOf =
 export const listWaterings = logOf('watering');
 export const listVetVisits = logOf('vetVisit');
 export const listFeedings = logOf('feeding');
+export const listFlockChanges = logOf('flockChange');

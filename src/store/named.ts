@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Animal } from '@/core/records/animal';
 import type { Plant } from '@/core/records/plant';
 import type { Db } from './connection';
+import { headCountOf } from './livestock/flocks';
 import { beyond, matches, matchRank, PAGE_SIZE } from './page';
 import { listOf } from './records';
 
@@ -14,6 +15,7 @@ export interface NamedFilter {
   sex?: string;
   status?: string | null;
   parentId?: string;
+  groupId?: string | null;
   ids?: string[];
 }
 
@@ -38,30 +40,45 @@ const isGone = {
   animal: sql`(status in ('sold', 'deceased'))`,
 };
 
-/** In natural order, with whole matches first. */
-async function list<Extra>(db: Db, filter: NamedFilter, after: NamedRow | undefined, extra = '') {
-  const { kind, query, gone, parentId } = filter;
-  const rank = query ? matchRank('searchKey', query) : sql`0`;
-  const order = [...(query ? [rank] : []), sql`sortKey`, sql`id`];
+function conditionOf(filter: NamedFilter) {
+  const { kind, query, gone, parentId, ids } = filter;
   const conditions = [
     query && matches('searchKey', query),
-    gone !== undefined && sql`${isGone[kind]} = ${gone}`,
-    filter.ids && sql`id in ${listOf(filter.ids)}`,
+    gone !== undefined && !filter.status && sql`${isGone[kind]} = ${gone}`,
+    ids && sql`id in ${listOf(ids)}`,
     parentId && sql`(motherId = ${parentId} or fatherId = ${parentId})`,
-    ...(['species', 'sex', 'status'] as const).map(
+    ...(['species', 'sex', 'status', 'groupId'] as const).map(
       (it) => filter[it] && sql`${sql.ref(it)} = ${filter[it]}`,
     ),
-    after && beyond(order, [...(query ? [after.rank] : []), after.sortKey, after.id]),
-  ].filter(Boolean);
+  ];
+  return sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
+}
+
+/** In natural order, with whole matches first. The page is found in an index, and only then read. */
+async function list<Extra>(db: Db, filter: NamedFilter, after: NamedRow | undefined, extra = '') {
+  const { kind, query } = filter;
+  const rank = query ? matchRank('searchKey', query) : sql`0`;
+  const order = [...(query ? [rank] : []), sql`sortKey`, sql`id`];
+  const rest = after && beyond(order, [...(query ? [after.rank] : []), after.sortKey, after.id]);
   const { rows } = await sql<NamedRow & Extra>`
-    select id, ${label[kind]} as label, ${aside[kind]} as aside, photo, sortKey, ${rank} as rank
-      ${sql.raw(extra)}
-    from ${sql.table(kind)} where ${sql.join([sql`true`, ...conditions], sql` and `)}
-    order by ${sql.join(order)} limit ${PAGE_SIZE}`.execute(db);
+    select id, ${label[kind]} as label, ${aside[kind]} as aside, photo, sortKey, rank ${sql.raw(extra)}
+    from (select id, ${rank} as rank from ${sql.table(kind)}
+          where ${conditionOf(filter)} and ${rest ?? sql`true`}
+          order by ${sql.join(order)} limit ${PAGE_SIZE})
+      cross join ${sql.table(kind)} using (id)
+    order by rank, sortKey, id`.execute(db);
   return rows;
 }
 
+export async function matchingIds(db: Db, filter: NamedFilter): Promise<string[]> {
+  const query = sql<{
+    id: string;
+  }>`select id from ${sql.table(filter.kind)} where ${conditionOf(filter)}`;
+  return (await query.execute(db)).rows.map((it) => it.id);
+}
+
 type Filter = Omit<NamedFilter, 'kind'>;
+export type AnimalFilter = Filter;
 
 export const listNamed = (db: Db, filter: NamedFilter, after?: NamedRow) => list(db, filter, after);
 
@@ -74,11 +91,17 @@ export const listPlants = (db: Db, filter: Filter, after?: NamedRow) =>
   );
 
 export const listAnimals = (db: Db, filter: Filter, after?: NamedRow) =>
-  list<Pick<Animal, 'species' | 'sex' | 'status'>>(
+  list<
+    Pick<Animal, 'species' | 'sex' | 'status' | 'birthDate'> & {
+      groupName: string | null;
+      head: number | null;
+    }
+  >(
     db,
     { ...filter, kind: 'animal' },
     after,
-    ', species, sex, status',
+    `, species, sex, status, birthDate, (select name from animalGroup where id = groupId) as groupName,
+       iif(isFlock, ${headCountOf('animal.id')}, null) as head`,
   );
 
 export async function labelOf(

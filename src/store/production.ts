@@ -44,3 +44,19 @@ export const leaveNameOnProduction = (
   id: string,
   name: string,
 ) => db.updateTable('production').set({ sourceName: name }).where(link, '=', id).execute();
+
+export async function milksByRound(db: Db): Promise<boolean> {
+  const latest = db
+    .selectFrom('production')
+    .select(['id', 'type', 'milking'])
+    .orderBy('id', 'desc')
+    .limit(200);
+  const last = await db
+    .selectFrom(latest.as('latest'))
+    .select('milking')
+    .where('type', '=', 'milk')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(last?.milking);
+}

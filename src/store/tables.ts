@@ -1,4 +1,5 @@
 import type { Entry, KindName, kinds } from '@/core/records/registry';
+import type { HerdCountRow } from './livestock/counts';
 import type { MedicineUseRow, WithdrawalRow } from './medicine/withdrawal-table';
 import type { FeedingTimeRow } from './tasks/feeding-times';
 import type { TaskRow } from './tasks/task-table';
@@ -18,6 +19,7 @@ export interface Tables extends RecordTables {
   dayTotal: DayTotalRow;
   sourceTotal: SourceTotalRow;
   task: TaskRow;
+  herdCount: HerdCountRow;
   withdrawal: WithdrawalRow;
   medicineUse: MedicineUseRow;
   feedingTime: FeedingTimeRow;

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Touchable } from './button';
 import { Text } from './text';
 import { TARGET, useTheme } from './theme';
@@ -10,18 +10,27 @@ export interface ChipsProps<Value> {
   onChange: (value: Value) => void;
   /** One bar of equal parts, for switching views. */
   segmented?: boolean;
+  /** One line that scrolls sideways, for filters above a list. */
+  scrolls?: boolean;
 }
 
-export function Chips<Value>({ label, options, value, onChange, segmented }: ChipsProps<Value>) {
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  segmented,
+  scrolls,
+}: ChipsProps<Value>) {
   const { leaf, card, line, neutral, ink } = useTheme();
   const bar = segmented
     ? { backgroundColor: neutral.tint, borderRadius: 16, padding: 3 }
     : { gap: 8 };
-  return (
+  const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[{ flexDirection: 'row', flexWrap: 'wrap' }, bar]}
+      style={[{ flexDirection: 'row', flexWrap: scrolls ? 'nowrap' : 'wrap' }, bar]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -59,5 +68,15 @@ export function Chips<Value>({ label, options, value, onChange, segmented }: Chi
         );
       })}
     </View>
+  );
+  if (!scrolls) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      {chips}
+    </ScrollView>
   );
 }

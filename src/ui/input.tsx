@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { readNumber, writeNumber } from '@/i18n/format';
 import { isRtl } from '@/i18n/language';
@@ -25,12 +25,17 @@ export function useInputStyle() {
   } as const;
 }
 
-type Extras = Pick<TextInputProps, 'autoFocus' | 'multiline' | 'inputMode' | 'placeholder'>;
+type Extras = Pick<TextInputProps, 'autoFocus' | 'multiline' | 'inputMode' | 'placeholder'> & {
+  ref?: Ref<TextInput>;
+  /** Makes the return key a Next that keeps the keyboard open. */
+  onNext?: () => void;
+};
 
-export function Input({ label, value, onChange, ...extras }: InputProps<string> & Extras) {
+export function Input({ label, value, onChange, onNext, ...extras }: InputProps<string> & Extras) {
   return (
     <TextInput
       {...extras}
+      {...(onNext && { onSubmitEditing: onNext, enterKeyHint: 'next', blurOnSubmit: false })}
       aria-label={label}
       value={value ?? ''}
       onChangeText={onChange}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
 import { FAB_ROOM } from './fab';
@@ -22,7 +22,7 @@ interface ListProps<Item> {
     retry: () => void;
     loadMore?: () => void;
   };
-  row: (item: Item) => ReactElement;
+  row: (item: Item, index: number) => ReactElement;
   /** A heading stands above each run of rows for which this is the same. */
   section?: (item: Item) => string;
   /** Stands in place of the plain heading, given the first row of its run. */
@@ -31,6 +31,8 @@ interface ListProps<Item> {
   footer?: ReactElement;
   /** What to do next when there are no rows. */
   empty: string;
+  /** The index of a row that is kept in view. */
+  follow?: number;
 }
 
 export function List<Item extends { id: string }>({
@@ -41,10 +43,18 @@ export function List<Item extends { id: string }>({
   header,
   footer,
   empty,
+  follow,
 }: ListProps<Item>) {
   const { data, error, retry, loadMore } = source;
+  const list = useRef<FlashListRef<Item>>(null);
+  const followed = follow && Math.min(follow, (data?.length ?? 1) - 1);
+  const scrollToFollowed = (index?: number) =>
+    void (index && list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+  useEffect(() => scrollToFollowed(followed), [followed]);
   return (
     <FlashList
+      ref={list}
+      onLoad={() => scrollToFollowed(followed)}
       data={data ?? []}
       keyExtractor={(item) => item.id}
       extraData={data}
@@ -68,7 +78,7 @@ export function List<Item extends { id: string }>({
         return (
           <RowPlace value={{ first, last: startsRun(data?.[index + 1]) }}>
             {first && section && (heading?.(item) ?? <Heading>{section(item)}</Heading>)}
-            {row(item)}
+            {row(item, index)}
           </RowPlace>
         );
       }}

@@ -35,9 +35,25 @@ interface RowProps {
   onPress?: () => void;
   /** Makes the row a checkbox. */
   checked?: boolean;
+  onLongPress?: () => void;
+  /** Badges under the detail. */
+  below?: ReactNode;
+  /** The row that the screen's field is for. */
+  current?: boolean;
 }
 
-export function Row({ title, detail, detailTone, leading, children, onPress, checked }: RowProps) {
+export function Row({
+  title,
+  detail,
+  detailTone,
+  leading,
+  children,
+  onPress,
+  checked,
+  onLongPress,
+  below,
+  current,
+}: RowProps) {
   const { card, line, leaf, muted } = useTheme();
   const { first, last } = use(RowPlace);
   const Main = onPress ? Touchable : View;
@@ -47,11 +63,11 @@ export function Row({ title, detail, detailTone, leading, children, onPress, che
         styles.row,
         !first && styles.joinedAbove,
         !last && styles.joinedBelow,
-        { backgroundColor: card, borderColor: line },
+        { backgroundColor: current ? leaf.tint : card, borderColor: line },
       ]}
     >
       <Main
-        {...(onPress && { onPress })}
+        {...(onPress && { onPress, onLongPress })}
         {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
         style={styles.main}
       >
@@ -66,6 +82,7 @@ export function Row({ title, detail, detailTone, leading, children, onPress, che
               {detail}
             </Text>
           ) : null}
+          {below ? <View style={{ alignItems: 'flex-start', paddingTop: 4 }}>{below}</View> : null}
         </View>
       </Main>
       {children}

@@ -93,6 +93,7 @@ test('feeding and vet tasks show on Today until the animal is sold', async ({ pa
   await expect(shown(page, 'Hay · 1.5 kg')).toBeVisible();
   await press(page, 'Back');
   await press(page, /^Vet for 0412/);
+  await press(page, 'More actions');
   await press(page, 'Delete');
   await press(page, 'Mark as sold instead');
   await expect(shown(page, 'Sold · 16 Apr 2027')).toBeVisible();

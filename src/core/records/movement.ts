@@ -4,6 +4,8 @@ import { choice, day, notes, optional, text } from './field';
 import { keptAnimal } from './kept-animal';
 import { defineKind, notInFuture, type EntryOf } from './kind';
 
+export const directionLabels = { arrival: msg`Arrival`, departure: msg`Departure` };
+
 export const movement = defineKind({
   title: msg`Arrivals and departures`,
   fields: {

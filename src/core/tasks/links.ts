@@ -12,9 +12,11 @@ export function pageOf({
   if (kind === 'heat' || kind === 'birth' || kind === 'hatch')
     return count > 1 ? '/breeding' : `/breeding?animalId=${animalId}`;
   if (kind === 'feed') return `/feeding-round?time=${refId}`;
-  return plantId
-    ? `/plants/${plantId}`
-    : `/animals/${animalId}?tab=${kind === 'vet' ? 'vet' : 'health'}`;
+  if (plantId) return `/plants/${plantId}`;
+  const tab = kind === 'vet' ? 'vet' : 'health';
+  return count > 1
+    ? `/animals/task?tab=${tab}&after=${encodeURIComponent(refId)}`
+    : `/animals/${animalId}?tab=${tab}`;
 }
 
 /** The form that closes a task which one tick cannot. */

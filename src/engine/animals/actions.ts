@@ -1,13 +1,17 @@
 import { msg } from '@lingui/core/macro';
+import type { Day } from '@/core/days';
 import { animalLabel, hasLeft, type Animal } from '@/core/records/animal';
 import type { Draft } from '@/core/records/registry';
-import { refuse } from '@/core/refusal';
+import { refuse, refusedAs } from '@/core/refusal';
 import { descendsFrom, leaveNameOnRecords, youngOf } from '@/store/animals';
 import type { Db } from '@/store/connection';
 import { leaveNameOnProduction } from '@/store/production';
 import { getRecord } from '@/store/records';
+import type { Changes } from '../changes';
 import type { Engine } from '../engine';
 import { sweepPhotos } from '../photos';
+import { groupIdFor } from './groups';
+import { checkBorn } from './movements';
 
 const parentSexes = [
   ['motherId', 'female'],
@@ -38,14 +42,39 @@ export async function checkFamily(db: Db, animal: Animal, before: Animal | null)
   }
 }
 
-export const saveAnimal = (engine: Engine, draft: Draft<'animal'>) =>
+export type AnimalValues = Draft<'animal'> & {
+  groupName?: string | null;
+  /** A new flock's starting count. */
+  head?: number | null;
+  /** A new animal's arrival from another holding. */
+  arrivedOn?: Day | null;
+  holding?: string | null;
+};
+
+async function saveArrival(changes: Changes, animal: Animal, { arrivedOn, holding }: AnimalValues) {
+  if (!arrivedOn && !holding?.trim()) return;
+  const arrival = { animalId: animal.id, direction: 'arrival', date: arrivedOn, holding } as const;
+  await refusedAs({ date: 'arrivedOn' }, async () =>
+    checkBorn([animal], (await changes.save('movement', arrival)).date),
+  );
+}
+
+export const saveAnimal = (engine: Engine, draft: AnimalValues) =>
   engine.write(async (changes) => {
     const before = await getRecord(changes.db, 'animal', draft.id ?? '');
     const leaving = draft.status
       ? { leftOn: hasLeft(draft.status) ? (draft.leftOn ?? changes.today) : null }
       : {};
-    const animal = await changes.save('animal', { ...draft, ...leaving });
+    const { groupName, head, arrivedOn } = draft;
+    const group = groupName === undefined ? {} : { groupId: await groupIdFor(changes, groupName) };
+    const animal = await changes.save('animal', { ...draft, ...leaving, ...group });
     await checkFamily(changes.db, animal, before);
+    if (before) return animal;
+    await saveArrival(changes, animal, draft);
+    if (animal.isFlock && head !== undefined) {
+      const date = arrivedOn ?? changes.today;
+      await changes.save('flockChange', { animalId: animal.id, reason: 'counted', date, head });
+    }
     return animal;
   });
 

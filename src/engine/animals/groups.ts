@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Draft } from '@/core/records/registry';
-import { Refusal, refuse } from '@/core/refusal';
+import { refuse, refusedAs } from '@/core/refusal';
 import { groupNamed, leaveGroupNameOnProduction } from '@/store/livestock/groups';
 import { getRecord } from '@/store/records';
 import type { Changes } from '../changes';
@@ -10,13 +10,8 @@ import { needAnimals } from './batch';
 /** The group of this name, which is made if there is none. No name is no group. */
 export async function groupIdFor(changes: Changes, name: string | null): Promise<string | null> {
   if (!name?.trim()) return null;
-  try {
-    return ((await groupNamed(changes.db, name)) ?? (await changes.save('animalGroup', { name })))
-      .id;
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    throw new Refusal(error.problems.map((it) => ({ ...it, field: 'groupName' })));
-  }
+  const add = () => changes.save('animalGroup', { name });
+  return ((await groupNamed(changes.db, name)) ?? (await refusedAs({ name: 'groupName' }, add))).id;
 }
 
 export const moveToGroup = (engine: Engine, animalIds: string[], groupName: string | null) =>

@@ -7,7 +7,7 @@ import { getRecord, getRecords } from '@/store/records';
 import type { Engine } from '../engine';
 import { needAnimals } from './batch';
 
-function checkBorn(animals: Animal[], date: Day) {
+export function checkBorn(animals: Animal[], date: Day) {
   const unborn = animals.find((it) => it.birthDate !== null && it.birthDate > date);
   const name = unborn && animalLabel(unborn);
   if (name) refuse('date', msg`This is before ${name} was born.`);

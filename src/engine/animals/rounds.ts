@@ -44,7 +44,8 @@ export function startRound(engine: Engine, keep: Keep) {
     async keep(animalId: string, value: number): Promise<void> {
       const step = await engine.write(async (changes) => {
         await keep(changes, animalId, value);
-        await roundDraft.write(changes.db, null);
+        if ((await roundDraft.read(changes.db))?.animalId === animalId)
+          await roundDraft.write(changes.db, null);
         return changes;
       });
       steps.unshift(step);

@@ -1,19 +1,25 @@
 import { t } from '@lingui/core/macro';
-import { useWatch } from 'react-hook-form';
-import { speciesLabels } from '@/core/animals/species';
-import { hasLeft, sexLabels, statusLabels } from '@/core/records/animal';
-import type { Draft } from '@/core/records/registry';
-import { saveAnimal } from '@/engine/animals/actions';
+import { useLocalSearchParams } from 'expo-router';
+import { useController, useWatch } from 'react-hook-form';
+import { species as allSpecies, speciesLabels } from '@/core/animals/species';
+import { hasLeft, sexLabels, statusLabels, type Animal } from '@/core/records/animal';
+import { saveAnimal, type AnimalValues } from '@/engine/animals/actions';
+import type { Engine } from '@/engine/engine';
 import { otherWithTag } from '@/store/animals';
+import type { Db } from '@/store/connection';
+import { getRecord } from '@/store/records';
+import { Chips } from '@/ui/chips';
 import { Input } from '@/ui/input';
 import { MomentInput } from '@/ui/moment-input';
 import { Text } from '@/ui/text';
-import { ChoiceField, DateField, Field, optionsOf, TextField } from '../shared/fields';
+import { ChoiceField, DateField, Field, NumberField, optionsOf, TextField } from '../shared/fields';
 import { MoreFields, RecordForm } from '../shared/form';
 import { PhotoField } from '../shared/photo';
 import { RecordField } from '../shared/record-picker';
 import { useLive } from '../shared/use-live';
-import { WithDraft } from '../shared/with-record';
+import { Loaded, WithDraft } from '../shared/with-record';
+import { askBeforeSelling } from './ask-before-selling';
+import { GroupField } from './groups/group-field';
 
 const BirthField = () => (
   <Field<string> name="birthDate" label={t`Birth date`}>
@@ -37,31 +43,44 @@ const BirthField = () => (
   </Field>
 );
 
-function AnimalFields() {
-  const { id, tag, species, status } = useWatch<Draft<'animal'>>();
+function AnimalFields({ isNew }: { isNew: boolean }) {
+  const { id, tag, species, status, isFlock } = useWatch<AnimalValues>();
   const twin = useLive(otherWithTag, tag ?? '', id ?? '').data;
   return (
     <>
-      <TextField name="name" label={t`Name`} autoFocus={!id} />
-      <TextField name="tag" label={t`Tag`} />
+      {isNew && <FlockSwitch />}
+      <TextField name="name" label={t`Name`} autoFocus={isNew} />
+      {isNew && isFlock && <NumberField name="head" label={t`Head count`} />}
+      {!(isNew && isFlock) && <TextField name="tag" label={t`Tag`} />}
       {twin && <Text tone="harvest">{t`Another animal has this tag.`}</Text>}
       <ChoiceField name="species" label={t`Species`} options={optionsOf(speciesLabels)} />
-      <ChoiceField name="sex" label={t`Sex`} options={optionsOf(sexLabels)} />
+      {!isFlock && <ChoiceField name="sex" label={t`Sex`} options={optionsOf(sexLabels)} />}
       <ChoiceField name="status" label={t`Status`} options={optionsOf(statusLabels)} />
       {status && hasLeft(status) && <DateField name="leftOn" label={t`Date`} />}
       <MoreFields>
         <TextField name="breed" label={t`Breed`} />
         <BirthField />
-        <RecordField
-          name="motherId"
-          label={t`Mother`}
-          filter={{ kind: 'animal', species, sex: 'female' }}
-        />
-        <RecordField
-          name="fatherId"
-          label={t`Father`}
-          filter={{ kind: 'animal', species, sex: 'male' }}
-        />
+        {!isFlock && (
+          <>
+            <RecordField
+              name="motherId"
+              label={t`Mother`}
+              filter={{ kind: 'animal', species, sex: 'female' }}
+            />
+            <RecordField
+              name="fatherId"
+              label={t`Father`}
+              filter={{ kind: 'animal', species, sex: 'male' }}
+            />
+          </>
+        )}
+        <GroupField />
+        {isNew && (
+          <>
+            <DateField name="arrivedOn" label={t`Arrived on`} />
+            <TextField name="holding" label={t`From which holding`} />
+          </>
+        )}
         <TextField multiline name="notes" label={t`Notes`} />
         <PhotoField />
       </MoreFields>
@@ -69,18 +88,58 @@ function AnimalFields() {
   );
 }
 
+function FlockSwitch() {
+  const { field } = useController<AnimalValues, 'isFlock'>({ name: 'isFlock' });
+  return (
+    <Chips
+      segmented
+      label={t`Type`}
+      value={field.value}
+      onChange={field.onChange}
+      options={[
+        { value: false, label: t`One animal` },
+        { value: true, label: t`A flock` },
+      ]}
+    />
+  );
+}
+
+function AnimalForm({ stored }: { stored: Partial<Animal> }) {
+  const params = useLocalSearchParams<{ species?: string; groupId?: string }>();
+  const start = {
+    species: allSpecies.find((it) => it === params.species),
+    sex: 'unknown',
+    status: 'healthy',
+    isFlock: false,
+    head: null,
+  } as const;
+  async function save(engine: Engine, values: AnimalValues) {
+    const { id } = stored;
+    const isSale = id && values.status === 'sold' && stored.status !== 'sold';
+    if (isSale && !(await askBeforeSelling(engine, [id], values.leftOn ?? engine.today())))
+      return false;
+    return saveAnimal(engine, values);
+  }
+  return (
+    <Loaded live={useLive(readGroupName, stored.groupId ?? params.groupId ?? '')}>
+      {(groupName) => (
+        <RecordForm<'animal', AnimalValues>
+          kind="animal"
+          title={stored.id ? t`Edit animal` : t`New animal`}
+          initial={{ ...start, groupName, ...stored }}
+          save={save}
+          deletable={false}
+        >
+          <AnimalFields isNew={!stored.id} />
+        </RecordForm>
+      )}
+    </Loaded>
+  );
+}
+
+const readGroupName = async (db: Db, id: string) =>
+  (await getRecord(db, 'animalGroup', id))?.name ?? '';
+
 export const AnimalFormScreen = () => (
-  <WithDraft kind="animal">
-    {(stored) => (
-      <RecordForm
-        kind="animal"
-        title={stored.id ? t`Edit animal` : t`New animal`}
-        initial={{ sex: 'unknown', status: 'healthy', ...stored }}
-        save={saveAnimal}
-        deletable={false}
-      >
-        <AnimalFields />
-      </RecordForm>
-    )}
-  </WithDraft>
+  <WithDraft kind="animal">{(stored) => <AnimalForm stored={stored} />}</WithDraft>
 );

@@ -31,6 +31,16 @@ export interface PageAction {
 /** In the page's menu, after the forms of `herdActions`. */
 export const pageActions: PageAction[] = [
   {
+    label: msg`Weigh`,
+    icon: 'weight',
+    run: ({ id }) => router.push(`/weighings/new?animalId=${id}`),
+  },
+  {
+    label: msg`Arrivals and departures`,
+    icon: 'truck',
+    run: ({ id }) => router.push(`/movements?animalId=${id}`),
+  },
+  {
     label: msg`Record birth or hatch`,
     icon: 'birth',
     run: ({ id }) => router.push(`/birth?animalId=${id}`),

@@ -1,90 +1,103 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { speciesLabels } from '@/core/animals/species';
-import { animalLabel, hasLeft, statusLabels, type Animal } from '@/core/records/animal';
+import { animalLabel, hasLeft, type Animal } from '@/core/records/animal';
 import { deleteAnimal, saveAnimal } from '@/engine/animals/actions';
-import { formatDay, joinFacts } from '@/i18n/format';
-import { getRecord } from '@/store/records';
+import type { Engine } from '@/engine/engine';
 import { IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
-import { Inline } from '@/ui/layout';
+import { Menu, type MenuItem } from '@/ui/menu';
 import { choose } from '@/ui/overlays';
-import { Badge } from '@/ui/row';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine } from '../shared/engine-context';
-import { PhotoTile } from '../shared/photo';
 import { useAction } from '../shared/use-action';
-import { useLive } from '../shared/use-live';
-import { Loaded } from '../shared/with-record';
-import { statusTones } from './animal-row';
-import { banners, tabs } from './animal-page-parts';
+import { AnimalFigures, DropBanner } from './animal-figures';
+import { AnimalHeader } from './animal-header';
+import { banners, pageActions, tabs } from './animal-page-parts';
+import { askBeforeSelling } from './ask-before-selling';
+import { herdActions, openLink } from './herd-actions';
+import { WithAnimal } from './with-animal';
 
-function AnimalPage({ animal, tab }: { animal: Animal; tab: keyof typeof tabs }) {
-  const { id, birthDate, status } = animal;
+async function remove(engine: Engine, animal: Animal) {
+  const { id } = animal;
+  const name = animalLabel(animal);
+  const instead = hasLeft(animal.status) ? [] : (['sold', 'deceased'] as const);
+  const answer = await choose(
+    t`Deleting ${name} removes its feeding, appointments, checkups, weights, breeding, notes and tasks, and its offspring lose this parent. Treatments, vaccinations, movements and production stay under its name.`,
+    [
+      ...instead.map((it) =>
+        it === 'sold' ? t`Mark as sold instead` : t`Mark as deceased instead`,
+      ),
+      t`Delete animal`,
+    ],
+  );
+  if (answer === null) return;
+  const status = instead[answer];
+  if (status === 'sold' && !(await askBeforeSelling(engine, [id], engine.today()))) return;
+  if (status) return saveAnimal(engine, { id, status });
+  await deleteAnimal(engine, animal);
+  goBack();
+}
+
+function AnimalMenu({ animal }: { animal: Animal }) {
   const engine = useEngine();
   const run = useAction();
   const name = animalLabel(animal);
-  const born = birthDate?.includes('-') ? formatDay(birthDate) : birthDate;
+  const one = { ids: [animal.id], species: [animal.species], label: name };
+  const forms = herdActions.filter(
+    (it) => !hasLeft(animal.status) && !it.onlyInList && (it.applies?.(one) ?? true),
+  );
+  const items: MenuItem[] = [
+    ...forms.map((it) => ({
+      label: i18n._(it.label),
+      icon: it.icon,
+      onPress: () => openLink(it, { animalId: animal.id }),
+    })),
+    ...pageActions
+      .filter((it) => it.applies?.(animal) ?? true)
+      .map((it) => ({
+        label: i18n._(it.label),
+        icon: it.icon,
+        onPress: () => run(async () => void (await it.run(animal, engine))),
+      })),
+    {
+      label: t`Delete`,
+      icon: 'delete',
+      tone: 'alarm',
+      onPress: () => run(() => remove(engine, animal)),
+    },
+  ];
+  return <Menu title={name} items={items} />;
+}
+
+function AnimalPage({ animal }: { animal: Animal }) {
+  const { tab: asked } = useLocalSearchParams<{ tab?: keyof typeof tabs }>();
+  const tab = asked && Object.hasOwn(tabs, asked) ? asked : 'health';
   const { Tab } = tabs[tab];
-  async function remove() {
-    const instead = hasLeft(status) ? [] : (['sold', 'deceased'] as const);
-    const answer = await choose(
-      t`Deleting ${name} removes its feeding, appointments, checkups, notes and tasks, and its offspring lose this parent. Treatments, vaccinations and production stay under its name.`,
-      [
-        ...instead.map((it) =>
-          it === 'sold' ? t`Mark as sold instead` : t`Mark as deceased instead`,
-        ),
-        t`Delete animal`,
-      ],
-    );
-    if (answer === null) return;
-    if (instead[answer]) return saveAnimal(engine, { id, status: instead[answer] });
-    await deleteAnimal(engine, animal);
-    goBack();
-  }
+  const edit = () => router.push(`/animals/${animal.id}/edit`);
   return (
     <Screen
       list
-      title={name}
+      title=""
       action={
         <>
-          <IconButton icon="delete" label={t`Delete`} onPress={() => run(remove)} />
-          <IconButton
-            icon="edit"
-            label={t`Edit`}
-            onPress={() => router.push(`/animals/${id}/edit`)}
-          />
+          <IconButton icon="edit" label={t`Edit`} onPress={edit} />
+          <AnimalMenu animal={animal} />
         </>
       }
     >
       <Tab
-        id={id}
+        id={animal.id}
         animal={animal}
         header={
           <>
-            <Inline>
-              <PhotoTile photo={animal.photo} icon="animal" tone="harvest" size={64} />
-              <Text style={{ flex: 1 }}>
-                {joinFacts(
-                  i18n._(speciesLabels[animal.species]),
-                  animal.breed,
-                  born && t`Born ${born}`,
-                  animal.tag,
-                )}
-              </Text>
-              <Badge
-                label={joinFacts(
-                  i18n._(statusLabels[status]),
-                  animal.leftOn && formatDay(animal.leftOn),
-                )}
-                tone={statusTones[status]}
-              />
-            </Inline>
+            <AnimalHeader animal={animal} />
             {banners.map((Banner, index) => (
               <Banner key={index} animal={animal} />
             ))}
+            <DropBanner animal={animal} />
+            <AnimalFigures animal={animal} />
             {animal.notes ? <Text>{animal.notes}</Text> : null}
             <Chips
               segmented
@@ -103,13 +116,4 @@ function AnimalPage({ animal, tab }: { animal: Animal; tab: keyof typeof tabs })
   );
 }
 
-export function AnimalScreen() {
-  const { id, tab } = useLocalSearchParams<{ id: string; tab?: keyof typeof tabs }>();
-  return (
-    <Loaded live={useLive(getRecord<'animal'>, 'animal', id)}>
-      {(animal) => (
-        <AnimalPage animal={animal} tab={tab && Object.hasOwn(tabs, tab) ? tab : 'health'} />
-      )}
-    </Loaded>
-  );
-}
+export const AnimalScreen = () => <WithAnimal Page={AnimalPage} />;

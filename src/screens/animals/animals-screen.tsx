@@ -1,84 +1,189 @@
-import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import { speciesLabels, type Species } from '@/core/animals/species';
-import { hasLeft, statusLabels, type Status } from '@/core/records/animal';
-import { listAnimals } from '@/store/named';
-import { Button } from '@/ui/button';
+import { i18n } from '@lingui/core';
+import { plural, t } from '@lingui/core/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { dairySpecies } from '@/core/animals/species';
+import { hasLeft } from '@/core/records/animal';
+import { listGroups, readHerd } from '@/store/livestock/groups';
+import { listHerd } from '@/store/livestock/list';
+import { matchingIds } from '@/store/named';
+import { Button, IconButton, Touchable } from '@/ui/button';
 import { Chips } from '@/ui/chips';
-import { Input } from '@/ui/input';
 import { List } from '@/ui/list';
+import { Menu } from '@/ui/menu';
 import { Screen } from '@/ui/screen';
-import { optionsOf } from '../shared/fields';
-import { usePaged } from '../shared/use-live';
-import { animalRow } from './animal-row';
+import { SearchInput } from '@/ui/search-input';
+import { Text } from '@/ui/text';
+import { TARGET } from '@/ui/theme';
+import { countAnimals, toggled } from '../shared/animals-field';
+import { useEngine, useToday } from '../shared/engine-context';
+import { useAction } from '../shared/use-action';
+import { useLive, usePaged } from '../shared/use-live';
+import { AnimalRow } from './animal-row';
+import { listLinks, openLink } from './herd-actions';
+import { HerdFilters, type Counts, type Sorts } from './herd-filters';
+import { SelectionBar } from './selection-bar';
+
+const total = (counts: Counts, { species, sex, status }: Sorts) =>
+  counts
+    .filter((it) => (status ? it.status === status : !hasLeft(it.status)))
+    .filter((it) => (species ?? it.species) === it.species && (sex ?? it.sex) === it.sex)
+    .reduce((sum, it) => sum + it.animals, 0);
+
+const hasMilkers = (counts: Counts) =>
+  counts.some(
+    (it) => dairySpecies.includes(it.species) && it.sex === 'female' && !hasLeft(it.status),
+  );
+
+/** The ticked animals, or null while none are being selected. A save ends the selection. */
+function useSelection() {
+  const engine = useEngine();
+  const [ticked, setTicked] = useState<ReadonlySet<string> | null>(null);
+  useEffect(() => engine.subscribe((event) => event === 'write' && setTicked(null)), [engine]);
+  return [ticked, setTicked] as const;
+}
 
 export function AnimalsScreen() {
+  const { db } = useEngine();
+  const run = useAction();
+  const params = useLocalSearchParams<{ groupId?: string }>();
   const [query, setQuery] = useState<string | null>(null);
-  const [species, setSpecies] = useState<Species | null>(null);
-  const [status, setStatus] = useState<Status | null>(null);
-  const [filtering, setFiltering] = useState(false);
-  const toggleFilters = () => {
-    setFiltering(!filtering);
-    setSpecies(null);
-    setStatus(null);
+  const [sorts, setSorts] = useState<Sorts | null>(null);
+  const [ticked, setTicked] = useSelection();
+  const groups = usePaged(listGroups, null).data ?? [];
+  const { data: herd } = useLive(readHerd, params.groupId ?? '');
+  const { groupId = null, counts = [] } = herd ?? {};
+  const filter = {
+    query,
+    groupId,
+    ...sorts,
+    gone: Boolean(sorts?.status && hasLeft(sorts.status)),
   };
-  const any = { value: null, label: t`Any` };
+  const source = usePaged(listHerd, { ...filter, today: useToday() });
+  const shown = source.data?.length ?? 0;
+  const hasAny = counts.length > 0 || groups.length > 0;
+
+  const selectAll = () =>
+    run(async () =>
+      setTicked(
+        new Set([...(ticked ?? []), ...(await matchingIds(db, { ...filter, kind: 'animal' }))]),
+      ),
+    );
+  const toggle = (id: string) => setTicked(toggled(ticked ?? new Set(), id));
+
+  const action = ticked ? (
+    <IconButton icon="close" label={t`Stop selecting`} onPress={() => setTicked(null)} />
+  ) : (
+    hasAny && (
+      <>
+        <IconButton icon="select" label={t`Select animals`} onPress={() => setTicked(new Set())} />
+        <Menu
+          title={t`Animals`}
+          items={listLinks.map((it) => ({
+            label: i18n._(it.label),
+            icon: it.icon,
+            onPress: () => openLink(it),
+          }))}
+        />
+      </>
+    )
+  );
+  const header = hasAny && (
+    <>
+      <View style={{ flexDirection: 'row', alignItems: 'center', gap: 4 }}>
+        <View style={{ flex: 1 }}>
+          <SearchInput label={t`Search animals`} value={query} onChange={setQuery} />
+        </View>
+        <IconButton
+          icon={sorts ? 'close' : 'filter'}
+          label={sorts ? t`Clear filters` : t`Filter`}
+          onPress={() => setSorts(sorts ? null : {})}
+        />
+      </View>
+      {groups.length > 0 && (
+        <Chips
+          scrolls
+          label={t`Group`}
+          value={groupId}
+          onChange={(chosen) => router.setParams({ groupId: chosen ?? undefined })}
+          options={[
+            { value: null, label: t`All animals` },
+            ...groups.map((it) => ({ value: it.id, label: it.name })),
+          ]}
+        />
+      )}
+      {sorts && <HerdFilters counts={counts} sorts={sorts} onChange={setSorts} />}
+      {!ticked && !query && hasMilkers(counts) && (
+        <Button
+          icon="milk"
+          tone="water"
+          label={t`Milking round`}
+          onPress={() =>
+            router.push({ pathname: '/milking-round', params: groupId ? { groupId } : {} })
+          }
+        />
+      )}
+    </>
+  );
+  const heading = () => (
+    <View
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: 8,
+      }}
+    >
+      <Text variant="heading" role="heading" aria-level={2}>
+        {query && source.hasMore
+          ? t`Matches`
+          : countAnimals(query ? shown : total(counts, sorts ?? {}))}
+      </Text>
+      <Touchable
+        style={{ minHeight: TARGET, justifyContent: 'center', flexShrink: 1 }}
+        onPress={selectAll}
+      >
+        <Text variant="strong" tone="leaf">{t`Select all`}</Text>
+      </Touchable>
+    </View>
+  );
   return (
     <Screen
       root
       list
-      title={t`Animals`}
-      footer={
-        <Button
-          primary
-          icon="add"
-          label={t`Add animal`}
-          onPress={() => router.push('/animals/new')}
-        />
+      title={ticked ? plural(ticked.size, { one: '# selected', other: '# selected' }) : t`Animals`}
+      action={action}
+      add={
+        ticked
+          ? undefined
+          : {
+              label: t`Add animal`,
+              onPress: () =>
+                router.push({ pathname: '/animals/new', params: groupId ? { groupId } : {} }),
+            }
       }
+      footer={ticked?.size ? <SelectionBar ids={[...ticked]} /> : undefined}
     >
       <List
-        source={usePaged(listAnimals, {
-          query,
-          species,
-          status,
-          gone: status !== null && hasLeft(status),
-        })}
-        row={animalRow}
+        source={source}
+        header={header}
+        section={shown > 1 ? () => '' : undefined}
+        heading={heading}
+        row={(it) => (
+          <AnimalRow
+            animal={it}
+            checked={ticked?.has(it.id)}
+            onPress={ticked ? () => toggle(it.id) : undefined}
+            onLongPress={() => toggle(it.id)}
+          />
+        )}
         empty={
-          query || filtering ? t`Nothing matches.` : t`No animals yet. Add your first one below.`
-        }
-        header={
-          <>
-            <Input
-              label={t`Search animals`}
-              placeholder={t`Search animals`}
-              value={query}
-              onChange={setQuery}
-            />
-            <Button
-              tone="neutral"
-              label={filtering ? t`Clear filters` : t`Filter`}
-              onPress={toggleFilters}
-            />
-            {filtering && (
-              <Chips
-                label={t`Species`}
-                value={species}
-                onChange={setSpecies}
-                options={[any, ...optionsOf(speciesLabels)]}
-              />
-            )}
-            {filtering && (
-              <Chips
-                label={t`Status`}
-                value={status}
-                onChange={setStatus}
-                options={[any, ...optionsOf(statusLabels)]}
-              />
-            )}
-          </>
+          !hasAny
+            ? t`No animals yet. Add your first one below.`
+            : query || sorts || groupId
+              ? t`Nothing matches.`
+              : t`No animals are on the farm. Filter by status to see those that were sold or died.`
         }
       />
     </Screen>

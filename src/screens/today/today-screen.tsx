@@ -12,6 +12,7 @@ import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useToday } from '../shared/engine-context';
+import { useMilkLink } from '../shared/milk-link';
 import { useLive, usePaged } from '../shared/use-live';
 import { BackupMention } from './backup-mention';
 import { MoonCard } from './moon-card';
@@ -22,6 +23,7 @@ import { WithheldToday } from './withheld-today';
 const UPCOMING_DAYS = 14;
 
 export function TodayScreen() {
+  const milkLink = useMilkLink();
   const today = useToday();
   const [daysAhead, setDaysAhead] = useState(UPCOMING_DAYS);
   const dated = usePaged(listTasks, { today, to: addDays(today, daysAhead) });
@@ -79,7 +81,7 @@ export function TodayScreen() {
                 icon="milk"
                 tone="water"
                 label={t`Milk`}
-                onPress={() => router.push('/production/new?type=milk')}
+                onPress={() => router.push(milkLink)}
               />
               <Button
                 icon="harvest"

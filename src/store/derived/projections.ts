@@ -1,3 +1,4 @@
+import { herdCounts } from '../livestock/counts';
 import { withdrawalTable } from '../medicine/withdrawal-table';
 import { feedingTimes } from '../tasks/feeding-times';
 import { taskTable } from '../tasks/task-table';
@@ -10,4 +11,5 @@ export const projections: Projection[] = [
   productionTotals,
   taskTable,
   feedingTimes,
+  herdCounts,
 ];

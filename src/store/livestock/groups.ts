@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { fold } from '@/core/text';
 import type { Db } from '../connection';
 import { beyond, PAGE_SIZE } from '../page';
+import { getRecord } from '../records';
 
 /** Each with the number of its animals that are still on the farm. */
 export function listGroups(db: Db, _all: null, after?: { sortKey: string; id: string }) {
@@ -39,3 +40,9 @@ export const countHerd = (db: Db, groupId: string | null) =>
     .$if(groupId !== null, (it) => it.where('groupId', '=', groupId ?? ''))
     .groupBy(['species', 'sex', 'status'])
     .execute();
+
+/** The counts of a group, or those of the farm if there is no such group, or no longer. */
+export async function readHerd(db: Db, chosenGroupId: string) {
+  const groupId = (await getRecord(db, 'animalGroup', chosenGroupId))?.id ?? null;
+  return { groupId, counts: await countHerd(db, groupId) };
+}

@@ -56,7 +56,7 @@ create index animalBySex on animal (species, sex, sortKey, id, searchKey, status
 create index animalByStatus on animal (status, sortKey, id, searchKey, species);
 create index animalByMother on animal (motherId) where motherId is not null;
 create index animalByFather on animal (fatherId) where fatherId is not null;
-create index animalByGroup on animal (groupId, sortKey) where groupId is not null;
+create index animalByGroup on animal (groupId, status in ('sold', 'deceased'), sortKey, id, searchKey) where groupId is not null;
 create index animalByTag on animal (tagKey) where tagKey is not null;
 create index animalPhotos on animal (photo) where photo is not null;
 
@@ -64,7 +64,7 @@ create table flockChange (
   id text primary key, animalId text not null ${owner('animal')},
   date text not null, reason text not null, head integer not null, notes text
 ) without rowid;
-create index flockChangeByAnimal on flockChange (animalId, date);
+create index flockChangeByAnimal on flockChange (animalId, date, id, reason, head);
 
 create table healthEvent (
   id text primary key, animalId text ${link('animal')},

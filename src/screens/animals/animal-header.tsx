@@ -1,0 +1,50 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
+import { ageOn } from '@/core/animals/age';
+import { speciesLabels } from '@/core/animals/species';
+import { animalLabel, hasLeft, sexLabels, statusLabels, type Animal } from '@/core/records/animal';
+import { formatDay, joinFacts } from '@/i18n/format';
+import { getRecord } from '@/store/records';
+import { Inline } from '@/ui/layout';
+import { Badge } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { animalPicture } from '../shared/animal-picture';
+import { useToday } from '../shared/engine-context';
+import { PhotoTile } from '../shared/photo';
+import { useLive } from '../shared/use-live';
+import { statusTones } from './animal-row';
+
+export function AnimalHeader({ animal }: { animal: Animal }) {
+  const { species, sex, status, birthDate, leftOn, tag } = animal;
+  const today = useToday();
+  const group = useLive(getRecord<'animalGroup'>, 'animalGroup', animal.groupId ?? '').data;
+  const bornOn = birthDate?.includes('-') ? birthDate : null;
+  const born = bornOn ? formatDay(bornOn) : birthDate;
+  return (
+    <View style={{ flexDirection: 'row', alignItems: 'center', gap: 12 }}>
+      <PhotoTile photo={animal.photo} icon={animalPicture(species)} tone="harvest" size={76} />
+      <View style={{ flex: 1, gap: 2 }}>
+        <Text role="heading" aria-level={1} variant="title">
+          {animalLabel(animal)}
+        </Text>
+        <Text variant="detail">
+          {joinFacts(
+            i18n._(speciesLabels[species]),
+            animal.breed,
+            sex !== 'unknown' && i18n._(sexLabels[sex]),
+            bornOn && !hasLeft(status) ? i18n._(ageOn(bornOn, today)) : born && t`Born ${born}`,
+            animal.name && tag && t`Tag ${tag}`,
+          )}
+        </Text>
+        <Inline>
+          <Badge
+            label={joinFacts(i18n._(statusLabels[status]), leftOn && formatDay(leftOn))}
+            tone={statusTones[status]}
+          />
+          {group && <Badge label={group.name} tone="neutral" />}
+        </Inline>
+      </View>
+    </View>
+  );
+}
