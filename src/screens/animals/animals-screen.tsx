@@ -13,7 +13,7 @@ import { Chips } from '@/ui/chips';
 import { List } from '@/ui/list';
 import { Menu } from '@/ui/menu';
 import { Screen } from '@/ui/screen';
-import { SearchInput } from '@/ui/search-input';
+import { Input } from '@/ui/input';
 import { Text } from '@/ui/text';
 import { TARGET } from '@/ui/theme';
 import { countAnimals, toggled } from '../shared/animals-field';
@@ -93,7 +93,12 @@ export function AnimalsScreen() {
     <>
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: 4 }}>
         <View style={{ flex: 1 }}>
-          <SearchInput label={t`Search animals`} value={query} onChange={setQuery} />
+          <Input
+            placeholder={t`Search animals`}
+            label={t`Search animals`}
+            value={query}
+            onChange={setQuery}
+          />
         </View>
         <IconButton
           icon={sorts ? 'close' : 'filter'}

@@ -88,7 +88,10 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
     return t`${name} usually gives ${usual}. Is ${typed} a typing slip?`;
   }
 
-  function header(settled: (change: () => void) => void, { isAllListed }: { isAllListed: boolean }) {
+  function header(
+    settled: (change: () => void) => void,
+    { isAllListed }: Awaited<ReturnType<typeof milkingStops>>,
+  ) {
     const change = (part: Partial<Choice>) => settled(() => setChoice({ ...choice, ...part }));
     return (
       <>
@@ -120,10 +123,7 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
             />
           )}
           {!isAllListed && (
-            <Button
-              label={t`Show dry animals too`}
-              onPress={() => change({ everyFemale: true })}
-            />
+            <Button label={t`Show dry animals too`} onPress={() => change({ everyFemale: true })} />
           )}
         </RoundOptions>
       </>
