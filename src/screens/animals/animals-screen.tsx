@@ -8,14 +8,13 @@ import { hasLeft } from '@/core/records/animal';
 import { listGroups, readHerd } from '@/store/livestock/groups';
 import { listHerd } from '@/store/livestock/list';
 import { matchingIds } from '@/store/named';
-import { Button, IconButton, Touchable } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { List } from '@/ui/list';
 import { Menu } from '@/ui/menu';
 import { Screen } from '@/ui/screen';
-import { Input } from '@/ui/input';
-import { Text } from '@/ui/text';
-import { TARGET } from '@/ui/theme';
+import { SearchInput } from '@/ui/search-input';
+import { SectionHeader } from '@/ui/section-header';
 import { countAnimals, toggled } from '../shared/animals-field';
 import { useEngine, useToday } from '../shared/engine-context';
 import { useAction } from '../shared/use-action';
@@ -93,12 +92,7 @@ export function AnimalsScreen() {
     <>
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: 4 }}>
         <View style={{ flex: 1 }}>
-          <Input
-            placeholder={t`Search animals`}
-            label={t`Search animals`}
-            value={query}
-            onChange={setQuery}
-          />
+          <SearchInput label={t`Search animals`} value={query} onChange={setQuery} />
         </View>
         <IconButton
           icon={sorts ? 'close' : 'filter'}
@@ -132,26 +126,14 @@ export function AnimalsScreen() {
     </>
   );
   const heading = () => (
-    <View
-      style={{
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        gap: 8,
-      }}
-    >
-      <Text variant="heading" role="heading" aria-level={2}>
-        {query && source.hasMore
+    <SectionHeader
+      title={
+        query && source.hasMore
           ? t`Matches`
-          : countAnimals(query ? shown : total(counts, sorts ?? {}))}
-      </Text>
-      <Touchable
-        style={{ minHeight: TARGET, justifyContent: 'center', flexShrink: 1 }}
-        onPress={selectAll}
-      >
-        <Text variant="strong" tone="leaf">{t`Select all`}</Text>
-      </Touchable>
-    </View>
+          : countAnimals(query ? shown : total(counts, sorts ?? {}))
+      }
+      action={{ label: t`Select all`, onPress: selectAll }}
+    />
   );
   return (
     <Screen

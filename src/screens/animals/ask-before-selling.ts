@@ -1,10 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
 import type { Engine } from '@/engine/engine';
+import { withholdText } from '@/i18n/medicine';
 import { describeAnimals } from '@/store/herd';
 import { withdrawalsOf } from '@/store/medicine/withdrawals';
 import { confirm } from '@/ui/overlays';
-import { withholdText } from '../shared/withdrawal';
 
 const NAMES_SHOWN = 5;
 
