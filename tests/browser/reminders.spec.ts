@@ -159,3 +159,16 @@ unasked(
     await expect(shown(page, 'Notifications are off')).toBeHidden();
   },
 );
+
+unasked(
+  'someone who put the question off is asked once more, with the first task',
+  async ({ page }) => {
+    await expect(shown(page, 'Notifications are off')).toBeHidden();
+    await addBasil(page);
+    await expect(rows(page, 'Allow notifications')).toBeVisible();
+    await press(page, 'Not now');
+    await expect(shown(page, 'Notifications are off')).toBeHidden();
+    await openSettings(page);
+    await expect(rows(page, 'Allow notifications')).toBeVisible();
+  },
+);

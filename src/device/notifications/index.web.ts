@@ -1,4 +1,4 @@
-import { addDays } from '@/core/days';
+import { addDays, DAY_MS } from '@/core/days';
 import type { Notice, Reminder } from '@/core/reminders/reminder';
 import { clock } from '../clock';
 import type { NoticeResponse, Notifications } from './port';
@@ -47,7 +47,9 @@ function deliverDue(): void {
     if (dueAt > clock.now()) continue;
     if ('at' in reminder.when) waiting.delete(id);
     else waiting.set(id, { reminder, dueAt: nextAt(reminder) });
-    show(reminder).catch(console.warn);
+    // After days of sleep, the newest digest holds all that the older ones would say.
+    if (!('at' in reminder.when) || clock.now() - dueAt < DAY_MS)
+      show(reminder).catch(console.warn);
   }
   waitForNext();
 }

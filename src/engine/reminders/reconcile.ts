@@ -1,8 +1,8 @@
 import type { Reminder } from '@/core/reminders/reminder';
 import type { WeatherLog } from '@/core/reminders/weather';
-import type { Notifications } from '@/device/notifications/port';
 import { weatherLog } from '@/store/reminders';
 import { OWN_FARM, type Engine } from '../engine';
+import { inTurn } from './turns';
 import { wantedReminders, type Wanted } from './wanted';
 
 /** Without the exact-alarm permission, Android can be an hour late. */
@@ -52,8 +52,6 @@ async function reconcileNow(engine: Engine, setAgain: boolean): Promise<void> {
   if (failures.length > 0) throw failures[0];
 }
 
-const queues = new WeakMap<Notifications, Promise<unknown>>();
-
 /**
  * Makes the system's pending list equal the plan. Calls queue, and a second one changes nothing.
  * `setAgain` also sets those that are listed already: Android goes on listing the alarms that a
@@ -61,11 +59,5 @@ const queues = new WeakMap<Notifications, Promise<unknown>>();
  */
 export function reconcileReminders(engine: Engine, { setAgain = false } = {}): Promise<void> {
   if (engine.farm !== OWN_FARM) return Promise.resolve();
-  const { notifications } = engine.device;
-  const run = Promise.resolve(queues.get(notifications)).then(() => reconcileNow(engine, setAgain));
-  queues.set(
-    notifications,
-    run.catch(() => {}),
-  );
-  return run;
+  return inTurn(engine.device.notifications, () => reconcileNow(engine, setAgain));
 }

@@ -247,6 +247,22 @@ test('the reminder time, the permission and erasing all bear on what is pending'
   expect([notifications.scheduled.size, notifications.shown]).toEqual([0, []]);
 });
 
+test('a plan that is under way does not outlive an erase', async () => {
+  const farm = await openFarm();
+  const { notifications } = farm.device;
+  await addPlants(farm, 1);
+  const { schedule } = notifications;
+  let erasing;
+  notifications.schedule = async (reminder) => {
+    erasing ??= eraseEverything(farm);
+    await new Promise(setImmediate);
+    return schedule(reminder);
+  };
+  await reconcileReminders(farm);
+  await erasing;
+  expect(notifications.scheduled.size).toBe(0);
+});
+
 test('another farm neither sets reminders nor clears those of the real one', async () => {
   const farm = await openFarm();
   await feedAll(farm, await addGoats(farm, 1), () => '09:00');

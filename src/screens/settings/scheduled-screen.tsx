@@ -53,6 +53,9 @@ export function ScheduledScreen() {
           <>
             <PermissionBanner permission={permission} />
             {needsOpenApp && <Text variant="detail">{browserLimit()}</Text>}
+            {data?.rows.length ? (
+              <Text variant="detail">{t`This is what will come if nothing is ticked off.`}</Text>
+            ) : null}
             <ErrorText>
               {data?.hasFailed && t`Some reminders could not be scheduled. The app keeps trying.`}
             </ErrorText>
