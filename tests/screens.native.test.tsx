@@ -85,6 +85,7 @@ describe('with records', () => {
       '/tasks': 'To do',
       '/tasks/new': 'Due date',
       '/feeding-round': 'No animal is fed at this time.',
+      '/reminders': 'Scheduled reminders',
       '/more': 'Moon calendar',
       '/moon': 'Phases this month',
       '/encyclopedia?q=tomato': 'Solanum lycopersicum',

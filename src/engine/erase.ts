@@ -3,6 +3,7 @@ import { compact } from '@/store/erase';
 import { startOver } from '@/store/schema';
 import type { Engine } from './engine';
 import { databaseOf, EXISTS_MARK, OWN_FARM, photosOf, type Farm } from './farm';
+import { clearNotifications } from './reminders/turns';
 import { listSafetyCopies } from './safety-copies';
 
 async function eraseCopies({ device, farm }: Pick<Farm, 'device' | 'farm'>) {
@@ -12,7 +13,7 @@ async function eraseCopies({ device, farm }: Pick<Farm, 'device' | 'farm'>) {
 
 async function eraseTraces({ device, farm, photos }: Omit<Farm, 'db'>) {
   for (const name of await photos.list()) await photos.remove(name);
-  if (farm === OWN_FARM) await device.notifications.clear();
+  if (farm === OWN_FARM) await clearNotifications(device.notifications);
 }
 
 /** The copies go first: once the app shows onboarding, nobody would think to delete again. */
