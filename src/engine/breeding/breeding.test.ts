@@ -1,0 +1,108 @@
+import { listBreeding } from '@/store/breeding';
+import { getRecord } from '@/store/records';
+import { openFarm, openTasks } from '../../../tests/support/farm';
+import { deleteAnimal, saveAnimal } from '../animals/actions';
+import { saveForAnimals } from '../animals/batch';
+import { recordBirth } from './birth';
+import { describePair, inbreedingOf, rankSires } from './pairing';
+import { settleSteps } from './steps';
+
+async function openHerd() {
+  const engine = await openFarm();
+  const add = (id, sex, more = {}) =>
+    saveAnimal(engine, { id, name: id, species: 'goat', sex, ...more });
+  await add('Clover', 'female', { breed: 'Saanen' });
+  await add('Fern', 'female');
+  await add('Rex', 'male');
+  const step = (draft, ids = ['Clover']) =>
+    engine.write(async (changes) =>
+      settleSteps(changes, await saveForAnimals(changes, 'breeding', draft, ids)),
+    );
+  const tasks = async () => (await openTasks(engine)).map((it) => `${it.kind} ${it.showOn}`);
+  const animals = () => engine.db.selectFrom('animal').selectAll().orderBy('id').execute();
+  const status = async () => (await getRecord(engine.db, 'animal', 'Clover')).status;
+  return { engine, add, step, tasks, animals, status };
+}
+
+test("a mating reminds of heat and birth by the species' figures, until a check says otherwise", async () => {
+  const { step, tasks, status } = await openHerd();
+  await step({ type: 'mating', date: '2027-04-01', sireId: 'Rex' });
+  expect(await tasks()).toEqual(['heat 2027-04-22', 'birth 2027-08-29']);
+  await step({ type: 'insemination', date: '2027-04-10', termDays: 145, cycleDays: 19 });
+  expect(await tasks()).toEqual(['heat 2027-04-29', 'birth 2027-09-02']);
+  await step({ type: 'pregnant', date: '2027-04-15' });
+  expect([await tasks(), await status()]).toEqual([['birth 2027-09-02'], 'pregnant']);
+  await step({ type: 'notPregnant', date: '2027-04-16' });
+  expect([await tasks(), await status()]).toEqual([[], 'healthy']);
+});
+
+test('dams mated together share their tasks, and a sold one leaves them', async () => {
+  const { engine, step } = await openHerd();
+  await step({ type: 'mating', date: '2027-04-01' }, ['Clover', 'Fern']);
+  expect(await openTasks(engine)).toMatchObject([{ count: 2 }, { count: 2 }]);
+  await saveAnimal(engine, { id: 'Fern', status: 'sold' });
+  expect(await openTasks(engine)).toMatchObject([{ count: 1 }, { count: 1 }]);
+});
+
+test('a male is no dam, and a female no sire', async () => {
+  const { step } = await openHerd();
+  const mating = { type: 'mating', date: '2027-04-01' };
+  await expect(step(mating, ['Rex'])).rejects.toThrow('animalIds');
+  await expect(step({ ...mating, sireId: 'Fern' })).rejects.toThrow('sireId');
+});
+
+test('a birth creates the young with their parents, and one undo takes it all back', async () => {
+  const { engine, step, tasks, animals, status } = await openHerd();
+  await step({ type: 'mating', date: '2026-11-17', sireId: 'Rex' });
+  await step({ type: 'pregnant', date: '2027-01-10' });
+  const before = await animals();
+  const birth = { animalId: 'Clover', sireId: 'Rex', date: '2027-04-16', count: 2 };
+  await expect(
+    recordBirth(engine, { ...birth, young: [{}, { name: 'x'.repeat(41) }] }),
+  ).rejects.toThrow('young.1.name');
+  expect(await animals()).toEqual(before);
+
+  const undo = await recordBirth(engine, { ...birth, young: [{ name: 'Hazel', sex: 'female' }] });
+  const born = { motherId: 'Clover', fatherId: 'Rex', birthDate: '2027-04-16', breed: 'Saanen' };
+  expect((await animals()).filter((it) => it.motherId)).toMatchObject([
+    { ...born, name: 'Hazel', sex: 'female' },
+    { ...born, name: 'Clover 2027-2', sex: 'unknown' },
+  ]);
+  expect([await tasks(), await status()]).toEqual([[], 'healthy']);
+  await undo();
+  expect([await animals(), await tasks()]).toEqual([before, ['birth 2027-04-16']]);
+});
+
+test("clutches overlap, and a hatch closes only its own and adds to the flock's count", async () => {
+  const { engine, add, step, tasks } = await openHerd();
+  await add('Hens', 'unknown', { species: 'chicken', isFlock: true });
+  for (const date of ['2027-03-26', '2027-04-02']) await step({ type: 'eggsSet', date }, ['Hens']);
+  expect(await tasks()).toEqual(['hatch 2027-04-16', 'hatch 2027-04-23']);
+  await recordBirth(engine, { animalId: 'Hens', date: '2027-04-16', count: 40 });
+  expect(await tasks()).toEqual(['hatch 2027-04-23']);
+  expect(await engine.db.selectFrom('flockChange').selectAll().execute()).toMatchObject([
+    { reason: 'hatched', head: 40 },
+  ]);
+});
+
+test('a deleted sire leaves his name on his matings', async () => {
+  const { engine, step } = await openHerd();
+  await step({ type: 'mating', date: '2027-04-01', sireId: 'Rex' });
+  await deleteAnimal(engine, await getRecord(engine.db, 'animal', 'Rex'));
+  expect(await listBreeding(engine.db, 'Clover')).toMatchObject([{ sire: 'Rex' }]);
+});
+
+test('sires rank by the inbreeding of the young, and a son shows 25 % (case 19)', async () => {
+  const { engine, add } = await openHerd();
+  await add('Ash', 'male', { motherId: 'Clover' });
+  await add('Ivy', 'female', { motherId: 'Clover' });
+  await add('Bruno', 'male', { motherId: 'Ivy' });
+  const ranked = await rankSires(engine.db, 'goat', ['Fern', 'Clover']);
+  expect(ranked.map((it) => [it.id, it.coefficient, it.damId])).toEqual([
+    ['Rex', 0, null],
+    ['Bruno', 0.125, 'Clover'],
+    ['Ash', 0.25, 'Clover'],
+  ]);
+  expect((await describePair(engine.db, 'Ivy', 'Ash')).shared).toEqual(['Clover']);
+  expect(await inbreedingOf(engine.db, 'Clover', 'Ash')).toBe(0.25);
+});
