@@ -21,6 +21,8 @@ describe('with records', () => {
         plantedOn: '2027-04-01',
         waterEveryDays: 2,
       });
+      await changes.save('bed', { id: 'bed', name: 'North bed' });
+      await changes.saveSettings({ season: { hasFrost: true, starts: '05-01', ends: '10-20' } });
       await changes.save('watering', { id: 'w', plantId: 'p', date: '2027-04-02' });
       await changes.save('animal', { id: 'a', name: 'Clover', species: 'goat' });
     });
@@ -46,6 +48,14 @@ describe('with records', () => {
       '/plants/new': 'Planted date',
       '/plants/p': 'Watered now',
       '/plants/p/edit': 'Edit plant',
+      '/beds': 'Add location',
+      '/beds/new': 'Where is it?',
+      '/beds/bed': 'What you plant here shows year by year.',
+      '/beds/bed/edit': 'Under cover',
+      '/sowing': 'Whole year',
+      '/sowing/season': 'Usual last frost in spring',
+      '/journal/new?plantId=p': 'Choose photo',
+      '/animals/a/journal': 'Add note or photo',
       '/waterings/w': 'Amount (L)',
       '/animals': 'Clover',
       '/animals/new': 'Species',

@@ -42,7 +42,6 @@ const strands = {
   dose: {
     from: 'healthEvent course join dose it on it.healthEventId = course.id',
     owners: { animal: 'course.animalId' },
-    type: 'course.id',
     text: 'course.name',
   },
   watering: {
@@ -88,7 +87,7 @@ export interface JournalEvent {
   /** A birth may be a year alone. */
   date: Day;
   place: number;
-  /** The record's own choice, such as a vaccination; for a dose, its course's id. */
+  /** The record's own choice, such as a vaccination. */
   type: string | null;
   text: string | null;
   quantity: number | null;

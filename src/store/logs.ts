@@ -4,13 +4,12 @@ import type { Db } from './connection';
 import { beyond, PAGE_SIZE } from './page';
 
 const logs = {
-  watering: { owner: 'plantId', order: ['date', 'id'] },
   vetVisit: { owner: 'animalId', order: ['date', 'id'] },
   flockChange: { owner: 'animalId', order: ['date', 'id'] },
   feeding: { owner: 'animalId', order: ['id'] },
 };
 
-/** A read of one plant's or animal's records of a kind, latest first. */
+/** A read of one animal's records of a kind, latest first. */
 const logOf =
   <Name extends keyof typeof logs>(kind: Name) =>
   async (db: Db, ownerId: string, after?: Entry<Name>): Promise<Entry<Name>[]> => {
@@ -28,7 +27,6 @@ const logOf =
     return (await query.execute(db)).rows;
   };
 
-export const listWaterings = logOf('watering');
 export const listVetVisits = logOf('vetVisit');
 export const listFeedings = logOf('feeding');
 export const listFlockChanges = logOf('flockChange');

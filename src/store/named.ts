@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Animal } from '@/core/records/animal';
-import type { Plant } from '@/core/records/plant';
 import type { Db } from './connection';
 import { headCountOf } from './livestock/flocks';
 import { beyond, matches, matchRank, PAGE_SIZE } from './page';
@@ -81,14 +80,6 @@ type Filter = Omit<NamedFilter, 'kind'>;
 export type AnimalFilter = Filter;
 
 export const listNamed = (db: Db, filter: NamedFilter, after?: NamedRow) => list(db, filter, after);
-
-export const listPlants = (db: Db, filter: Filter, after?: NamedRow) =>
-  list<Pick<Plant, 'harvestOn'> & { waterOn: string | null }>(
-    db,
-    { ...filter, kind: 'plant' },
-    after,
-    `, harvestOn, (select dueOn from task where refId = plant.id and kind = 'water') as waterOn`,
-  );
 
 export const listAnimals = (db: Db, filter: Filter, after?: NamedRow) =>
   list<

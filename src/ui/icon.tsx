@@ -38,7 +38,12 @@ export function Tile({
   size?: number;
 }) {
   const { ink, tint } = useTheme()[tone];
-  const box = { width: size, height: size, borderRadius: size / 3.5, backgroundColor: tint };
+  const box = {
+    width: size,
+    height: size,
+    borderRadius: Math.min(size / 3.5, 20),
+    backgroundColor: tint,
+  };
   if (uri) return <Image source={{ uri }} alt="" style={box} />;
   return (
     <View style={[box, { alignItems: 'center', justifyContent: 'center' }]}>

@@ -25,6 +25,9 @@ const WINTERED_DAYS = 180;
 /** A season without frost that is this long has no end. */
 const ALL_YEAR_DAYS = 350;
 
+/** Harvests that lie closer than this run into each other. */
+const HARVEST_GAP_DAYS = 14;
+
 const earlierDay = (a: Day, b: Day) => (a < b ? a : b);
 const weeksFrom = (day: Day, [low, high]: Range): Span => ({
   from: addDays(day, low * 7),
@@ -114,7 +117,10 @@ export function windowsOf(crop: Crop, season: Season, span: Span): Window[] {
     all.push(...windowsOfSeason(crop, season, year));
   const joined: Window[] = [];
   for (const window of all.sort((a, b) => (a.from < b.from ? -1 : 1))) {
-    const open = joined.find((it) => it.stage === window.stage && it.to >= window.from);
+    const gap = window.stage === 'harvest' ? HARVEST_GAP_DAYS : 0;
+    const open = joined.find(
+      (it) => it.stage === window.stage && it.to >= addDays(window.from, -gap),
+    );
     if (open) open.to = laterDay(open.to, window.to);
     else joined.push({ ...window });
   }

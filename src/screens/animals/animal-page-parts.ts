@@ -2,17 +2,18 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ComponentType } from 'react';
-import type { Animal } from '@/core/records/animal';
+import { hasLeft, type Animal } from '@/core/records/animal';
 import type { Engine } from '@/engine/engine';
 import type { IconName } from '@/ui/icon-paths';
 import { entryPath } from '../shared/entry-link';
+import { AnimalTasks } from '../shared/subject-tasks';
 import { WithdrawalBanner } from '../shared/withdrawal';
 import { FeedingTab, VetTab } from './care-tabs';
 import { FamilyTab } from './family-tab';
 import { HealthTab } from './health-tab';
 
 /** They stand under the name, and render nothing where they do not apply. */
-export const banners: ComponentType<{ animal: Animal }>[] = [WithdrawalBanner];
+export const banners: ComponentType<{ animal: Animal }>[] = [WithdrawalBanner, AnimalTasks];
 
 export const tabs = {
   health: { label: msg`Health`, Tab: HealthTab },
@@ -30,6 +31,13 @@ export interface PageAction {
 
 /** In the page's menu, after the forms of `herdActions`. */
 export const pageActions: PageAction[] = [
+  { label: msg`Journal`, icon: 'note', run: ({ id }) => router.push(`/animals/${id}/journal`) },
+  {
+    label: msg`Add task`,
+    icon: 'task',
+    run: ({ id }) => router.push(`/tasks/new?animalId=${id}`),
+    applies: ({ status }) => !hasLeft(status),
+  },
   {
     label: msg`Weigh`,
     icon: 'weight',

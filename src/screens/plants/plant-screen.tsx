@@ -141,7 +141,7 @@ function PlantPage({ plant }: { plant: PlantDetail }) {
               />
             </Inline>
             <PlantFacts plant={plant} />
-            <SubjectTasks link="plantId" id={id} />
+            {!plant.archivedOn && <SubjectTasks link="plantId" id={id} />}
             <EntryLink speciesId={plant.speciesId} />
             <View style={{ marginVertical: -8 }}>
               <SectionHeader title={t`Journal`} action={addNote('plant', id)} />

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
+import { hasLeft, type Animal } from '@/core/records/animal';
 import type { CustomTask } from '@/core/records/custom-task';
 import { formatDue, joinFacts } from '@/i18n/format';
 import { listCustomTasks, type TaskSubject } from '@/store/tasks/custom-queries';
@@ -50,3 +51,7 @@ export function SubjectTasks(subject: TaskSubject) {
     </Stack>
   ) : null;
 }
+
+/** Its routines rest once an animal has left. */
+export const AnimalTasks = ({ animal }: { animal: Animal }) =>
+  hasLeft(animal.status) ? null : <SubjectTasks link="animalId" id={animal.id} />;

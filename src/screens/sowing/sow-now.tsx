@@ -78,7 +78,7 @@ function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
   return (
     <Row
       title={name}
-      detail={[span, dates && t`Moon: ${dates}`].filter(Boolean).join('\n')}
+      detail={[span, dates && t`Moon days: ${dates}`].filter(Boolean).join('\n')}
       leading={<Tile {...plantLook(crop)} />}
       onPress={() => router.push({ pathname: '/plants/new', params })}
     >
@@ -119,7 +119,7 @@ export function SowNow({ season, crops, isSearch, header }: ViewProps) {
           {header}
           {data?.length ? (
             <Text variant="detail">
-              {t`Plus adds a crop at once, and its name lets you choose a location and repeat sowings. The moon plans it for a day that tradition favours.`}
+              {t`Tap + to add a crop, or its name to choose a location and repeat sowings. Moon days are traditional practice; tap the moon to plan for the next one.`}
             </Text>
           ) : null}
         </>

@@ -9,6 +9,7 @@ import { formatDay } from '@/i18n/format';
 import { listBeds } from '@/store/beds';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
+import { NumberInput } from '@/ui/input';
 import { Stack } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
 import { SwitchRow } from '@/ui/switch-row';
@@ -19,7 +20,6 @@ import {
   ChoiceField,
   DateField,
   Field,
-  NumberField,
   optionsOf,
   TextField,
   TimeField,
@@ -74,7 +74,10 @@ function RepeatFields() {
       />
       {repeats && (
         <>
-          <NumberField name="repeatEvery" label={t`Repeat every`} />
+          <Field<number> name="repeatEvery" label={t`Repeat every`}>
+            {/* Left empty it must be refused, and not quietly end the routine. */}
+            {(input) => <NumberInput {...input} onChange={(it) => input.onChange(it ?? NaN)} />}
+          </Field>
           <ChoiceField name="repeatUnit" label={t`Counted in`} options={optionsOf(unitLabels)} />
           <ChoiceField name="repeatFrom" label={t`Counted from`} options={optionsOf(fromLabels)} />
           <MonthsField />

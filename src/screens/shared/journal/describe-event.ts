@@ -1,9 +1,9 @@
-import { i18n, type MessageDescriptor } from '@lingui/core';
-import { msg, t } from '@lingui/core/macro';
-import type { Breeding } from '@/core/records/breeding';
-import type { FlockChange } from '@/core/records/flock-change';
-import type { HealthEvent } from '@/core/records/health-event';
-import type { Movement } from '@/core/records/movement';
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { flockReasonLabels } from '@/core/animals/flock';
+import { healthLabels } from '@/core/medicine/labels';
+import { breedingLabels } from '@/core/records/breeding';
+import { directionLabels } from '@/core/records/movement';
 import type { UnitSystem } from '@/core/settings';
 import { convert, displayUnits, type Unit } from '@/core/units';
 import { formatNumber, formatQuantity, joinFacts } from '@/i18n/format';
@@ -11,29 +11,7 @@ import type { EventKind, JournalEvent } from '@/store/journal';
 import type { IconName } from '@/ui/icon-paths';
 import type { Tone } from '@/ui/theme';
 
-type Type = HealthEvent['type'] | Breeding['type'] | FlockChange['reason'] | Movement['direction'];
-
-const typeLabels: Record<Type, MessageDescriptor> = {
-  vaccination: msg`Vaccination`,
-  treatment: msg`Treatment`,
-  checkup: msg`Checkup`,
-  note: msg`Note`,
-  mating: msg`Mating`,
-  insemination: msg`Insemination`,
-  eggsSet: msg`Eggs set`,
-  pregnant: msg`Pregnant`,
-  notPregnant: msg`Not pregnant`,
-  birth: msg`Birth`,
-  counted: msg`Starting count`,
-  hatched: msg`Hatched or born`,
-  bought: msg`Bought`,
-  died: msg`Died`,
-  sold: msg`Sold`,
-  slaughtered: msg`Slaughtered`,
-  lost: msg({ message: 'Lost', context: 'animals gone missing' }),
-  arrival: msg`Arrival`,
-  departure: msg`Departure`,
-};
+const typeLabels = { ...healthLabels, ...breedingLabels, ...flockReasonLabels, ...directionLabels };
 
 /** `route` is the folder of the form that edits such a record. */
 export const eventLooks: Record<EventKind, { icon: IconName; tone: Tone; route?: string }> = {
@@ -60,7 +38,7 @@ export function describeEvent(
 ): { title: string; detail?: string | null } {
   const { kind, text, quantity } = event;
   const amount = formatQuantity(quantity ?? 0, (event.unit ?? 'count') as Unit);
-  const type = () => i18n._(typeLabels[event.type as Type]);
+  const type = () => i18n._(typeLabels[event.type as keyof typeof typeLabels]);
   const { volume } = displayUnits[system];
   switch (kind) {
     case 'planted':
