@@ -7,7 +7,7 @@ sun: full
 frost: halfHardy
 waterEveryDays: 10
 harvest: { days: 55, from: sowing }
-soilPh: [6.5, 7.8]
+soilPh: [6.5, 7.5]
 depthCm: 1
 weeks:
   sow: [0, 6]

@@ -39,7 +39,7 @@ text:
     soil: Schwer, feucht und gut mit Mist versorgt; sie ist die hungrigste Johannisbeere.
   pt:
     name: Groselheira-preta
-    synonyms: [Groselha-preta, Cassis, Groselha-negra]
+    synonyms: [Groselha-preta, Cassis, Groselha-negra, Groselha negra]
     care: A melhor fruta vem em madeira nova, então corte todo ano, pela base, um terço das hastes velhas. Retire no inverno as gemas redondas e inchadas, que abrigam ácaros.
     sowing: Plante mais fundo que no viveiro e corte baixo todas as hastes, para forçar brotos fortes desde o chão.
     soil: Pesado, úmido e bem estercado; é a mais exigente das groselheiras.

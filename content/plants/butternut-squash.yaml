@@ -38,7 +38,7 @@ text:
     soil: Terre franche et fertile, vite réchauffée, sous paillage sombre en climat frais.
   de:
     name: Butternut-Kürbis
-    synonyms: [Birnenkürbis, Moschuskürbis]
+    synonyms: [Birnenkürbis, Moschuskürbis, Butternusskürbis]
     care: Späte Ansätze entfernen, damit die übrigen Früchte gleichmäßig beige und ohne grüne Streifen ausreifen. Zwei Wochen warm und trocken nachreifen lassen; im Lager wird das Fleisch noch süßer.
     sowing: Er braucht mehr Wärme und Zeit als andere Kürbisse, daher in kühlen Lagen im Topf vorziehen.
     soil: Fruchtbarer Lehm, der sich rasch erwärmt, in rauen Lagen unter dunklem Mulch.

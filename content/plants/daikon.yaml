@@ -40,7 +40,7 @@ text:
     toxic: Pâturé seul, il peut causer intoxication aux nitrates, météorisation et anémie chez les bovins et moutons.
   de:
     name: Daikon
-    synonyms: [Weißer Rettich, Radi, Japanischer Rettich]
+    synonyms: [Weißer Rettich, Radi, Japanischer Rettich, Winterrettich]
     care: Die Rübe schiebt sich weit aus der Erde, daher anhäufeln und vor strengem Frost ernten. Erst mit der Grabegabel lockern, denn beim bloßen Ziehen bricht sie entzwei.
     sowing: Direkt säen, wenn die Tage kürzer werden; Frühjahrssaaten gehen meist in Blüte.
     soil: Zwei Spaten tief gelockert und ohne Klumpen, für lange, gerade Rüben.

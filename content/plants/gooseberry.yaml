@@ -21,7 +21,7 @@ text:
     soil: Moisture-holding and cool; hot, dry sand and excess nitrogen both encourage mildew.
   es:
     name: Grosellero espinoso
-    synonyms: [Uva espina, Uva crespa]
+    synonyms: [Uva espina, Uva crespa, Grosella espinosa]
     care: Poda en vaso abierto para airear y cosechar sin pincharte, y busca larvas en el centro desde la primavera. Recoge en verde la mitad para cocinar y deja endulzar el resto.
     sowing: Planta en reposo una variedad resistente al oídio, con tronco corto. Las ramas bajas acodadas enraízan en un año.
     soil: Fresco y que retenga agua; la arena seca y el exceso de nitrógeno favorecen el oídio.

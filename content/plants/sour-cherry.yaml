@@ -22,7 +22,7 @@ text:
     toxic: Leaves, root suckers and kernels hold cyanide compounds, most dangerous to cattle, sheep and goats once wilted or crushed.
   es:
     name: Guindo
-    synonyms: [Guinda, Cerezo ácido]
+    synonyms: [Guinda, Cerezo ácido, Cereza agria]
     care: Fructifica en los ramos del año anterior, así que renuévalos tras la cosecha o quedarán largos y pelados. Corta hasta madera sana las puntas que se sequen en floración.
     sowing: Basta plantar un árbol en reposo, pues casi todos son autofértiles. Produce incluso contra un muro sombreado.
     soil: Poco exigente, se conforma con tierra más pobre y seca que el cerezo.

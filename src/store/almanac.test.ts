@@ -45,3 +45,17 @@ test('a part’s day lists its plants and their tasks of that week, but no water
   expect(await suited({ part: 'fruit' })).toEqual([['Boskoop', 'Roma'], ['harvest Roma']]);
   expect(await suited({ part: 'flower' })).toEqual([[], []]);
 });
+
+test('a planned sowing suits the days that favour its crop', async () => {
+  await farm.write((changes) =>
+    changes.save('plant', {
+      id: 'Pear',
+      name: 'Pear',
+      speciesId: 'pear',
+      plantedOn: '2027-04-19',
+      planned: true,
+    }),
+  );
+  expect((await suited({ advice: 'plant' }, 'Plant'))[1]).toEqual(['plant Pear']);
+  expect((await suited({ advice: 'prune' }, 'Prune'))[1]).not.toContain('plant Pear');
+});

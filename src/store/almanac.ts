@@ -30,6 +30,7 @@ export async function listSuited(db: Db, day: Day, suits: Suits) {
       and task.animalId is null and (
         +kind in ${listOf(suits.kinds)}
         or +kind in ${listOf(suits.kindsByPlant)} and ${plantSuits}
+        or +kind = 'plant' and plant.speciesId in ${listOf(suits.sownIds)}
         or +kind = 'custom'
           and instr((select notesKey from customTask where id = refId), ${suits.word}) > 0)
     order by showOn limit ${SHOWN}`.execute(db);

@@ -1,4 +1,5 @@
 import type { PlantEntry, PlantPart } from '../encyclopedia/entries';
+import { withPlurals } from '../encyclopedia/search';
 import type { Moon } from '../moon';
 import type { TaskKind } from '../tasks/task';
 import { fold, searchKey } from '../text';
@@ -15,6 +16,8 @@ export interface Suits {
   nameKeys: string[];
   /** Tasks of these kinds suit when their plant does. */
   kindsByPlant: TaskKind[];
+  /** The species whose planned sowings suit: a day to prune a tree is none to plant it. */
+  sownIds: string[];
   /** Tasks of these kinds suit whatever their plant. */
   kinds: TaskKind[];
   /** A garden task of the user's own suits when it holds this folded word. */
@@ -34,8 +37,9 @@ export function suitsOf(omen: Omen, species: Iterable<PlantEntry>, tag: string):
   const advice = 'advice' in omen ? omen.advice : null;
   return {
     speciesIds: suited.map(({ id }) => id),
-    nameKeys: suited.flatMap(({ name }) => searchKey(name) ?? []),
+    nameKeys: suited.flatMap(({ name }) => withPlurals(name).flatMap((it) => searchKey(it) ?? [])),
     kindsByPlant: advice ? [] : ['harvest', 'custom'],
+    sownIds: suited.filter(({ part }) => advice !== 'prune' || part === 'root').map(({ id }) => id),
     kinds: advice === 'harvest' ? ['harvest'] : [],
     // Without a final e, "prune" also finds "pruning". "Plant" would find any task about plants.
     word: advice === 'prune' || advice === 'harvest' ? fold(tag).replace(/e$/, '') : null,

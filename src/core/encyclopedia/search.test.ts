@@ -1,5 +1,5 @@
 import { loadEncyclopedia, loadFacts } from '@/i18n/encyclopedia/load';
-import { plantNamed, searchEncyclopedia } from './search';
+import { plantNamed, searchEncyclopedia, searchEntries } from './search';
 
 const names = async (language, query) =>
   searchEncyclopedia(await loadEncyclopedia(language), query).map(({ entry }) => entry.name);
@@ -7,6 +7,14 @@ const names = async (language, query) =>
 test('case 14: accents and Turkish letters are ignored, and the exact name comes first', async () => {
   expect((await names('es', 'limon'))[0]).toBe('Limón');
   expect((await names('tr', 'incir'))[0]).toBe('İncir');
+  const spinach = {
+    name: 'Ispanak',
+    synonyms: [],
+    englishNames: ['Spinach'],
+    botanical: 'Spinacia oleracea',
+    family: 'Amaranthaceae',
+  };
+  expect(searchEntries([spinach], 'ıspanak')).toEqual([spinach]);
   expect((await names('en', 'Potato')).slice(0, 2)).toEqual(['Potato', 'Sweet potato']);
 });
 
@@ -17,9 +25,18 @@ test('English and Latin names, and synonyms, are found in any language', async (
   expect(await names('en', '100%_')).toEqual([]);
 });
 
+test('plurals, spacing, hyphens and the Arabic article do not hide an entry', async () => {
+  expect((await names('en', 'tomatoes'))[0]).toBe('Tomato');
+  expect(await names('tr', 'yerelması')).toEqual(['Yer elması']);
+  expect(await names('pt', 'trigo sarraceno')).toEqual(['Trigo-sarraceno']);
+  expect((await names('ar', 'الخيار'))[0]).toBe('خيار');
+  expect((await names('ar', 'كرز حلو'))[0]).toBe('الكرز الحلو');
+});
+
 test('a typed name finds its plant only when it is whole', async () => {
   const book = await loadEncyclopedia('en');
   expect(plantNamed(book, ' tomato')?.id).toBe('tomato');
+  expect(plantNamed(book, 'Carrots')?.id).toBe('carrot');
   expect(plantNamed(book, 'tom')).toBeUndefined();
   expect((await loadFacts()).plants.get('tomato')?.frost).toBe('tender');
 });

@@ -5,17 +5,25 @@ export type Found = { id: string } & (
   { kind: 'plant'; entry: PlantEntry } | { kind: 'animal'; entry: AnimalEntry }
 );
 
-const keys = new WeakMap<object, { name: string; local: string; other: string }>();
+/** Beyond what all search ignores: hyphens, and the Arabic article, which names take or leave. */
+const plain = (text: string) => fold(text.replace(/-/g, ' ')).replace(/(^| )ال(?=\S\S)/g, '$1');
+
+/** A name with the endings that make most plurals in the app's languages. */
+export const withPlurals = (name: string): string[] =>
+  ['', 's', 'es', 'n', 'en', 'x', 'ler', 'lar'].map((ending) => name + ending);
+
+const keyOf = (names: string[]) => searchKey(...names.map(plain)) ?? '';
+
+const keys = new WeakMap<object, Record<'name' | 'local' | 'other' | 'loose', string>>();
 
 function keysOf(entry: PlantEntry | AnimalEntry) {
+  const { name, synonyms, englishNames } = entry;
+  const latin = 'botanical' in entry ? [entry.botanical, entry.family] : [entry.scientific];
   const found = keys.get(entry) ?? {
-    name: searchKey(entry.name) ?? '',
-    local: searchKey(...entry.synonyms) ?? '',
-    other:
-      searchKey(
-        ...entry.englishNames,
-        ...('botanical' in entry ? [entry.botanical, entry.family] : [entry.scientific]),
-      ) ?? '',
+    name: keyOf([name]),
+    local: keyOf(synonyms),
+    other: keyOf([...englishNames, ...latin]),
+    loose: keyOf([name, ...synonyms, ...englishNames].flatMap(withPlurals)).replace(/ /g, ''),
   };
   keys.set(entry, found);
   return found;
@@ -24,17 +32,19 @@ function keysOf(entry: PlantEntry | AnimalEntry) {
 /**
  * The entries whose names hold the query: an exact match first, then a start, a word's start and
  * any part. Within each, the entry's own name beats a synonym, and that an English or Latin name.
+ * Last come a name's plural, and a name spaced otherwise.
  */
 export function searchEntries<Entry extends PlantEntry | AnimalEntry>(
   entries: Iterable<Entry>,
   query: string,
 ): Entry[] {
-  if (!fold(query)) return [...entries];
-  const [whole, start, part] = searchNeedles(query);
+  if (!plain(query)) return [...entries];
+  const [whole, start, part] = searchNeedles(plain(query));
   const rankOf = (entry: Entry) => {
-    const { name, local, other } = keysOf(entry);
+    const { name, local, other, loose } = keysOf(entry);
     return [whole, start, ` ${part}`, part]
       .flatMap((needle) => [name, local, other].map((key) => key.includes(needle)))
+      .concat(loose.includes(start.replace(/ /g, '')))
       .indexOf(true);
   };
   return [...entries]
@@ -52,13 +62,14 @@ export const searchEncyclopedia = ({ plants, animals }: Encyclopedia, query: str
       : { id: `animal/${entry.id}`, kind: 'animal', entry },
   );
 
-/** The one plant that goes by exactly this name, for a record that names no species. */
+/** The one plant that goes by this name or its plural, for a record that names no species. */
 export function plantNamed({ plants }: Encyclopedia, name: string): PlantEntry | undefined {
-  const [whole] = searchNeedles(name);
+  const [whole] = searchNeedles(plain(name));
   const all = [...plants.values()];
   const bySynonym = all.filter((plant) => keysOf(plant).local.includes(whole));
   return (
     all.find((plant) => keysOf(plant).name === whole) ??
+    all.find((plant) => withPlurals(plain(plant.name)).includes(plain(name))) ??
     (bySynonym.length === 1 ? bySynonym[0] : undefined)
   );
 }

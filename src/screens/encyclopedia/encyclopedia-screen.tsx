@@ -7,10 +7,10 @@ import { searchEncyclopedia, type Found } from '@/core/encyclopedia/search';
 import { IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Tile } from '@/ui/icon';
-import { Input } from '@/ui/input';
 import { List } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { SearchInput } from '@/ui/search-input';
 import { animalPicture } from '../shared/animal-picture';
 import { entryPath } from '../shared/entry-link';
 import { groupLabels, plantLook } from '../shared/plant-look';
@@ -59,10 +59,9 @@ export function EncyclopediaScreen() {
 
   const header = (
     <>
-      <Input
+      <SearchInput
         label={t`Search`}
         placeholder={t`Search plants and animals`}
-        inputMode="search"
         value={query}
         onChange={(text) => {
           setQuery(text ?? '');

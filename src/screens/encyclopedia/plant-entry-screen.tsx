@@ -1,11 +1,14 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { addDays, daysBetween } from '@/core/days';
 import type { Encyclopedia, PlantEntry } from '@/core/encyclopedia/entries';
+import { starts, windowsOf } from '@/core/garden/sowing';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { Banner } from '@/ui/banner';
 import { Facts } from '@/ui/facts';
 import { Card, Inline } from '@/ui/layout';
 import { Badge } from '@/ui/row';
+import { Text } from '@/ui/text';
 import { useSettings, useToday } from '../shared/engine-context';
 import { groupLabels, partDayLabels, partLooks, plantLook } from '../shared/plant-look';
 import { useAlmanac } from '../shared/use-almanac';
@@ -117,6 +120,27 @@ function Timing({ plant }: { plant: PlantEntry }) {
   );
 }
 
+/** The next window of each stage, once the user has given their frost dates. */
+function OwnDates({ plant }: { plant: PlantEntry }) {
+  const { season } = useSettings();
+  const today = useToday();
+  const windows = season ? windowsOf(plant, season, { from: today, to: addDays(today, 364) }) : [];
+  const labels = { startIndoors: t`Start indoors`, sow: t`Sow outdoors`, plantOut: t`Plant out` };
+  const facts = starts.flatMap((stage) => {
+    const next = windows.find((it) => it.stage === stage);
+    if (!next) return [];
+    const [from, to] = [formatDay(next.from, 'short'), formatDay(next.to, 'short')];
+    const value = daysBetween(next.from, next.to) >= 365 ? t`All year` : `${from} – ${to}`;
+    return { wide: true, icon: 'calendar', tone: 'leaf', label: labels[stage], value } as const;
+  });
+  return facts.length > 0 ? (
+    <Card>
+      <Text variant="strong">{t`In your garden`}</Text>
+      <Facts facts={facts} />
+    </Card>
+  ) : null;
+}
+
 function PlantPage({ book, plant }: { book: Encyclopedia; plant: PlantEntry }) {
   return (
     <EntryPage
@@ -141,6 +165,7 @@ function PlantPage({ book, plant }: { book: Encyclopedia; plant: PlantEntry }) {
       <Section icon="plant" title={t`Sowing`}>
         <Prose>{plant.sowing}</Prose>
         <Timing plant={plant} />
+        <OwnDates plant={plant} />
       </Section>
       <Section icon="depth" title={t`Soil`}>
         <Prose>{plant.soil}</Prose>

@@ -4,10 +4,11 @@ import type { PlantEntry } from '@/core/encyclopedia/entries';
 import { searchEntries } from '@/core/encyclopedia/search';
 import { Touchable } from '@/ui/button';
 import { Tile } from '@/ui/icon';
-import { Input, useInputStyle, type InputProps } from '@/ui/input';
+import { useInputStyle, type InputProps } from '@/ui/input';
 import { List } from '@/ui/list';
 import { Sheet } from '@/ui/overlays';
 import { Row } from '@/ui/row';
+import { SearchInput } from '@/ui/search-input';
 import { Text } from '@/ui/text';
 import { Field } from './fields';
 import { plantLook } from './plant-look';
@@ -28,17 +29,18 @@ function Choices({ onChoose }: { onChoose: OnChoose }) {
       empty={t`Nothing matches.`}
       header={
         <>
-          <Input
-            autoFocus
-            label={t`Search`}
-            placeholder={t`Search`}
-            value={query}
-            onChange={setQuery}
-          />
+          <SearchInput label={t`Search`} value={query} onChange={setQuery} />
           {!query && <Row title={t`None`} onPress={() => onChoose(null)} />}
         </>
       }
-      row={(it) => <Row title={it.name} detail={it.botanical} leading={<Tile {...plantLook(it)} />} onPress={() => onChoose(it)} />}
+      row={(it) => (
+        <Row
+          title={it.name}
+          detail={it.botanical}
+          leading={<Tile {...plantLook(it)} />}
+          onPress={() => onChoose(it)}
+        />
+      )}
     />
   );
 }
