@@ -1,23 +1,36 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
+import Database from 'better-sqlite3';
 import Papa from 'papaparse';
 import { onboard, press } from './app';
 
 const KILLS = 20;
-/** Writes into the doomed save: from the journal's first page to well into the database's own. */
-const writesBeforeKill = (round) => 1 + round * 4;
 
 /**
- * Runs in SQLite's worker. After `count` more writes to its files it says so and stands still, so
- * that the kill falls within a transaction and not between two.
+ * Runs in SQLite's worker. After `count` more writes to one of its files it says so and stands
+ * still, so that the kill finds that file half written.
  */
-function stallAfterWrites(count) {
+function stallAfterWrites({ count, inJournal }) {
   const { prototype } = FileSystemSyncAccessHandle;
   const { write } = prototype;
   prototype.write = function (...args) {
-    if (count-- === 0) for (console.log('stalled'); ;);
+    const path = new Uint8Array(512);
+    this.read(path, { at: 0 });
+    const isJournal = new TextDecoder().decode(path).includes('-journal');
+    if (isJournal === inJournal && count-- === 0) for (console.log('stalled'); ;);
     return write.apply(this, args);
   };
+}
+
+/** Runs in a page. Each file of the browser's SQLite starts with a header that holds its name. */
+async function readDatabaseFile() {
+  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+  for await (const handle of folder.values()) {
+    const file = await handle.getFile();
+    if (!(await file.slice(0, 512).text()).includes('farm.db\0')) continue;
+    const bytes = new Uint8Array(await file.slice(4096).arrayBuffer());
+    return btoa(Array.from(bytes, (it) => String.fromCharCode(it)).join(''));
+  }
 }
 
 test('killing the browser in mid-write loses no confirmed save', async ({
@@ -54,7 +67,13 @@ test('killing the browser in mid-write loses no confirmed save', async ({
     for (let saves = 0; ; saves++) {
       await press(page, 'Eggs');
       await page.getByLabel('Quantity').fill(String(++quantity));
-      if (saves === 1) await page.workers()[0].evaluate(stallAfterWrites, writesBeforeKill(round));
+      if (saves === 1)
+        await page
+          .workers()[0]
+          .evaluate(stallAfterWrites, {
+            count: 1 + Math.floor(round / 2),
+            inJournal: round % 2 === 0,
+          });
       await press(page, 'Save');
       const saved = page
         .getByLabel('Quantity')
@@ -79,5 +98,8 @@ test('killing the browser in mid-write loses no confirmed save', async ({
   expect(stored).toEqual(expect.arrayContaining(confirmed));
   expect(confirmed.length).toBeGreaterThanOrEqual(KILLS);
   expect(new Set(stored).size).toBe(stored.length);
+  await page.goto('/manifest.json');
+  const database = new Database(Buffer.from(await page.evaluate(readDatabaseFile), 'base64'));
+  expect(database.pragma('integrity_check', { simple: true })).toBe('ok');
   await context.close();
 });

@@ -4,7 +4,8 @@ import { isDiskFull } from '@/core/failures';
 import type { Undo } from '@/engine/engine';
 import { toast } from '@/ui/overlays';
 
-export const diskFull = () => t`This device is out of storage space. Free some, then try again.`;
+export const diskFull = () =>
+  t`This device seems to be out of storage space. Free some, then try again.`;
 
 export const saveFailed = (error?: unknown) =>
   isDiskFull(error) ? diskFull() : t`Couldn't save, try again.`;
