@@ -55,7 +55,7 @@ test('acceptance 2: Watering', async ({ page }) => {
   await expectNotificationAt(page, '2027-04-18T07:00Z', 'Water Basil');
   await tapNotification(page);
   await page.getByRole('button', { name: 'Watered now' }).dblclick();
-  await expect(shown(page, '18 Apr 2027')).toHaveCount(1);
+  await expect(rows(page, /^Watered 18 Apr/)).toHaveCount(1);
   await press(page, 'Back');
   await expect(rows(page, /^Water Basil/)).toHaveText(/20 Apr/);
   await openScheduled(page);
@@ -92,6 +92,7 @@ test('acceptance 11: Delete all data', async ({ page }) => {
   await press(page, 'Delete all data');
   await fill(page, { 'Type DELETE': 'DELETE' });
   await press(page, 'Delete everything');
+  await page.getByTestId('onboarding-next').waitFor();
   await expect.poll(() => notified(page)).toEqual([]);
   await page.clock.fastForward('48:00:00');
   await skipOnboarding(page);
