@@ -4,7 +4,7 @@ import typescript from 'typescript-eslint';
 const hermesLacks = ['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property }));
 
 export default [
-  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
+  { ignores: ['dist', 'bin', 'android', 'ios', '.expo', 'test-results'] },
   ...typescript.configs.recommended,
   { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },

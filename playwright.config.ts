@@ -19,7 +19,8 @@ export default defineConfig({
   webServer: {
     command: 'npm start',
     url: baseURL,
-    env: { PORT, HOST: '127.0.0.1' },
+    // Without a contact the backend calls nobody, whatever the shell has set.
+    env: { PORT, HOST: '127.0.0.1', WEATHER_CONTACT: '' },
     timeout: 600_000,
   },
 });

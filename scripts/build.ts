@@ -19,7 +19,8 @@ const isFresh = () =>
 async function build() {
   const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
   execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'export', '--platform', 'web'], {
-    stdio: 'inherit',
+    // The standard output of `npm pack` is the name of its tarball and nothing else.
+    stdio: ['inherit', process.stderr, 'inherit'],
     env: { ...process.env, ...offline },
   });
   await generateSW({
@@ -30,6 +31,7 @@ async function build() {
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(weather|health)(\?|$)/],
     clientsClaim: true,
     importScripts: ['notification-click.js'],
     sourcemap: false,
