@@ -49,7 +49,7 @@ export function weatherRoutes(settings: WeatherSettings): Hono {
     .get('/health', (c) =>
       c.json({ status: 'ok', weather: find ? 'on' : 'off' }, 200, { 'Cache-Control': 'no-store' }),
     )
-    .get('/weather', (c) => {
+    .get('/weather', (c): Response | Promise<Response> => {
       const place = parsePlace(c.req.query('lat'), c.req.query('lon'));
       if ('problem' in place) {
         return refuse(400, { error: 'bad-coordinates', message: place.problem });

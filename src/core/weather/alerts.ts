@@ -15,6 +15,7 @@ export interface Spell<Kind> {
 
 export type WeatherAlert = Spell<AlertKind>;
 export type GroundFrost = Spell<'groundFrost'>;
+export type Warning = WeatherAlert | GroundFrost;
 
 interface Threshold {
   measure: (hour: ForecastHour, all: readonly ForecastHour[]) => number;
@@ -57,13 +58,19 @@ export function findSpells<Kind extends keyof typeof thresholds>(
   return spells;
 }
 
+/** Half-hardy plants stand a light frost, which is commonly taken to end at -2 °C. */
+export const harmedBy = ({ kind, worst }: Warning): readonly string[] => {
+  if (kind === 'frost' && worst < -2) return ['tender', 'halfHardy'];
+  return kind === 'frost' || kind === 'groundFrost' ? ['tender'] : [];
+};
+
 /** All spells of the four kinds, soonest first. Two frosty nights are two alerts. */
 export const findAlerts = (hours: readonly ForecastHour[], now: number): WeatherAlert[] =>
   alertKinds
     .flatMap((kind) => findSpells(kind, hours, now))
     .sort((a, b) => a.startsAt - b.startsAt);
 
-export const firstOfEachKind = (alerts: readonly WeatherAlert[]): WeatherAlert[] =>
+export const firstOfEachKind = <Alert extends WeatherAlert>(alerts: readonly Alert[]): Alert[] =>
   alerts.filter((alert) => alerts.find((it) => it.kind === alert.kind) === alert);
 
 /** The next cold spell, unless it is one that a frost alert already covers. */

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Place } from '../settings';
 import { forecastHourSchema, type Forecast } from './forecast';
-import { HOUR_MS } from './outlook';
+import { HOUR_MS, hoursBehind, startOf } from './outlook';
 
 const STALE_AFTER_MS = 6 * HOUR_MS;
 
@@ -60,11 +60,14 @@ export function afterAnswer(cache: WeatherCache, answer: WeatherAnswer, now: num
   if ('problem' in answer) return { ...cache, failure: { problem: answer.problem, at: now } };
   const { hours, staleSince } = answer.forecast;
   const updatedAt = staleSince ? Math.min(Date.parse(staleSince), now) : now;
+  // The last day's hours are kept, since they are all that is known of the rain that fell.
+  const from = Math.min(...hours.map(startOf));
+  const past = hoursBehind(cache.forecast?.hours ?? [], now).filter((it) => startOf(it) < from);
   // Another copy of the backend may have given newer hours than this one's stale ones.
   const newest =
     staleSince && cache.forecast && cache.forecast.updatedAt > updatedAt
       ? cache.forecast
-      : { hours, updatedAt, isSample: answer.isSample };
+      : { hours: [...past, ...hours], updatedAt, isSample: answer.isSample };
   const forecast = { ...newest, fetchedAt: now, expiresAt: answer.expiresAt ?? now };
   return { ...cache, forecast, failure: null };
 }

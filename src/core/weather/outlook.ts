@@ -14,9 +14,20 @@ export const hoursAhead = (hours: readonly ForecastHour[], now: number, count = 
 export const totalMm = (hours: readonly ForecastHour[]): number =>
   Math.round(hours.reduce((sum, it) => sum + it.precipMm, 0) * 100) / 100;
 
-/** The rain of the next 24 hours. Snow waters nothing. */
+/** The last 24 hours that are over. */
+export const hoursBehind = (hours: readonly ForecastHour[], now: number) =>
+  hoursAhead(hours, now - 24 * HOUR_MS, 23);
+
+/** Snow waters nothing. */
+const rainMm = (hours: readonly ForecastHour[]) =>
+  totalMm(hours.filter((it) => !it.symbol.includes('snow')));
+
 export const rainAheadMm = (hours: readonly ForecastHour[], now: number): number =>
-  totalMm(hoursAhead(hours, now, 23).filter((it) => !it.symbol.includes('snow')));
+  rainMm(hoursAhead(hours, now, 23));
 
 export const isRainExpected = (hours: readonly ForecastHour[], now: number): boolean =>
   rainAheadMm(hours, now) >= RAIN_HINT_MM;
+
+/** Whether enough rain was forecast around now that it may have done the watering. */
+export const isRainAround = (hours: readonly ForecastHour[], now: number): boolean =>
+  rainMm(hoursBehind(hours, now)) + rainAheadMm(hours, now) >= RAIN_HINT_MM;

@@ -1,19 +1,13 @@
 import { i18n } from '@lingui/core';
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { dayToUtc, daysBetween, type Day } from '@/core/days';
-import type { GroundFrost, WeatherAlert } from '@/core/weather/alerts';
+import type { Warning } from '@/core/weather/alerts';
 import { formatTime } from '@/i18n/format';
 import { formatRain, formatTemperature, formatWind } from '@/i18n/weather-units';
 import type { Engine } from '../engine';
 
-/** The first few names of the plants that a frost would harm, and how many names there are. */
-export interface TenderPlants {
-  names: string[];
-  count: number;
-}
-
 /** `readOn` is the day on which the words are read, which for a reminder lies ahead. */
-export function alertTitle(engine: Engine, alert: WeatherAlert | GroundFrost, readOn: Day): string {
+export function alertTitle(engine: Engine, alert: Warning, readOn: Day): string {
   const { units } = engine.settings();
   const worst = engine.device.clock.local(alert.worstAt);
   const days = daysBetween(readOn, worst.day);
@@ -52,20 +46,18 @@ export function alertTitle(engine: Engine, alert: WeatherAlert | GroundFrost, re
   }
 }
 
-function coverAdvice({ names, count }: TenderPlants): string {
-  const [first, second] = names;
-  const others = count - 2;
+function coverAdvice([first, second, third, fourth]: string[]): string {
   if (!first) return t`Protect tender plants and drinking water`;
   if (!second) return t`Cover ${first}`;
-  if (others <= 0) return t`Cover ${first} and ${second}`;
-  return plural(others, {
-    one: `Cover ${first}, ${second} and # other plant`,
-    other: `Cover ${first}, ${second} and # other plants`,
-  });
+  if (!third) return t`Cover ${first} and ${second}`;
+  return fourth
+    ? t`Cover ${first}, ${second}, ${third} and other tender plants`
+    : t`Cover ${first}, ${second} and ${third}`;
 }
 
-export function alertAdvice({ kind }: WeatherAlert | GroundFrost, tender: TenderPlants): string {
+export function alertAdvice(kind: Warning['kind'], tender: readonly { name: string }[]): string {
   if (kind === 'heat') return t`Give plants and animals water and shade`;
   if (kind === 'heavyRain') return t`Clear drains and give animals shelter`;
-  return kind === 'wind' ? t`Tie down covers and tall plants` : coverAdvice(tender);
+  if (kind === 'wind') return t`Tie down covers and tall plants`;
+  return coverAdvice([...new Set(tender.map((it) => it.name))]);
 }
