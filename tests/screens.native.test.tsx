@@ -14,7 +14,7 @@ describe('with records', () => {
   beforeAll(async () => {
     const engine = await openEngine(device);
     await engine.write(async (changes) => {
-      await changes.saveSettings({ onboarded: true });
+      await changes.saveSettings({ onboarded: true, location: { lat: 52.5, lon: 13.4 } });
       await changes.save('plant', {
         id: 'p',
         name: 'Basil',
@@ -44,6 +44,7 @@ describe('with records', () => {
   test.each(
     Object.entries({
       '/': 'Water Basil',
+      '/forecast': 'Temperature',
       '/plants': 'Basil',
       '/plants/new': 'Planted date',
       '/plants/p': 'Watered now',

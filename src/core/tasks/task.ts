@@ -1,4 +1,5 @@
 import { addDays, laterDay, type Day, type Time } from '../days';
+import type { Bed } from '../records/bed';
 import type { Toggle } from '../settings';
 
 interface Traits {
@@ -54,6 +55,7 @@ export interface Task extends TaskRef {
   detail: string | null;
   /** The bed's name. */
   place: string | null;
+  cover?: Bed['cover'] | null;
 }
 
 export const taskKey = ({ kind, batchKey, showOn }: TaskRef): string =>

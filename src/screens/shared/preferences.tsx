@@ -58,7 +58,7 @@ export function LocationChoice() {
   return (
     <Stack gap={8}>
       <Heading>{t`Location`}</Heading>
-      <Text variant="detail">{t`Optional. It stays on this device, and turns the moon the way you see it.`}</Text>
+      <Text variant="detail">{t`Optional, for the weather and the moon. It is sent with each request for a forecast, which is the app's only network traffic.`}</Text>
       {location && (
         <Inline>
           <Text variant="strong">

@@ -6,6 +6,7 @@ import { Overlays } from '@/ui/overlays';
 import { useTheme } from '@/ui/theme';
 import { EngineProvider, useSettings } from '../shared/engine-context';
 import { FormRecovery } from '../shared/recovered-form';
+import { FreshWeather } from './fresh-weather';
 import { LanguageProvider, screenLayout } from './language';
 import { Onboarding } from './onboarding';
 import { Reminders } from './reminders';
@@ -34,6 +35,7 @@ export function RootLayout() {
         <Overlays />
         <FormRecovery />
         <Reminders />
+        <FreshWeather />
       </LanguageProvider>
     </EngineProvider>
   );

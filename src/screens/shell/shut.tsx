@@ -15,10 +15,11 @@ const Recovery = lazy(async () => ({ default: (await import('./recovery')).Recov
 
 const notices = {
   otherTab: () => t`The app is open in another tab. Close that one to go on here.`,
+  plainHttp: () =>
+    t`Browsers keep no records for an address that starts with http. Open the app at localhost on the computer that serves it, or put that server behind https.`,
   newer: () => t`These records are from a newer version. Update the app to open them.`,
   diskFull,
-  failed: () =>
-    t`Your records could not be opened, and were left as they are. In a browser, the address must start with https or be localhost.`,
+  failed: () => t`Your records could not be opened, and were left as they are.`,
 };
 
 interface ShutProps {

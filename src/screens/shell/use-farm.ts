@@ -8,10 +8,11 @@ import { sweepPhotos } from '@/engine/photos';
 import { activateLanguage } from '@/i18n/activate';
 import { NewerDatabaseError } from '@/store/open';
 
-export type Trouble = 'otherTab' | 'newer' | 'damaged' | 'diskFull' | 'failed';
+export type Trouble = 'otherTab' | 'plainHttp' | 'newer' | 'damaged' | 'diskFull' | 'failed';
 
 function troubleOf(error: unknown): Trouble {
   console.warn(error);
+  if (globalThis.isSecureContext === false) return 'plainHttp';
   if (error instanceof NewerDatabaseError) return 'newer';
   if (error instanceof DamagedDatabaseError) return 'damaged';
   return isDiskFull(error) ? 'diskFull' : 'failed';

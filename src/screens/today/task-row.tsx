@@ -44,7 +44,7 @@ function isSecondTap(): boolean {
   return lastTickAt - before < DOUBLE_TAP_MS;
 }
 
-export function TaskRow({ task, today }: { task: Task; today: Day }) {
+export function TaskRow({ task, today, hint }: { task: Task; today: Day; hint?: string | false }) {
   const engine = useEngine();
   const run = useAction();
   const title = taskTitle(task, (message) => i18n._(message));
@@ -54,6 +54,7 @@ export function TaskRow({ task, today }: { task: Task; today: Day }) {
     task.time && formatTime(task.time),
     task.kind === 'custom' ? task.subject : task.detail,
     task.place,
+    hint,
   );
   const tick = () =>
     closesWithOneTick(task.kind)

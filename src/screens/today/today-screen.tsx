@@ -18,6 +18,9 @@ import { BackupMention } from './backup-mention';
 import { MoonCard } from './moon-card';
 import { ReminderBanner } from './reminder-banner';
 import { TaskRow } from './task-row';
+import { RainOffer, rainHint } from './weather/rain-offer';
+import { useWeather } from './weather/use-weather';
+import { WeatherStrip } from './weather/weather-strip';
 import { WithheldToday } from './withheld-today';
 
 const UPCOMING_DAYS = 14;
@@ -25,6 +28,7 @@ const UPCOMING_DAYS = 14;
 export function TodayScreen() {
   const milkLink = useMilkLink();
   const today = useToday();
+  const weather = useWeather();
   const [daysAhead, setDaysAhead] = useState(UPCOMING_DAYS);
   const dated = usePaged(listTasks, { today, to: addDays(today, daysAhead) });
   const feeding = useLive(listFeedingTasks, today);
@@ -55,7 +59,7 @@ export function TodayScreen() {
           loadMore: dated.loadMore,
         }}
         section={section}
-        row={(task) => <TaskRow task={task} today={today} />}
+        row={(task) => <TaskRow task={task} today={today} hint={rainHint(task, weather, today)} />}
         empty={t`Nothing is coming up.`}
         footer={
           <Button
@@ -69,6 +73,7 @@ export function TodayScreen() {
             <Text variant="detail">{formatDay(today, 'long')}</Text>
             <ReminderBanner hasTasks={Boolean(tasks?.length)} />
             <MoonCard today={today} />
+            {weather && <WeatherStrip weather={weather} />}
             <WithheldToday today={today} />
             <Inline>
               <Button
@@ -89,6 +94,7 @@ export function TodayScreen() {
                 onPress={() => router.push('/production/new?type=crop')}
               />
             </Inline>
+            {weather && <RainOffer weather={weather} />}
             <BackupMention today={today} />
             {tasks?.every((task) => task.showOn > today) && (
               <Card>

@@ -25,6 +25,7 @@ create table plant (
 ) without rowid;
 create index plantInOrder on plant (sortKey, id, searchKey, archivedOn);
 create index plantByBed on plant (bedId, sortKey);
+create index plantBySpecies on plant (speciesId) where speciesId is not null and archivedOn is null;
 create index plantPhotos on plant (photo) where photo is not null;
 
 create table watering (

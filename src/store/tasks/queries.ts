@@ -53,6 +53,7 @@ export function listTasks(
     .select([
       'page.count',
       'bed.name as place',
+      'bed.cover',
       sql<Day>`showOn`.as('showOn'),
       sql<string | null>`nullif(time, '')`.as('time'),
       sql<string | null>`coalesce(plant.name, animal.name, animal.tag)`.as('subject'),
