@@ -11,7 +11,8 @@ export type ProductionValues = Draft<'production'> & {
 export const saveProduction = (engine: Engine, { finished, ...draft }: ProductionValues) =>
   engine.write(async (changes) => {
     const otherSource = draft.type === 'crop' ? 'animalId' : 'plantId';
-    const entry = await changes.save('production', { ...draft, [otherSource]: null });
+    const pooled = draft.type === 'crop' || draft.animalId ? { groupId: null } : {};
+    const entry = await changes.save('production', { ...draft, ...pooled, [otherSource]: null });
     const plant = await getRecord(changes.db, 'plant', entry.plantId ?? '');
     if (plant && finished) await changes.patch('plant', [plant.id], { archivedOn: changes.today });
     // An entry on or after the harvest date closes the task by itself; an early one needs a mark.

@@ -9,6 +9,7 @@ import {
 } from '@/core/records/production';
 import { displayUnits, unitLabels, type Unit } from '@/core/units';
 import type { ProductionValues } from '@/engine/production';
+import { listGroups } from '@/store/livestock/groups';
 import { lastUnits } from '@/store/production';
 import { Chips } from '@/ui/chips';
 import { useSettings, useToday } from '../shared/engine-context';
@@ -23,9 +24,28 @@ import {
 } from '../shared/fields';
 import { RecordForm } from '../shared/form';
 import { RecordField } from '../shared/record-picker';
-import { useLive } from '../shared/use-live';
+import { useLive, usePaged } from '../shared/use-live';
 import { Loaded, WithDraft } from '../shared/with-record';
 import { saveAskingIfWithheld } from './ask-withheld';
+
+function GroupSource() {
+  const groups = usePaged(listGroups, null).data ?? [];
+  if (groups.length === 0) return null;
+  return (
+    <Field<string> name="groupId" label={t`Or a group`}>
+      {(input) => (
+        <Chips
+          {...input}
+          value={input.value ?? null}
+          options={[
+            { value: null, label: t`None` },
+            ...groups.map((it) => ({ value: it.id, label: it.name })),
+          ]}
+        />
+      )}
+    </Field>
+  );
+}
 
 function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
   const { setValue } = useFormContext<ProductionValues>();
@@ -63,6 +83,7 @@ function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
           filter={{ kind: 'animal', gone: false }}
         />
       )}
+      {type !== 'crop' && !animalId && <GroupSource />}
       {!id && type === 'crop' && plantId ? (
         <YesNoField name="finished" label={t`Is this crop finished? Yes archives the plant.`} />
       ) : null}

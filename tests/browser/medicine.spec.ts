@@ -1,0 +1,100 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { fromMenu, openRow, print } from './animals';
+import { fill, openTab, pick, press, save, setDay, shown, test } from './app';
+
+async function addGoat(page, name, sex, parents = {}) {
+  await press(page, 'Add animal');
+  await fill(page, { Name: name });
+  await pick(page, 'Goat');
+  await pick(page, sex);
+  await press(page, 'More details');
+  for (const [role, parent] of Object.entries(parents)) {
+    await press(page, `${role}: None`);
+    await page.getByRole('dialog').getByRole('button', { name: parent }).click();
+  }
+  await save(page);
+}
+
+const faults = async (page) =>
+  (await new AxeBuilder({ page }).analyze()).violations.map((it) => `${it.id} ${it.nodes[0].html}`);
+
+test('a course withholds until its last dose, and its next use is prefilled and confirmed', async ({
+  page,
+}) => {
+  await openTab(page, 'Animals');
+  await addGoat(page, '<b>Bo</b>', 'Female');
+  await openRow(page, '<b>Bo');
+  await fromMenu(page, 'Treat');
+  await press(page, 'Enter in hours');
+  await press(page, 'More details');
+  await fill(page, {
+    Name: 'Penicillin',
+    'Number of doses': '2',
+    'Milk withdrawal (hours)': '60',
+    'Batch number': 'A17',
+  });
+  await expect(shown(page, 'Counted as 3 days')).toBeVisible();
+  expect(await faults(page)).toEqual([]);
+  await save(page);
+  await expect(shown(page, 'Withhold milk: the course is not finished')).toBeVisible();
+  await expect(shown(page, 'Withdrawal not entered')).toBeVisible();
+
+  await setDay(page, '2027-04-18');
+  await page.goto('/');
+  await press(page, 'Done: Give a dose to <b>Bo</b>');
+  await expect(shown(page, '<b>Bo</b> · Withhold milk through 21 Apr')).toBeVisible();
+  await expect(shown(page, 'Milk withdrawal is over for <b>Bo</b>')).toBeVisible();
+
+  await press(page, 'Milk');
+  await fill(page, { Quantity: '5' });
+  await press(page, 'Save');
+  await press(page, 'Yes, mark it as withheld');
+  await openTab(page, 'Production');
+  await expect(shown(page, /Withheld/)).toBeVisible();
+
+  await openTab(page, 'Animals');
+  await openRow(page, '<b>Bo');
+  await fromMenu(page, 'Treat');
+  await pick(page, 'Penicillin');
+  await expect(page.getByLabel('Milk withdrawal (days)')).toHaveValue('3');
+  await fill(page, { Name: 'Penicillin LA' });
+  await expect(page.getByLabel('Milk withdrawal (days)')).toHaveValue('');
+  await fill(page, { Name: 'penicillin' });
+  await expect(shown(page, /Filled in from 16 Apr 2027 · Batch A17/)).toBeVisible();
+  await press(page, 'Save');
+  await expect(shown(page, /Milk: 3 days\s+Meat: not entered/)).toBeVisible();
+  await press(page, 'Yes, they match');
+  await expect(shown(page, 'Withhold milk: the course is not finished')).toBeVisible();
+
+  await fromMenu(page, 'Print');
+  const sheet = await print(page);
+  await expect(sheet.locator('h1')).toHaveText('<b>Bo</b>');
+  await expect(sheet.locator('.warning')).toHaveCSS('font-weight', '700');
+});
+
+test('case 19: a mother and her son are drawn, and their young shows 25 %', async ({ page }) => {
+  await openTab(page, 'Animals');
+  await addGoat(page, 'Clover', 'Female');
+  await addGoat(page, 'Rex', 'Male');
+  await addGoat(page, 'Ash', 'Male', { Mother: 'Clover' });
+  await openRow(page, 'Clover');
+  await fromMenu(page, 'Breeding');
+  await press(page, 'Sire: None');
+  await expect(page.getByRole('dialog')).toContainText(/Rex0%.*Ash25%/);
+  await page.getByRole('dialog').getByRole('button', { name: 'Ash' }).click();
+  await expect(shown(page, 'Inbreeding of the young: 25%')).toBeVisible();
+  await expect(shown(page, 'Shared ancestors: Clover')).toBeVisible();
+  await save(page);
+
+  await fromMenu(page, 'Record birth or hatch');
+  await fill(page, { 'Young 1: Name': 'Hazel' });
+  expect(await faults(page)).toEqual([]);
+  await save(page);
+  await pick(page, 'Family');
+  await openRow(page, 'Hazel');
+  await pick(page, 'Family');
+  await expect(shown(page, 'Inbreeding 25%')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mother: Clover' })).toHaveCount(2);
+  expect(await faults(page)).toEqual([]);
+});
