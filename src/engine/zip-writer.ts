@@ -25,7 +25,7 @@ export async function* zipOf(items: AsyncIterable<ZipItem>): AsyncGenerator<Uint
     if (chunk.length > 0) ready.push(chunk);
   });
   for await (const { name, content, stored } of items) {
-    const file = stored ? new ZipPassThrough(name) : new ZipDeflate(name, { level: 1 });
+    const file = stored ? new ZipPassThrough(name) : new ZipDeflate(name, { level: 1, mem: 4 });
     // The zip keeps a copy of each item's own properties, and a compressor's buffers are large.
     const listed = { filename: name, compression: file.compression, size: 0, crc: 0 };
     const entry: Parameters<Zip['add']>[0] = listed;

@@ -16,6 +16,8 @@ export const sqlite: Sqlite = {
       const timer = setTimeout(onWait, QUIET_WAIT_MS);
       const holdUntilClosed = () => {
         clearTimeout(timer);
+        // Otherwise the browser may clear the only copy of the records when it is short of space.
+        void navigator.storage.persist?.();
         resolve();
         return new Promise(() => {});
       };

@@ -1,8 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { i18n } from '@lingui/core';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { columnsOf } from '@/core/export/columns';
+import { columnsOf, csvNameOf } from '@/core/export/columns';
 import { guardFormula, plainStyle, unguardFormula } from '@/core/export/csv';
 import { kindNames } from '@/core/records/registry';
 import { openFarm } from '../../../tests/support/farm';
@@ -35,11 +36,17 @@ const addMilk = (engine, more?) =>
     ...more,
   });
 
-test.each(kindNames)('the headers of %s are snake_case and differ', (kind) => {
-  const headers = columnsOf(kind).map((it) => it.header);
-  expect(headers.join()).toMatch(/^[a-z_,]+$/);
-  expect(new Set(headers).size).toBe(headers.length);
-});
+test.each(kindNames)(
+  'the headers of %s are snake_case, differ, and are the documented ones',
+  (kind) => {
+    const headers = columnsOf(kind).map((it) => it.header);
+    expect(headers.join()).toMatch(/^[a-z_,]+$/);
+    expect(readFileSync('docs/data-formats.md', 'utf8').replace(/ +/g, ' ')).toContain(
+      `| \`${csvNameOf(kind)}\` | ${headers.join(', ')} |`,
+    );
+    expect(new Set(headers).size).toBe(headers.length);
+  },
+);
 
 test('no guarded text starts a formula, and the guard comes off again', () => {
   const text = fc.string({ unit: fc.constantFrom(..."'=+-@\t\ra1") });
