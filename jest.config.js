@@ -1,6 +1,6 @@
 const transformer = '<rootDir>/scripts/toolchain/jest-transformer.cjs';
 const content = { '\\.content$': '<rootDir>/scripts/toolchain/content.cjs' };
-const esmPackages = 'd3-[a-z-]+|internmap|uuid|@formatjs';
+const esmPackages = 'd3-[a-z-]+|internmap|uuid|@formatjs|@exodus|saxen|worker-f';
 
 const shared = {
   roots: ['src', 'server', 'scripts', 'tests', 'content', 'bench']

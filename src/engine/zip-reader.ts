@@ -1,4 +1,4 @@
-import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
+import { Inflate, inflateSync, strFromU8, ZipPassThrough } from 'fflate';
 import type { SourceFile } from '@/core/source-file';
 
 /** fflate reads a zip only whole or front to back, and checks no sums. This reads by its index. */
@@ -8,6 +8,8 @@ export interface ZipEntry {
   size: number;
   /** Throws `BrokenZip` unless the bytes match their checksum. */
   read(): Promise<Uint8Array>;
+  /** The same piece by piece. The checksum is tested after the last piece. */
+  chunks(): AsyncGenerator<Uint8Array>;
 }
 
 export class BrokenZip extends Error {}
@@ -17,6 +19,8 @@ const LISTED = { mark: 0x02014b50, size: 46 };
 const LOCAL = { mark: 0x04034b50, size: 30 };
 const LARGEST_INDEX = 32_000_000;
 const DEFLATED = 8;
+/** Deflate packs a thousand to one at best, so a piece unpacks to 16 MB at most. */
+const PACKED_PIECE = 16_384;
 
 function fieldsOf(bytes: Uint8Array) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -44,13 +48,35 @@ function inflate(packed: Uint8Array, size: number): Uint8Array {
 function entryAt(file: SourceFile, listing: Uint8Array): ZipEntry {
   const { short, long } = fieldsOf(listing);
   const [method, checksum, packedSize, size, at] = [short(10), long(16), long(20), long(24), long(42)];
+  async function dataStart() {
+    if (at + LOCAL.size + packedSize > file.size) throw new BrokenZip();
+    const local = fieldsOf(await file.read(at, at + LOCAL.size));
+    return at + LOCAL.size + local.short(26) + local.short(28);
+  }
   return {
     name: strFromU8(listing.subarray(LISTED.size, LISTED.size + short(28))),
     size,
+    async *chunks() {
+      const start = await dataStart();
+      const end = start + packedSize;
+      const ready: Uint8Array[] = [];
+      const sum = new ZipPassThrough('');
+      sum.ondata = (_, chunk) => ready.push(chunk);
+      const unpacker = method === DEFLATED ? new Inflate((it, last) => sum.push(it, last)) : sum;
+      for (let from = start; from < end; from += PACKED_PIECE) {
+        const piece = await file.read(from, Math.min(from + PACKED_PIECE, end));
+        try {
+          unpacker.push(piece, from + PACKED_PIECE >= end);
+        } catch {
+          throw new BrokenZip();
+        }
+        if (sum.size > size) throw new BrokenZip();
+        yield* ready.splice(0);
+      }
+      if (sum.size !== size || (size > 0 && sum.crc >>> 0 !== checksum)) throw new BrokenZip();
+    },
     async read() {
-      if (at + LOCAL.size + packedSize > file.size) throw new BrokenZip();
-      const local = fieldsOf(await file.read(at, at + LOCAL.size));
-      const start = at + LOCAL.size + local.short(26) + local.short(28);
+      const start = await dataStart();
       const packed = await file.read(start, start + packedSize);
       const bytes = method === DEFLATED ? inflate(packed, size) : packed;
       if (bytes.length !== size || checksumOf(bytes) !== checksum) throw new BrokenZip();

@@ -31,6 +31,10 @@ export const hasLeft = (status: Status): boolean => status === 'sold' || status 
 export const animalLabel = (it: { name: string | null; tag: string | null }): string =>
   it.name ?? it.tag ?? '';
 
+/** A year alone is compared as a year. */
+export const bornAfter = (a: string | null, b: string | null): boolean =>
+  a !== null && b !== null && a.slice(0, b.length) > b.slice(0, a.length);
+
 export const animal = defineKind({
   title: msg`Animals`,
   fields: {

@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
-import { animalLabel, hasLeft, type Animal } from '@/core/records/animal';
+import { animalLabel, bornAfter, hasLeft, type Animal } from '@/core/records/animal';
 import type { Draft } from '@/core/records/registry';
 import { refuse, refusedAs } from '@/core/refusal';
 import { descendsFrom, leaveNameOnRecords, youngOf } from '@/store/animals';
@@ -17,10 +17,6 @@ const parentSexes = [
   ['motherId', 'female'],
   ['fatherId', 'male'],
 ] as const;
-
-/** A year alone is compared as a year. */
-const bornAfter = (a: string | null, b: string | null) =>
-  a !== null && b !== null && a.slice(0, b.length) > b.slice(0, a.length);
 
 export async function checkFamily(db: Db, animal: Animal, before: Animal | null) {
   for (const [link, sex] of parentSexes) {

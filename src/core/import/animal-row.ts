@@ -1,0 +1,71 @@
+import { msg } from '@lingui/core/macro';
+import { hasLeft } from '../records/animal';
+import { refuse } from '../refusal';
+import { numberWords } from './header-words';
+import type { Candidate, ParentMention } from './reading';
+import { codeIn, type SheetRow } from './sheet-row';
+import { flagOf, sexOf, speciesOf, statusOf, synelExitOf } from './value-words';
+import { keyOf, meaningfulWords, remembered } from './vocabulary';
+
+const namesNumber = remembered((header) => meaningfulWords(header).some((it) => numberWords.has(it)));
+
+/** Pedigree programs write 0 for no parent. `Clover (0412)` is also tried as a tag and as a name. */
+function textsOf(cell: string): string[] {
+  const code = /^(Nan|Nil)$/.test(cell) ? cell : codeIn(cell);
+  if (code === null || code === '0') return [];
+  const [, name, tag] = /^(.+?)\s*\((.+)\)$/.exec(code) ?? [];
+  return name && tag ? [code, tag, name] : [code];
+}
+
+function parentsOf(it: SheetRow): ParentMention[] {
+  const { roles, headers } = it.plan;
+  const named = (['mother', 'father'] as const).map((role): ParentMention => {
+    const columns = roles.flatMap((own, index) => (own === role ? index : []));
+    const rank = (column: number) => (namesNumber(headers[column] ?? '') ? 0 : 1);
+    columns.sort((a, b) => rank(a) - rank(b));
+    return { field: `${role}Id`, texts: columns.flatMap((at) => textsOf(it.row.cells[at] ?? '')) };
+  });
+  const listed = it
+    .cell('parents')
+    .split(/[,;|]/)
+    .map((text) => ({ field: null, texts: textsOf(text.trim()) }));
+  return [...named, ...listed].filter(({ texts }) => texts.length > 0);
+}
+
+const withoutPoint = (cell: string) => codeIn(cell) ?? cell;
+const sexIn = (cell: string) =>
+  cell.includes('♀') ? 'female' : cell.includes('♂') ? 'male' : sexOf(withoutPoint(cell));
+
+export function readAnimal(it: SheetRow): Candidate {
+  const [name, ref] = [it.text('name'), it.code('id')];
+  // Where there is a tag column, the file's own numbers only link its rows.
+  const tag = it.code('tag') ?? (name && it.plan.roles.includes('tag') ? null : ref);
+  const species =
+    it.word('species', speciesOf) ??
+    (it.code('species') ? 'other' : it.plan.species) ??
+    refuse('species', msg`This is needed.`);
+  const [leftOn, diedOn] = [it.day('leftOn'), it.day('diedOn')];
+  const given = it.word('status', keyOf(it.header('status')) === 'causso' ? synelExitOf : statusOf);
+  const status = diedOn ? 'deceased' : leftOn && !(given && hasLeft(given)) ? 'sold' : given;
+  const sex = it.word('sex', sexIn);
+  const group = it.text('group');
+  return {
+    row: it.row,
+    draft: {
+      name,
+      tag,
+      species,
+      breed: it.text('breed'),
+      sex,
+      birthDate: it.read.dayOrYear(it.cell('birthDate'), it.row.line),
+      status,
+      leftOn: diedOn ?? leftOn,
+      isFlock: flagOf(it.cell('isFlock')) === 'true',
+      notes: it.notes(),
+    },
+    mentions: group ? [{ field: 'groupId', target: 'animalGroup', name: group }] : [],
+    parents: parentsOf(it),
+    ref,
+    remarks: it.remarks,
+  };
+}

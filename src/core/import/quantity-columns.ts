@@ -1,0 +1,104 @@
+import type { Day } from '../days';
+import type { ProductionType } from '../records/production';
+import { convert, unitFacts } from '../units';
+import { readAmount } from './amounts';
+import { mentionsTotal } from './cells';
+import { readDate, readDateNumber } from './dates';
+import { amountWords, otherFigureWords, runningWords, weightWords } from './header-words';
+import type { SampleColumn } from './sample';
+import { unitInHeader, unitOf } from './unit-words';
+import { milkingOf, typeOf } from './value-words';
+import { meaningfulWords, wordsOf } from './vocabulary';
+
+const firstIn = <Value>(text: string, read: (word: string) => Value | undefined) =>
+  wordsOf(text).flatMap((word) => (word === 'la' ? [] : (read(word) ?? [])));
+
+/** `Egg harvest` is about eggs, so a crop is the last resort. */
+export function typeIn(text: string): ProductionType | undefined {
+  const types = firstIn(text, typeOf);
+  return types.find((it) => it !== 'crop') ?? types[0] ?? (/\blã/i.test(text) ? 'wool' : undefined);
+}
+
+export const milkingIn = (header: string) => firstIn(header, milkingOf)[0];
+
+export const dateInHeader = (header: string, today: Day) =>
+  readDate(header.replace(/\s*\(.*\)$/, ''), today) ?? readDateNumber(header, today);
+
+const valuesOf = (column: SampleColumn) =>
+  column.cells.map((cell) => readAmount(cell)?.value['.'] ?? 0);
+
+const near = (a: number, b: number, share = 1e-6) => Math.abs(a - b) <= share * Math.abs(b) + 1e-9;
+
+/** Each row adds the other column's value, whether the newest row is last or first. */
+function isRunningTotal(sums: number[], parts: number[]): boolean {
+  const steps = sums.slice(1).map((sum, index) => sum - (sums[index] ?? 0));
+  const fits = (sign: number, offset: number) =>
+    steps.filter((step, index) => near(sign * step, parts[index + offset] ?? 0)).length;
+  const isConstant = parts.every((part) => part === parts[0]);
+  return steps.length > 1 && !isConstant && Math.max(fits(1, 1), fits(-1, 0)) >= steps.length * 0.8;
+}
+
+/** Negative for a column that is surely something else. */
+function quantityScore(header: string): number {
+  const words = meaningfulWords(header.replace(/(\/|\bper |\bpar |\bpor |\bpro ).*/i, ''));
+  const has = (set: Set<string>) => words.some((word) => set.has(word));
+  const [type, unit] = [typeIn(header), unitInHeader(header)];
+  const isWeight = has(weightWords) || (unit && unitFacts[unit.unit].measure === 'mass');
+  if (has(otherFigureWords) || has(runningWords) || (type === 'eggs' && isWeight)) return -1;
+  if (/to.?date|[$€£]/i.test(header)) return -1;
+  const isMeasured = unit && (unit.unit !== 'count' || unit.factor > 1);
+  const merit =
+    (type ? 6 : 0) +
+    (has(amountWords) || has(weightWords) || unit || milkingIn(header) ? 4 : 0) +
+    (isMeasured ? 2 : 0);
+  const strangers = words.filter(
+    (word) =>
+      !(typeOf(word) || unitOf(word) || milkingOf(word) || mentionsTotal(word)) &&
+      !(amountWords.has(word) || weightWords.has(word)),
+  );
+  if (merit === 0) return mentionsTotal(header) ? 1 : 0;
+  return Math.max(2, merit - strangers.length - (mentionsTotal(header) ? 0.5 : 0));
+}
+
+/** The same weights, given in two units. */
+function restates(a: SampleColumn, b: SampleColumn): boolean {
+  const [from, to] = [unitInHeader(a.header), unitInHeader(b.header)];
+  if (!from || !to) return false;
+  const others = valuesOf(b);
+  const isAlike = (value: number, index: number) =>
+    near(convert(value * from.factor, from.unit, to.unit) / to.factor, others[index] ?? 0, 0.1);
+  return valuesOf(a).filter(isAlike).length >= others.length * 0.8;
+}
+
+const allDiffer = (values: unknown[]) =>
+  values.length > 1 && values.every(Boolean) && new Set(values).size === values.length;
+
+/** The columns that hold what was produced. None, if the file leaves it open. */
+export function quantityColumns(free: SampleColumn[], today: Day): SampleColumn[] {
+  const dated = free.filter((it) => dateInHeader(it.header, today));
+  if (dated.length > 0) return dated;
+
+  const numeric = free.filter(
+    (it) => it.shape === 'number' || (quantityScore(it.header) > 0 && it.filled.some(readAmount)),
+  );
+  const values = numeric.map(valuesOf);
+  const candidates = numeric
+    .filter((_, index) => !values.some((it) => isRunningTotal(values[index] ?? [], it)))
+    .map((column) => ({ ...column, score: quantityScore(column.header) }))
+    .filter((it) => it.score >= 0)
+    .sort((a, b) => b.score - a.score);
+
+  const milkings = candidates.filter((it) => milkingIn(it.header));
+  if (allDiffer(milkings.map((it) => milkingIn(it.header)))) return milkings;
+  const typed = candidates.filter((it) => typeIn(it.header));
+  if (allDiffer(typed.map((it) => typeIn(it.header)))) return typed;
+
+  const [best, ...others] = candidates;
+  const rivals = others.filter((it) => it.score === best?.score);
+  if (!best || rivals.length === 0) return best ? [best] : [];
+  if (rivals.every((it) => restates(best, it))) return [best];
+  // Pounds in one column and ounces in the next, or each row in the unit that suited it.
+  const tied = [best, ...rivals];
+  if (allDiffer(tied.map((it) => unitInHeader(it.header)?.unit))) return tied;
+  return others.filter((it) => mentionsTotal(it.header)).slice(0, 1);
+}

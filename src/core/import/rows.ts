@@ -1,0 +1,67 @@
+import { msg } from '@lingui/core/macro';
+import { Refusal } from '../refusal';
+import { readAnimal } from './animal-row';
+import { cleanCell, isBlank, isComment, isFiller, type Row } from './cells';
+import type { ExportedLayout } from './exported';
+import { readExported } from './exported-row';
+import type { Plan } from './plan';
+import { readPlant } from './plant-row';
+import { measuresOf, readProduction } from './production-row';
+import type { Answers } from './questions';
+import { cellReader, type Candidate, type Conventions, type Note } from './reading';
+import { isRepeatedHeader, isTotalRow } from './row-sorts';
+import { SheetRow } from './sheet-row';
+
+/** The records that a row holds, or why it holds none. Headers and empty rows give nothing. */
+export type RowReader = (row: Row) => (Candidate | Note)[];
+
+export const cleanRow = ({ line, cells }: Row): Row => ({ line, cells: cells.map(cleanCell) });
+
+export function orNote<Value>(row: Row, read: () => Value): Value | Note {
+  try {
+    return read();
+  } catch (error) {
+    const [problem] = error instanceof Refusal ? error.problems : [];
+    if (!problem) throw error;
+    return { row, outcome: 'skipped', reason: problem.message, field: problem.field };
+  }
+}
+
+export function exportedReader(layout: ExportedLayout, afterLine: number, conventions: Conventions): RowReader {
+  const read = cellReader(conventions);
+  return (row) =>
+    row.line <= afterLine || row.cells.every((cell) => cell.trim() === '')
+      ? []
+      : [orNote(row, () => readExported(row, layout, read))];
+}
+
+export function sheetReader(plan: Plan, { date }: Answers, conventions: Conventions): RowReader {
+  const { kind, headers, roles } = plan;
+  const read = cellReader(conventions);
+  const measures = measuresOf(plan, conventions.today);
+  const width = headers.length;
+
+  return (raw) => {
+    const row = cleanRow(raw);
+    if (row.line <= plan.dataAfterLine || isFiller(row) || isRepeatedHeader(row, headers)) return [];
+    const skip = (reason: Note['reason']): Note[] => [{ row, outcome: 'skipped', reason }];
+    if (isComment(row)) return skip(msg`It is a comment.`);
+    if (plan.headerLine > 0 && row.cells.slice(width).some(Boolean)) {
+      // A separator in a number would shift every cell after it. In a last note it does no harm.
+      const rest = row.cells.slice(width - 1).filter(Boolean);
+      const isInNote = roles[width - 1] === 'note' && /^\D/.test(row.cells[width - 1] ?? '');
+      if (!isInNote) return skip(msg`It has more cells than the header.`);
+      row.cells.splice(width - 1, Infinity, rest.join(', '));
+    }
+
+    const it = new SheetRow(row, plan, read);
+    const labels = kind === 'production' ? [it.cell('date'), it.cell('source'), it.cell('type')] : [];
+    if (isTotalRow(row, labels, conventions.today)) return skip(msg`It is a row of totals.`);
+    if (kind === 'animal') return [orNote(row, () => readAnimal(it))];
+    if (kind === 'plant') return [orNote(row, () => readPlant(it, date))];
+    const filled = measures.filter(({ column }) => !isBlank(row.cells[column] ?? ''));
+    return (filled.length > 0 ? filled : measures.slice(0, 1)).map((measure) =>
+      orNote(row, () => readProduction(it, measure, date)),
+    );
+  };
+}

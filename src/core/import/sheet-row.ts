@@ -1,0 +1,61 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { isBlank, type Row } from './cells';
+import type { Plan } from './plan';
+import { leftOut, type CellReader } from './reading';
+import type { Role } from './roles';
+
+/** A row of someone's own sheet, asked by role. */
+export class SheetRow {
+  readonly remarks: MessageDescriptor[] = [];
+  private readonly extras: string[] = [];
+
+  constructor(
+    readonly row: Row,
+    readonly plan: Plan,
+    readonly read: CellReader,
+  ) {}
+
+  cell(role: Role): string {
+    return this.row.cells[this.plan.roles.indexOf(role)] ?? '';
+  }
+
+  header(role: Role): string {
+    return this.plan.headers[this.plan.roles.indexOf(role)] ?? '';
+  }
+
+  /** Nan and Nil are names, so only signs and R's `NA` count as no text. */
+  text(role: Role): string | null {
+    const cell = this.cell(role);
+    return /^([-–—?]*|NA|#?N\/A|n\/a|NULL|NaN)$/.test(cell) ? null : cell;
+  }
+
+  /** A tag or an id. A spreadsheet may have made `12.0` of it. */
+  code(role: Role): string | null {
+    return codeIn(this.cell(role));
+  }
+
+  day(role: Role) {
+    return this.read.day(this.cell(role), this.row.line);
+  }
+
+  /** A value that is not understood costs no record: it is kept in the notes, and reported. */
+  word<Value>(role: Role, lookUp: (cell: string) => Value | null | undefined): Value | null {
+    const cell = this.cell(role);
+    const value = cell === '' ? null : lookUp(cell);
+    if (value !== null && value !== undefined) return value;
+    if (!isBlank(cell)) {
+      this.remarks.push(leftOut(cell));
+      this.extras.push([this.header(role), cell].filter(Boolean).join(': '));
+    }
+    return null;
+  }
+
+  notes(...more: (string | null)[]): string | null {
+    const own = this.row.cells.filter((_, index) => this.plan.roles[index] === 'note');
+    const parts = [...more, ...own, ...this.extras].filter((it) => it && it !== 'NA');
+    return parts.join('\n') || null;
+  }
+}
+
+export const codeIn = (cell: string): string | null =>
+  isBlank(cell) ? null : cell.replace(/^(\d+)[.,]0$/, '$1');

@@ -1,0 +1,142 @@
+import { msg } from '@lingui/core/macro';
+import type { Candidate, Note } from '@/core/import/reading';
+import { orNote } from '@/core/import/rows';
+import type { Animal } from '@/core/records/animal';
+import type { Entry, KindName } from '@/core/records/registry';
+import { fold, sortKey } from '@/core/text';
+import { putRefs, putYoung } from '@/store/import/family';
+import { animalsTagged, findNamed, storedIds, type KnownAnimal } from '@/store/import/lookup';
+import type { Twins } from '@/store/import/twins';
+import type { Ledger } from './ledger';
+import { Mentions, type NewSources } from './mentions';
+
+export interface Valid {
+  candidate: Candidate;
+  entry: Entry<KindName>;
+  /** A row of the app's own export is known by its id; any other by what it says. */
+  hasOwnId: boolean;
+}
+
+const isNote = (it: object): it is Note => 'outcome' in it;
+
+/** Numbers restart in each file and old tags are used again, so a tag alone does not decide. */
+function isSameAnimal(a: KnownAnimal, b: KnownAnimal): boolean {
+  const [born, otherBorn] = [a.birthDate ?? '', b.birthDate ?? ''];
+  return (
+    a.species === b.species &&
+    (!a.name || !b.name || fold(a.name) === fold(b.name)) &&
+    (born.startsWith(otherBorn) || otherBorn.startsWith(born))
+  );
+}
+
+/** Stores batches of read rows, leaving out what is faulty and what the farm already holds. */
+export class Writer {
+  /** Animals added from rows, whose parents are still to be linked. */
+  youngCount = 0;
+
+  constructor(
+    private readonly ledger: Ledger,
+    private readonly twins: Twins,
+    private readonly sources: NewSources,
+  ) {}
+
+  /** Returns what was added. */
+  async write(kind: KindName, readings: (Candidate | Note)[]): Promise<Valid[]> {
+    const { ledger } = this;
+    const candidates = await this.dropKnownIds(kind, this.keep(readings));
+    const mentions = new Mentions(ledger, kind, this.sources);
+    await mentions.load(candidates);
+    const valid = this.keep(
+      candidates.map((candidate) =>
+        orNote(candidate.row, (): Valid => {
+          const hasOwnId = Boolean(candidate.draft.id);
+          mentions.link(candidate);
+          return { candidate, entry: ledger.validate(kind, candidate.draft), hasOwnId };
+        }),
+      ),
+    );
+    const storedAs = new Map<Valid, string | undefined>();
+    if (kind === 'animal') await this.matchTagged(valid, storedAs);
+    await this.matchTwins(kind, valid, storedAs);
+
+    const fresh = valid.filter((it) => !storedAs.has(it));
+    const entries = fresh.map((it) => it.entry);
+    await mentions.saveFor(entries);
+    await ledger.add(kind, entries);
+    if (kind === 'animal') await this.stageFamily(valid, storedAs);
+    for (const { candidate } of storedAs.keys()) this.noteKnown(candidate);
+    for (const { candidate } of fresh) {
+      for (const reason of candidate.remarks ?? []) ledger.note({ row: candidate.row, outcome: 'remark', reason });
+    }
+    await ledger.saveNotes();
+    return fresh;
+  }
+
+  private keep<Item extends object>(items: (Item | Note)[]): Item[] {
+    for (const item of items) if (isNote(item)) this.ledger.note(item);
+    return items.filter((it): it is Item => !isNote(it));
+  }
+
+  private noteKnown({ row }: Candidate) {
+    this.ledger.note({ row, outcome: 'known', reason: msg`It is already recorded.` });
+  }
+
+  private async dropKnownIds(kind: KindName, candidates: Candidate[]): Promise<Candidate[]> {
+    const ids = candidates.flatMap(({ draft }) => (typeof draft.id === 'string' ? draft.id : []));
+    const known = await storedIds(this.ledger.db, kind, ids);
+    return candidates.filter((candidate) => {
+      const { id } = candidate.draft;
+      if (typeof id !== 'string') return true;
+      if (!known.has(id)) return known.add(id);
+      this.noteKnown(candidate);
+      return false;
+    });
+  }
+
+  /** An animal with a tag is one animal, however often a file lists it. */
+  private async matchTagged(valid: Valid[], storedAs: Map<Valid, string | undefined>) {
+    const tagKey = (animal: KnownAnimal) => fold(animal.tag ?? '');
+    const tagged = valid.filter((it) => !it.hasOwnId && (it.entry as Animal).tag);
+    const byTag = new Map<string, KnownAnimal[]>();
+    const list = (it: KnownAnimal) => byTag.set(tagKey(it), [...(byTag.get(tagKey(it)) ?? []), it]);
+    (await animalsTagged(this.ledger.db, tagged.map((it) => tagKey(it.entry as Animal)))).forEach(list);
+    for (const it of tagged) {
+      const animal = it.entry as Animal;
+      const same = byTag.get(tagKey(animal))?.find((other) => isSameAnimal(animal, other));
+      if (same) storedAs.set(it, same.id);
+      else list(animal);
+    }
+  }
+
+  private async matchTwins(kind: KindName, valid: Valid[], storedAs: Map<Valid, string | undefined>) {
+    // A task has one mark at most, whatever the mark's id.
+    const open = valid.filter((it) =>
+      it.hasOwnId ? kind === 'taskMark' : !(kind === 'animal' && (it.entry as Animal).tag),
+    );
+    await this.twins.countStored(kind, valid.map((it) => it.entry));
+    const matched = await this.twins.match(kind, open.map((it) => it.entry));
+    open.forEach((it, place) => matched.has(place) && storedAs.set(it, undefined));
+  }
+
+  /** A row that was already recorded still answers to its number, for the young that name it. */
+  private async stageFamily(valid: Valid[], storedAs: Map<Valid, string | undefined>) {
+    const { db } = this.ledger;
+    const keyOf = (it: Valid) => sortKey((it.entry as Animal).name ?? '');
+    const untagged = valid.filter((it) => it.candidate.ref && storedAs.has(it) && !storedAs.get(it));
+    const named = untagged.length > 0 ? await findNamed(db, 'animal', untagged.map(keyOf), []) : [];
+    const idsOf = (it: Valid) =>
+      storedAs.has(it)
+        ? (storedAs.get(it) ?? named.filter(({ label }) => sortKey(label) === keyOf(it)).map(({ id }) => id))
+        : it.entry.id;
+    await putRefs(
+      db,
+      valid.flatMap((it) => {
+        const { ref } = it.candidate;
+        return ref ? [idsOf(it)].flat().map((id): [string, string] => [fold(ref), id]) : [];
+      }),
+    );
+    const fresh = valid.filter((it) => !storedAs.has(it));
+    await putYoung(db, fresh.map(({ entry, candidate }) => [entry.id, candidate.row.line, candidate.parents ?? []]));
+    this.youngCount += fresh.length;
+  }
+}

@@ -1,0 +1,98 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import type { Outcome } from '@/core/import/reading';
+import type { KindName } from '@/core/records/registry';
+import type { Db } from '../connection';
+import { PAGE_SIZE } from '../page';
+
+// What imports did is kept among the local state: it is no record, so no backup or export holds it.
+
+export interface ImportRun {
+  id: string;
+  fileName: string;
+  date: Day;
+  added: Partial<Record<KindName, number>>;
+  noted: Record<Outcome, number>;
+}
+
+/** A row that was not taken, or was taken with a part left out. */
+export interface ImportNote {
+  /** Within a zip. */
+  file: string | null;
+  line: number;
+  outcome: Outcome;
+  reason: string;
+  /** The start of the row. */
+  text: string;
+}
+
+const RUNS = 'import/run/';
+const notesOf = (runId: string) => `import/of/${runId}/notes/`;
+const recordsOf = (runId: string, kind: KindName) => `import/of/${runId}/${kind}/`;
+const numbered = (prefix: string, place: number) => prefix + String(place).padStart(9, '0');
+const under = (prefix: string) => sql`key > ${prefix} and key < ${`${prefix}~`}`;
+
+const put = (db: Db, key: string, value: unknown) =>
+  db
+    .replaceInto('localState')
+    .values({ key, value: JSON.stringify(value) })
+    .execute();
+
+export const putRun = (db: Db, run: ImportRun) => put(db, RUNS + run.id, run);
+
+/** Newest first. */
+export async function listRuns(db: Db): Promise<ImportRun[]> {
+  const { rows } = await sql<{ value: string }>`
+    select value from localState where ${under(RUNS)} order by key desc limit 50`.execute(db);
+  return rows.map((row) => JSON.parse(row.value));
+}
+
+export async function getRun(db: Db, id: string): Promise<ImportRun | null> {
+  const query = db.selectFrom('localState').select('value').where('key', '=', RUNS + id);
+  return JSON.parse((await query.executeTakeFirst())?.value ?? 'null');
+}
+
+export async function forgetRun(db: Db, id: string): Promise<void> {
+  await sql`delete from localState where key = ${RUNS + id}`.execute(db);
+  await sql`delete from localState where ${under(`import/of/${id}/`)}`.execute(db);
+}
+
+/** `place` is the number of records of this kind that the import added before these. */
+export const putAddedIds = (db: Db, runId: string, kind: KindName, place: number, ids: string[]) =>
+  put(db, numbered(recordsOf(runId, kind), place), ids);
+
+/** A subquery of the ids that an import added. */
+export const addedIds = (runId: string, kind: KindName) => sql`(
+  select listed.value from (select value as ids from localState where ${under(recordsOf(runId, kind))}),
+    json_each(ids) listed)`;
+
+export async function* addedIdPages(db: Db, runId: string, kind: KindName) {
+  const prefix = recordsOf(runId, kind);
+  for (let after = prefix; ; ) {
+    const { rows } = await sql<{ key: string; value: string }>`
+      select key, value from localState where key > ${after} and key < ${`${prefix}~`}
+      order by key limit 1`.execute(db);
+    if (!rows[0]) return;
+    yield JSON.parse(rows[0].value) as string[];
+    after = rows[0].key;
+  }
+}
+
+export async function putNotes(db: Db, runId: string, place: number, notes: ImportNote[]) {
+  const rows = notes.map((note, index) => [numbered(notesOf(runId), place + index), note]);
+  await sql`
+    insert into localState (key, value)
+    select value ->> 0, value -> 1 from json_each(${JSON.stringify(rows)})`.execute(db);
+}
+
+export async function listNotes(
+  db: Db,
+  runId: string,
+  after?: { id: string },
+): Promise<(ImportNote & { id: string })[]> {
+  const { rows } = await sql<{ key: string; value: string }>`
+    select key, value from localState
+    where key > ${after?.id ?? notesOf(runId)} and key < ${`${notesOf(runId)}~`}
+    order by key limit ${PAGE_SIZE}`.execute(db);
+  return rows.map(({ key, value }) => ({ id: key, ...JSON.parse(value) }));
+}
