@@ -31,7 +31,11 @@ function attempt<Value>(work: () => Value, message: (error: Error) => string): V
   }
 }
 
-const kindsByWord: Record<string, ImportKind> = { animals: 'animal', plants: 'plant', production: 'production' };
+const kindsByWord: Record<string, ImportKind> = {
+  animals: 'animal',
+  plants: 'plant',
+  production: 'production',
+};
 const text = { type: 'string' } as const;
 const options = {
   type: text,
@@ -47,11 +51,18 @@ const options = {
 } as const;
 
 const decimalMarkOf = (locale: string) =>
-  new Intl.NumberFormat(locale.replace(/\..*/, '').replace('_', '-')).format(1.5).includes(',') ? ',' : '.';
+  new Intl.NumberFormat(locale.replace(/\..*/, '').replace('_', '-')).format(1.5).includes(',')
+    ? ','
+    : '.';
 
 /** Also takes Python's and iconv's spellings, such as `latin-1` and `utf-16-le`. */
 const encodingOf = (name: string) =>
-  new TextDecoder(name.replace(/^latin-/i, 'latin').replace(/-(?=[lb]e$)|-sig$/i, '').replace(/^mac.?roman$/i, 'mac')).encoding;
+  new TextDecoder(
+    name
+      .replace(/^latin-/i, 'latin')
+      .replace(/-(?=[lb]e$)|-sig$/i, '')
+      .replace(/^mac.?roman$/i, 'mac'),
+  ).encoding;
 
 export function parseCommand(args: string[]) {
   const { values, positionals } = attempt(
@@ -61,18 +72,32 @@ export function parseCommand(args: string[]) {
   const [word = '', path] = positionals;
   const kind = kindsByWord[word];
   if (!kind || !path || positionals.length > 2) fail(USAGE);
-  if (values['day-first'] && values['month-first']) fail('Give --day-first or --month-first, not both.');
+  if (values['day-first'] && values['month-first'])
+    fail('Give --day-first or --month-first, not both.');
 
-  function flag<Value>(name: keyof typeof values, read: (it: string) => Value | undefined, allowed: string) {
+  function flag<Value>(
+    name: keyof typeof values,
+    read: (it: string) => Value | undefined,
+    allowed: string,
+  ) {
     const given = values[name];
     const message = `--${name} takes ${allowed}, not "${given}".`;
     if (typeof given !== 'string') return undefined;
-    return attempt(() => read(given), () => message) ?? fail(message);
+    return (
+      attempt(
+        () => read(given),
+        () => message,
+      ) ?? fail(message)
+    );
   }
   const answers: Answers = {
     kind,
     type: flag('type', typeOf, 'milk, eggs, wool or crop'),
-    unit: flag('unit', (it) => (unitOf(it)?.factor === 1 ? unitOf(it)?.unit : undefined), units.join(', ')),
+    unit: flag(
+      'unit',
+      (it) => (unitOf(it)?.factor === 1 ? unitOf(it)?.unit : undefined),
+      units.join(', '),
+    ),
     species: flag('species', speciesOf, species.join(', ')),
     date: flag('date', (it) => (isDay(it) ? it : undefined), 'a date as YYYY-MM-DD'),
     decimalMark: flag('locale', decimalMarkOf, 'a locale such as en-US or de'),
@@ -92,14 +117,20 @@ export function sheetAnswer({ sheets }: ImportFile, given: string | undefined): 
 /** A header that was not recognised as one becomes the header by being named here. */
 export function columnAnswers(kind: ImportKind, { head, plan }: Part, flags: string[]): Answers {
   const roles: readonly Role[] = rolesOf[kind];
-  const answers = { columns: {} as Record<number, Role>, headerLine: undefined as number | undefined };
+  const answers = {
+    columns: {} as Record<number, Role>,
+    headerLine: undefined as number | undefined,
+  };
   for (const flag of flags) {
     const [, field = '', header = ''] = /^(.*?)=(.*)$/.exec(flag) ?? [];
     const role =
       roles.find((it) => snakeCase(it) === field) ??
       (field === 'bed' ? 'location' : roles.find((it) => headerScore(field, it) === 100)) ??
-      fail(`--column takes FIELD=HEADER or FIELD=NUMBER. The fields are ${roles.map(snakeCase).join(', ')}.`);
-    const placeIn = (cells: string[] = []) => cells.findIndex((cell) => fold(cell) === fold(header));
+      fail(
+        `--column takes FIELD=HEADER or FIELD=NUMBER. The fields are ${roles.map(snakeCase).join(', ')}.`,
+      );
+    const placeIn = (cells: string[] = []) =>
+      cells.findIndex((cell) => fold(cell) === fold(header));
     let column = /^\d+$/.test(header) ? Number(header) - 1 : placeIn(plan?.headers);
     if (column < 0) {
       const row = head.find((it) => placeIn(it.cells) >= 0);

@@ -17,7 +17,8 @@ import { listNotes } from '@/store/import/history';
 import { columnAnswers, parseCommand, sheetAnswer, UsageError } from './try-import-flags';
 
 const flagFor: Record<Topic, string> = {
-  encoding: '--encoding, such as windows-1252 (Western Europe), windows-1254 (Turkish), windows-1256 (Arabic) or utf-16le',
+  encoding:
+    '--encoding, such as windows-1252 (Western Europe), windows-1254 (Turkish), windows-1256 (Arabic) or utf-16le',
   columns: '--column FIELD=HEADER or --column FIELD=NUMBER',
   type: '--type milk|eggs|wool|crop',
   unit: '--unit L|gal|kg|g|lb|oz|count|bunch',
@@ -60,14 +61,17 @@ async function main(): Promise<number> {
   }
   const { zero, known, skipped } = run.noted;
   if (zero + known + skipped > 0) {
-    console.error(`Not taken: ${zero} with a quantity of zero, ${known} repeated, ${skipped} other.`);
+    console.error(
+      `Not taken: ${zero} with a quantity of zero, ${known} repeated, ${skipped} other.`,
+    );
   }
   return addedCount(run) === 0 && skipped > 0 ? 1 : 0;
 }
 
 function report(error: unknown): number {
   if (error instanceof MustAsk) ask(error.question);
-  else if (error instanceof Refusal) error.problems.forEach((it) => console.error(i18n._(it.message)));
+  else if (error instanceof Refusal)
+    error.problems.forEach((it) => console.error(i18n._(it.message)));
   else if (error instanceof UsageError || (error instanceof Error && 'syscall' in error)) {
     console.error(error.message);
     return 2;

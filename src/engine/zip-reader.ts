@@ -47,7 +47,13 @@ function inflate(packed: Uint8Array, size: number): Uint8Array {
 
 function entryAt(file: SourceFile, listing: Uint8Array): ZipEntry {
   const { short, long } = fieldsOf(listing);
-  const [method, checksum, packedSize, size, at] = [short(10), long(16), long(20), long(24), long(42)];
+  const [method, checksum, packedSize, size, at] = [
+    short(10),
+    long(16),
+    long(20),
+    long(24),
+    long(42),
+  ];
   async function dataStart() {
     if (at + LOCAL.size + packedSize > file.size) throw new BrokenZip();
     const local = fieldsOf(await file.read(at, at + LOCAL.size));
@@ -98,7 +104,7 @@ export async function listZip(file: SourceFile): Promise<ZipEntry[]> {
   const index = await file.read(start, start + size);
   const { short, long } = fieldsOf(index);
   const entries: ZipEntry[] = [];
-  for (let at = 0; at < size; ) {
+  for (let at = 0; at < size;) {
     if (at + LISTED.size > size || long(at) !== LISTED.mark) throw new BrokenZip();
     entries.push(entryAt(file, index.subarray(at)));
     at += LISTED.size + short(at + 28) + short(at + 30) + short(at + 32);

@@ -43,7 +43,9 @@ export function readAmount(cell: string): Amount | null {
   if (!match) return null;
   const [, whole, above, below, digits, unitText = '', rest] = match;
   const fraction = Number(whole ?? 0) + Number(above) / Number(below);
-  const number = digits ? readDigits(digits) : { value: { '.': fraction, ',': fraction }, mark: null };
+  const number = digits
+    ? readDigits(digits)
+    : { value: { '.': fraction, ',': fraction }, mark: null };
   const unit = unitText ? unitOf(unitText) : null;
   if (unit === undefined || !Number.isFinite(number.value['.'])) return null;
   if (!rest) return { ...number, unit };
@@ -53,7 +55,8 @@ export function readAmount(cell: string): Amount | null {
   if (unitFacts[unit.unit].measure !== unitFacts[more.unit.unit].measure) return null;
   const small = more.unit;
   const sum = (mark: DecimalMark) =>
-    convert(number.value[mark] * unit.factor, unit.unit, small.unit) + more.value[mark] * small.factor;
+    convert(number.value[mark] * unit.factor, unit.unit, small.unit) +
+    more.value[mark] * small.factor;
   return {
     value: { '.': tidy(sum('.')), ',': tidy(sum(',')) },
     mark: number.mark ?? more.mark,

@@ -7,7 +7,9 @@ import { codeIn, type SheetRow } from './sheet-row';
 import { flagOf, sexOf, speciesOf, statusOf, synelExitOf } from './value-words';
 import { keyOf, meaningfulWords, remembered } from './vocabulary';
 
-const namesNumber = remembered((header) => meaningfulWords(header).some((it) => numberWords.has(it)));
+const namesNumber = remembered((header) =>
+  meaningfulWords(header).some((it) => numberWords.has(it)),
+);
 
 /** Pedigree programs write 0 for no parent. `Clover (0412)` is also tried as a tag and as a name. */
 function textsOf(cell: string): string[] {

@@ -58,15 +58,7 @@ export const mentionsTotal = (cell: string): boolean =>
   meaningfulWords(cell).some((word) => totalWords.has(word));
 
 export type Shape =
-  | 'blank'
-  | 'date'
-  | 'number'
-  | 'species'
-  | 'sex'
-  | 'status'
-  | 'type'
-  | 'unit'
-  | 'text';
+  'blank' | 'date' | 'number' | 'species' | 'sex' | 'status' | 'type' | 'unit' | 'text';
 
 export function shapeOf(cell: string, today: Day): Shape {
   if (isBlank(cell)) return 'blank';

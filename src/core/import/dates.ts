@@ -46,7 +46,10 @@ export function readDate(cell: string, today: Day): DateReadings | null {
   const text = fold(cell).replace(/(t|[ ,]+)\d{1,2}[:h]\d{2}.*$/, '');
   const numbers = text.match(/\d+/g) ?? [];
   const [a = '', b = '', c = ''] = numbers;
-  if (numbers.length === 3 && /^(\D+ )?\d+(\s*[-/.年月]\s*| )\d+(\s*[-/.年月]\s*| )\d+\D{0,12}$/.test(text)) {
+  if (
+    numbers.length === 3 &&
+    /^(\D+ )?\d+(\s*[-/.年月]\s*| )\d+(\s*[-/.年月]\s*| )\d+\D{0,12}$/.test(text)
+  ) {
     if (a.length === 4) return either(dayOf(a, b, c, today));
     const [dayFirst, monthFirst] = [dayOf(c, b, a, today), dayOf(c, a, b, today)];
     return dayFirst || monthFirst ? { dayFirst, monthFirst } : null;

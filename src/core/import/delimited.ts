@@ -26,7 +26,8 @@ function findSeparator(head: string, today: Day): string {
     return rows.length + rows.flat().map(cleanCell).filter(worth).length;
   });
   const best = Math.max(...scores);
-  const isJotted = (line: string) => /^\S+ +\S/.test(line) && readDate(line.split(' ')[0] ?? '', today);
+  const isJotted = (line: string) =>
+    /^\S+ +\S/.test(line) && readDate(line.split(' ')[0] ?? '', today);
   if (best === 0 && lines.some(isJotted)) return ' ';
   return separators[scores.indexOf(best)] ?? ',';
 }

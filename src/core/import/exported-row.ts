@@ -29,7 +29,11 @@ function valueOf(cell: string, rule: Field, read: CellReader, line: number): unk
   }
 }
 
-export function readExported(row: Row, { kind, columns }: ExportedLayout, read: CellReader): Candidate {
+export function readExported(
+  row: Row,
+  { kind, columns }: ExportedLayout,
+  read: CellReader,
+): Candidate {
   const draft: Record<string, unknown> = {};
   const links = new Map<string, Mention>();
   const link = (field: string, target: KindName) =>

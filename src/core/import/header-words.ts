@@ -48,7 +48,9 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
     `${TYPE},${ANIMAL},cins,cinsi`,
   ),
   breed: words('breed,raza,race,Rasse,raça,razza,ırk,ırkı,سلالة,TYRASU', 'cins,cinsi,variety'),
-  sex: words('sex,gender,sexo,género,sexe,Geschlecht,sesso,cinsiyet,cinsiyeti,جنس,SEXBOV,GESCHL_R,GESCHL,m f'),
+  sex: words(
+    'sex,gender,sexo,género,sexe,Geschlecht,sesso,cinsiyet,cinsiyeti,جنس,SEXBOV,GESCHL_R,GESCHL,m f',
+  ),
   birthDate: words(
     `birth,born,dob,d o b,birthdate,birthday,hatched,hatch,nacimiento,nacido,nac,naissance,né,née,né e,
     Geburt,Geburtsdatum,Geburtstag,Geburtsjahr,geboren,geb,nascimento,nasc,nascita,nato,doğum,ميلاد,ولادة,
@@ -69,7 +71,9 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
     `left,sold,sale,exit,departure,baja,salida,venta,sortie,vente,Abgang,Abgangsdatum,Verkaufsdatum,saída,
     venda,uscita,vendita,çıkış,satış,خروج,بيع,DATESO`,
   ),
-  diedOn: words('death,died,dod,deceased,muerte,décès,mort,Todesdatum,gestorben,morte,óbito,ölüm,نفوق,وفاة'),
+  diedOn: words(
+    'death,died,dod,deceased,muerte,décès,mort,Todesdatum,gestorben,morte,óbito,ölüm,نفوق,وفاة',
+  ),
   group: words(
     'group,herd,grupo,rebaño,groupe,troupeau,Gruppe,Herde,rebanho,gruppo,gregge,grup,sürü,مجموعة,قطيع',
     'flock,pen,mob,lot,lote',
@@ -117,36 +121,50 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
   soilPhTarget: words('ph,soil ph,target ph,soil ph target,ph objetivo,ph cible,Ziel pH,pH Wert'),
   soilNotes: words('soil notes'),
   archivedOn: words('archived'),
-  date: words(`${DATE},timestamp,datetime,Erntedatum`, 'day,when,día,jour,Tag,dia,giorno,gün,يوم,time'),
+  date: words(
+    `${DATE},timestamp,datetime,Erntedatum`,
+    'day,when,día,jour,Tag,dia,giorno,gün,يوم,time',
+  ),
   unit: words(
     `unit,units,uom,quantity units,quantity unit,unit measure,unidad,unidades,unité,Einheit,unidade,unità,
     unità misura,birim,birimi,وحدة`,
     'measure,medida,um',
   ),
-  type: words('', `${TYPE},${PRODUCT},production,producción,Produktion,produção,produzione,üretim,إنتاج`),
+  type: words(
+    '',
+    `${TYPE},${PRODUCT},production,producción,Produktion,produção,produzione,üretim,إنتاج`,
+  ),
   source: words(
     `source,assets,asset,${ANIMAL},${PLANT},origen,fuente,provenance,Quelle,Herkunft,origem,fonte,kaynak,مصدر`,
     `${NAME},${PRODUCT},flock,group,herd,coop,grupo,groupe,lot,Gruppe,Herde,gruppo,sürü,قطيع,what`,
   ),
-  milking: words('', 'milking,session,shift,time,ordeño,turno,traite,Melkzeit,ordenha,mungitura,sağım,حلبة'),
+  milking: words(
+    '',
+    'milking,session,shift,time,ordeño,turno,traite,Melkzeit,ordenha,mungitura,sağım,حلبة',
+  ),
   withheld: words('withheld'),
   year: words(YEAR),
   month: words('month,mes,mois,Monat,mese,ay,شهر'),
   day: words('', 'day,día,jour,Tag,giorno,gün,يوم'),
 };
 
-export const amountWords = phraseSet(`quantity,qty,amount,yield,production,collected,count,number,num,volume,
+export const amountWords =
+  phraseSet(`quantity,qty,amount,yield,production,collected,count,number,num,volume,
   cantidad,rendimiento,producción,quantité,qté,nombre,nb,rendement,Menge,Anzahl,Ertrag,Erntemenge,
   Milchmenge,quantidade,qtd,qtde,produção,quantità,resa,produzione,numero,miktar,miktarı,verim,verimi,
   sayı,sayısı,üretim,كمية,عدد,إنتاج`);
 
-export const weightWords = phraseSet('weight,weights,wt,mass,peso,poids,Gewicht,ağırlık,ağırlığı,وزن');
+export const weightWords = phraseSet(
+  'weight,weights,wt,mass,peso,poids,Gewicht,ağırlık,ağırlığı,وزن',
+);
 
-export const runningWords = phraseSet(`running,cumulative,cumul,cum,ytd,since,far,acumulado,acumulada,cumulé,
+export const runningWords =
+  phraseSet(`running,cumulative,cumul,cum,ytd,since,far,acumulado,acumulada,cumulé,
   cumulée,depuis,kumuliert,laufend,laufende,seit,desde,cumulativo,progressivo,kümülatif,birikimli,تراكمي`);
 
 /** Numbers under these are not what was produced. */
-export const otherFigureWords = phraseSet(`id,%,price,cost,value,income,revenue,sold,sales,broken,cracked,
+export const otherFigureWords =
+  phraseSet(`id,%,price,cost,value,income,revenue,sold,sales,broken,cracked,
   feed,fat,protein,scc,temp,temperature,rain,days,age,hens,birds,chickens,cows,goats,animals,plants,layers,
   average,avg,mean,week,lactation,row,bed,size,precio,valor,vendidos,rotos,pienso,grasa,proteína,días,
   gallinas,vacas,promedio,prix,vendus,cassés,aliment,jours,poules,vaches,moyenne,moyen,durée,travail,

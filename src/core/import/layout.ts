@@ -26,7 +26,9 @@ const isUnitsRow = (row: Row | undefined, kind: ImportKind): row is Row =>
   !row.cells.some((cell) => /\d/.test(cell)) &&
   (kind === 'production'
     ? row.cells.some((cell) => unitOf(cell))
-    : row.cells.every((cell) => /^([([].*[)\]]|[dmy]+([-/.][dmy]+){2}|-?)$/i.test(cell) || unitOf(cell)));
+    : row.cells.every(
+        (cell) => /^([([].*[)\]]|[dmy]+([-/.][dmy]+){2}|-?)$/i.test(cell) || unitOf(cell),
+      ));
 
 function findHeader(rows: Row[], kind: ImportKind, today: Day): { header?: Row; first?: Row } {
   const shapes = rows.map((row) => row.cells.map((cell) => shapeOf(cell, today)));
@@ -43,10 +45,14 @@ function findHeader(rows: Row[], kind: ImportKind, today: Day): { header?: Row; 
     const numbers = row.cells.filter((cell, at) => own[at] === 'number' && !dates.includes(cell));
     if (numbers.length > 0 && known < 3) return 0;
     if (dates.length === 0) {
-      return known < 3 && repeatsShape(index, index + 1 < rows.length ? index + 1 : index - 1) ? 0 : known;
+      return known < 3 && repeatsShape(index, index + 1 < rows.length ? index + 1 : index - 1)
+        ? 0
+        : known;
     }
     // A column for each date: quantities stand below the dates.
-    const below = shapes.slice(index + 1).flatMap((it) => it[row.cells.indexOf(dates[0] ?? '')] ?? []);
+    const below = shapes
+      .slice(index + 1)
+      .flatMap((it) => it[row.cells.indexOf(dates[0] ?? '')] ?? []);
     const isWide = kind === 'production' && !below.includes('date') && below.includes('number');
     return isWide && numbers.length === 0 ? known + dates.length : 0;
   });

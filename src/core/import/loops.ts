@@ -30,7 +30,11 @@ export function* findLoops(parents: Int32Array): Generator<{ line: number[]; clo
       const depth = depthOf[parent] ?? DONE;
       if (parent === 0 || depth === DONE) continue;
       if (depth === 0) depthOf[parent] = path.push(parent);
-      else yield { line: path.slice(Math.max(depth - 1, path.length - LONGEST_NAMED)), closedBy: place };
+      else
+        yield {
+          line: path.slice(Math.max(depth - 1, path.length - LONGEST_NAMED)),
+          closedBy: place,
+        };
     }
   }
 }

@@ -55,7 +55,10 @@ function proposeType({ titles }: Layout, columns: SampleColumn[], roles: Roles) 
     titles,
     logNames.slice(0, 50),
     used.filter((it) => roles[it.index] === 'variety').map(() => 'crop'),
-  ].reduce<ProductionType | undefined>((found, texts) => found ?? sole(texts.map(typeIn)), undefined);
+  ].reduce<ProductionType | undefined>(
+    (found, texts) => found ?? sole(texts.map(typeIn)),
+    undefined,
+  );
 }
 
 function proposeSpecies({ headers }: Layout, roles: Roles): Species | undefined {
@@ -71,10 +74,12 @@ function questionsOf(plan: Plan, columns: SampleColumn[], answers: Answers, toda
   const withRole = (...roles: Role[]) =>
     columns.filter((it) => roles.some((role) => plan.roles[it.index] === role));
   const lacks = (...roles: Role[]) => withRole(...roles).every((it) => it.filled.length === 0);
-  const hasGaps = (role: Role) => lacks(role) || withRole(role).some((it) => it.cells.some(isBlank));
+  const hasGaps = (role: Role) =>
+    lacks(role) || withRole(role).some((it) => it.cells.some(isBlank));
 
   if (plan.kind === 'animal') {
-    if (lacks('name', 'tag', 'id')) ask('columns', msg`Which column holds the name or the tag?`, true);
+    if (lacks('name', 'tag', 'id'))
+      ask('columns', msg`Which column holds the name or the tag?`, true);
     if (hasGaps('species')) {
       ask('species', msg`Which species are these animals?`, lacks('species') && !plan.species);
     }
@@ -103,7 +108,9 @@ function questionsOf(plan: Plan, columns: SampleColumn[], answers: Answers, toda
         : (isMixed ? typeIn(column.header) : plan.type) === 'eggs';
     const bare = quantities.filter(
       (it) =>
-        !isEggs(it) && !unitInHeader(it.header) && it.filled.some((cell) => readAmount(cell)?.unit === null),
+        !isEggs(it) &&
+        !unitInHeader(it.header) &&
+        it.filled.some((cell) => readAmount(cell)?.unit === null),
     );
     if (bare.length > 0 && hasGaps('unit')) {
       const hasOwn = bare.some((it) => it.filled.some((cell) => readAmount(cell)?.unit));
@@ -130,7 +137,9 @@ export function makePlan(head: Row[], kind: ImportKind, answers: Answers, today:
     .slice(0, SAMPLE_ROWS);
   const columns = sampleColumns(layout.headers, rows, today);
   const roles = withAnswers(proposeRoles(kind, columns, today), answers.columns);
-  const titleUnit = sole(layout.titles.filter((it) => /[([]|\b(in|en|em) /i.test(it)).map(unitInHeader));
+  const titleUnit = sole(
+    layout.titles.filter((it) => /[([]|\b(in|en|em) /i.test(it)).map(unitInHeader),
+  );
   const plan: Plan = {
     ...layout,
     kind,
@@ -144,7 +153,15 @@ export function makePlan(head: Row[], kind: ImportKind, answers: Answers, today:
   return { ...plan, questions: rows.length > 0 ? questionsOf(plan, columns, answers, today) : [] };
 }
 
-const telling: Role[] = ['sex', 'species', 'birthDate', 'mother', 'father', 'plantedOn', 'quantity'];
+const telling: Role[] = [
+  'sex',
+  'species',
+  'birthDate',
+  'mother',
+  'father',
+  'plantedOn',
+  'quantity',
+];
 
 /** The kind under which the most columns mean something. */
 export function proposeKind(head: Row[], today: Day): ImportKind {

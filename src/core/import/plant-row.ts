@@ -6,9 +6,14 @@ import { soilOf } from './value-words';
 
 /** `3`, `3 days` or `every 3 days`, but neither a range nor weeks. */
 function daysIn(cell: string): number | null {
-  const text = cell.replace(/^(every|cada|tous les|alle|ogni|كل) | ?(d|days?|d[ií]as?|jours?|Tagen?|giorn[oi]|gün|يوم|أيام)$/gi, '');
+  const text = cell.replace(
+    /^(every|cada|tous les|alle|ogni|كل) | ?(d|days?|d[ií]as?|jours?|Tagen?|giorn[oi]|gün|يوم|أيام)$/gi,
+    '',
+  );
   const value = readAmount(text)?.value['.'];
-  return value !== undefined && Number.isInteger(value) && value >= 0 && value < 20_000 ? value : null;
+  return value !== undefined && Number.isInteger(value) && value >= 0 && value < 20_000
+    ? value
+    : null;
 }
 
 export function readPlant(it: SheetRow, date: Day | undefined): Candidate {

@@ -52,7 +52,8 @@ export function readProduction(it: SheetRow, measure: Measure, date?: Day): Cand
   const type = ownType ?? measure.type ?? plan.type;
   // A column of products may name a crop where others say milk or eggs.
   const product = ownType || isBlank(typeCell) ? null : typeCell;
-  if (product && type !== 'crop') refuse('type', msg`“${product}” is not milk, eggs, wool or a crop.`);
+  if (product && type !== 'crop')
+    refuse('type', msg`“${product}” is not milk, eggs, wool or a crop.`);
   const rowUnit = isBlank(unitCell)
     ? null
     : (unitOf(unitCell) ?? refuse('', msg`“${unitCell}” is not a unit that the app knows.`));

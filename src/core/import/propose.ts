@@ -12,8 +12,12 @@ function agrees(role: Role, { filled, shape }: SampleColumn, score: number, toda
   if (filled.length === 0) return score >= SURE;
   if (holdsDates(role)) {
     const isDate = (cell: string) =>
-      readDate(cell, today) || readDateNumber(cell, today) || (role === 'birthDate' && readYear(cell));
-    return mostly(filled, isDate) || (score >= SURE && shape === 'text' && /\d/.test(filled[0] ?? ''));
+      readDate(cell, today) ||
+      readDateNumber(cell, today) ||
+      (role === 'birthDate' && readYear(cell));
+    return (
+      mostly(filled, isDate) || (score >= SURE && shape === 'text' && /\d/.test(filled[0] ?? ''))
+    );
   }
   if (shape === 'date' && role !== 'note') return false;
   if (role === 'type') return filled.some(typeOf);
@@ -50,10 +54,12 @@ function byContent(kind: ImportKind, columns: SampleColumn[], roles: Roles, toda
   const lacks = (...wanted: Role[]) => !wanted.some((role) => roles.includes(role));
   const give = (role: Role, test: (column: SampleColumn) => unknown) => {
     const found = free().filter(test);
-    if (found[0] && lacks(role) && (hasNoHeader || found.length === 1)) roles[found[0].index] = role;
+    if (found[0] && lacks(role) && (hasNoHeader || found.length === 1))
+      roles[found[0].index] = role;
   };
   const shaped = (shape: string) => (column: SampleColumn) => column.shape === shape;
-  const unnamed = (shape: string) => (column: SampleColumn) => !column.header && column.shape === shape;
+  const unnamed = (shape: string) => (column: SampleColumn) =>
+    !column.header && column.shape === shape;
 
   if (kind === 'animal') {
     give('sex', (it) => it.shape !== 'number' && it.shape !== 'species' && it.filled.every(sexOf));
@@ -61,7 +67,11 @@ function byContent(kind: ImportKind, columns: SampleColumn[], roles: Roles, toda
     give('status', shaped('status'));
     give('birthDate', unnamed('date'));
     give('birthDate', (it) => !it.header && it.filled.every(readYear));
-    if (hasNoHeader) give('tag', (it) => it.shape !== 'date' && it.filled.every((cell) => /^\S*\d\S*$/.test(cell)));
+    if (hasNoHeader)
+      give(
+        'tag',
+        (it) => it.shape !== 'date' && it.filled.every((cell) => /^\S*\d\S*$/.test(cell)),
+      );
     if (hasNoHeader || lacks('name', 'tag', 'id')) give('name', shaped('text'));
   } else if (kind === 'plant') {
     give('plantedOn', unnamed('date'));
@@ -72,14 +82,27 @@ function byContent(kind: ImportKind, columns: SampleColumn[], roles: Roles, toda
     if (isWide) roles.forEach((role, index) => role === 'date' && (roles[index] = null));
     else if (lacks('day') || lacks('month')) give('date', shaped('date'));
     if (!lacks('date')) {
-      roles.forEach((role, index) => /^(year|month|day)$/.test(role ?? '') && (roles[index] = null));
+      roles.forEach(
+        (role, index) => /^(year|month|day)$/.test(role ?? '') && (roles[index] = null),
+      );
     }
     give('type', (it) => it.filled.every(typeOf));
-    give('unit', (it) => (!it.header || it.shape === 'unit') && it.filled.every(unitOf) && !/measure/i.test(it.header));
-    const isCalendar = (it: SampleColumn) => headerScore(it.header, 'year') + headerScore(it.header, 'month') + headerScore(it.header, 'day') > 0;
+    give(
+      'unit',
+      (it) =>
+        (!it.header || it.shape === 'unit') &&
+        it.filled.every(unitOf) &&
+        !/measure/i.test(it.header),
+    );
+    const isCalendar = (it: SampleColumn) =>
+      headerScore(it.header, 'year') +
+        headerScore(it.header, 'month') +
+        headerScore(it.header, 'day') >
+      0;
     const unused = columns.filter((it) => roles[it.index] === null && !isCalendar(it));
     for (const { index } of quantityColumns(unused, today)) roles[index] = 'quantity';
-    if (hasNoHeader || isWide) give('source', (it) => it.shape === 'text' && (hasNoHeader || it.index === 0));
+    if (hasNoHeader || isWide)
+      give('source', (it) => it.shape === 'text' && (hasNoHeader || it.index === 0));
     if (hasNoHeader) give('note', shaped('text'));
   }
 }

@@ -30,14 +30,7 @@ export interface Answers {
 }
 
 export type Topic =
-  | 'encoding'
-  | 'columns'
-  | 'type'
-  | 'unit'
-  | 'species'
-  | 'date'
-  | 'dateOrder'
-  | 'decimalMark';
+  'encoding' | 'columns' | 'type' | 'unit' | 'species' | 'date' | 'dateOrder' | 'decimalMark';
 
 export interface Question {
   topic: Topic;

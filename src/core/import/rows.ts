@@ -27,7 +27,11 @@ export function orNote<Value>(row: Row, read: () => Value): Value | Note {
   }
 }
 
-export function exportedReader(layout: ExportedLayout, afterLine: number, conventions: Conventions): RowReader {
+export function exportedReader(
+  layout: ExportedLayout,
+  afterLine: number,
+  conventions: Conventions,
+): RowReader {
   const read = cellReader(conventions);
   return (row) =>
     row.line <= afterLine || row.cells.every((cell) => cell.trim() === '')
@@ -43,7 +47,8 @@ export function sheetReader(plan: Plan, { date }: Answers, conventions: Conventi
 
   return (raw) => {
     const row = cleanRow(raw);
-    if (row.line <= plan.dataAfterLine || isFiller(row) || isRepeatedHeader(row, headers)) return [];
+    if (row.line <= plan.dataAfterLine || isFiller(row) || isRepeatedHeader(row, headers))
+      return [];
     const skip = (reason: Note['reason']): Note[] => [{ row, outcome: 'skipped', reason }];
     if (isComment(row)) return skip(msg`It is a comment.`);
     if (plan.headerLine > 0 && row.cells.slice(width).some(Boolean)) {
@@ -55,7 +60,8 @@ export function sheetReader(plan: Plan, { date }: Answers, conventions: Conventi
     }
 
     const it = new SheetRow(row, plan, read);
-    const labels = kind === 'production' ? [it.cell('date'), it.cell('source'), it.cell('type')] : [];
+    const labels =
+      kind === 'production' ? [it.cell('date'), it.cell('source'), it.cell('type')] : [];
     if (isTotalRow(row, labels, conventions.today)) return skip(msg`It is a row of totals.`);
     if (kind === 'animal') return [orNote(row, () => readAnimal(it))];
     if (kind === 'plant') return [orNote(row, () => readPlant(it, date))];

@@ -17,4 +17,3 @@ export interface ImportFile {
   /** The files of a zip are imported together if they are the app's own export. */
   isZip: boolean;
 }
-

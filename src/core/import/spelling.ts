@@ -30,7 +30,8 @@ export class Spelling {
       if (isNumber(column)) {
         const amount = this.readAmount(cell);
         if (amount?.mark) this.marks.add(amount.mark);
-        else if (amount && amount.value['.'] !== amount.value[',']) this.numberDoubt ??= { line, cell };
+        else if (amount && amount.value['.'] !== amount.value[','])
+          this.numberDoubt ??= { line, cell };
         return;
       }
       const date = cell.length >= 6 ? this.readDate(cell) : null;

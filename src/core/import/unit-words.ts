@@ -40,7 +40,8 @@ const nameOf = lexicon<Unit | keyof typeof others>({
   floz: 'fluid ounces',
   ukgal: 'imp gal,imperial gallon,imperial gallons,UK gallons',
   tonne: 't,tonnes,tonelada,toneladas,Tonnen,tonnellata,tonnellate,طن',
-  dozen: 'dozens,doz,dz,docena,docenas,douzaine,douzaines,Dutzend,dúzia,dúzias,dozzina,dozzine,düzine,دزينة',
+  dozen:
+    'dozens,doz,dz,docena,docenas,douzaine,douzaines,Dutzend,dúzia,dúzias,dozzina,dozzine,düzine,دزينة',
 });
 
 export function unitOf(text: string): FileUnit | undefined {

@@ -99,15 +99,18 @@ export const flagOf = lexicon({
   false: 'no,n,0,falso,non,faux,nein,falsch,não,hayır,yanlış,لا',
 });
 
-export const totalWords = phraseSet(`total,totals,subtotal,sum,average,avg,mean,totales,suma,promedio,media,
+export const totalWords =
+  phraseSet(`total,totals,subtotal,sum,average,avg,mean,totales,suma,promedio,media,
   totaux,somme,moyenne,Summe,Gesamt,Gesamtsumme,Zwischensumme,insgesamt,Durchschnitt,Mittelwert,totais,
   soma,totale,totali,somma,toplam,ortalama,مجموع,إجمالي,متوسط`);
 
 /** Words that stand beside a total word without making it something else: `Grand total`. */
-export const totalQualifiers = phraseSet(`grand,sub,sous,general,geral,generale,genel,ara,day,daily,week,
+export const totalQualifiers =
+  phraseSet(`grand,sub,sous,general,geral,generale,genel,ara,day,daily,week,
   weekly,month,monthly,year,yearly,annual,mensuel,annuel,mensual,anual,كلي,عام`);
 
-export const unknownWords = phraseSet(`na,n a,n d,nan,null,nil,none,unknown,unk,tbd,desconocido,desconocida,
+export const unknownWords =
+  phraseSet(`na,n a,n d,nan,null,nil,none,unknown,unk,tbd,desconocido,desconocida,
   ninguno,inconnu,inconnue,aucun,unbekannt,k a,keine,desconhecido,desconhecida,sconosciuto,sconosciuta,
   bilinmiyor,yok,غير معروف,مجهول`);
 

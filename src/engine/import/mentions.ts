@@ -6,7 +6,13 @@ import type { Field } from '@/core/records/field';
 import { kinds, type Entry, type KindName } from '@/core/records/registry';
 import { refuse } from '@/core/refusal';
 import { fold, sortKey } from '@/core/text';
-import { findNamed, namedKinds, storedIds, type NamedKind, type NamedRecord } from '@/store/import/lookup';
+import {
+  findNamed,
+  namedKinds,
+  storedIds,
+  type NamedKind,
+  type NamedRecord,
+} from '@/store/import/lookup';
 import type { Ledger } from './ledger';
 
 const folded = remembered(fold);
@@ -36,7 +42,8 @@ export class Mentions {
 
   async load(candidates: Candidate[]): Promise<void> {
     const all = candidates.flatMap((it) => it.mentions ?? []);
-    const distinct = (texts: (string | null | undefined)[]) => [...new Set(texts)].filter((it) => typeof it === 'string');
+    const distinct = (texts: (string | null | undefined)[]) =>
+      [...new Set(texts)].filter((it) => typeof it === 'string');
     for (const target of new Set(all.map((it) => it.target))) {
       const own = all.filter((it) => it.target === target);
       const stored = await storedIds(this.ledger.db, target, distinct(own.map((it) => it.id)));
@@ -47,13 +54,17 @@ export class Mentions {
       const tags = distinct([...names, ...open.map((it) => it.tag)]).flatMap(tagKeysOf);
       const mayBeGroup = this.kind === 'production' && target === 'animal';
       for (const kind of mayBeGroup ? (['animal', 'animalGroup'] as const) : [target]) {
-        for (const it of await findNamed(this.ledger.db, kind, names.map(sortKey), tags)) this.list(kind, it);
+        for (const it of await findNamed(this.ledger.db, kind, names.map(sortKey), tags))
+          this.list(kind, it);
       }
     }
   }
 
   private list(kind: NamedKind, record: NamedRecord) {
-    const keys = [`name/${folded(record.label)}`, ...(record.tag ? [`tag/${folded(record.tag)}`] : [])];
+    const keys = [
+      `name/${folded(record.label)}`,
+      ...(record.tag ? [`tag/${folded(record.tag)}`] : []),
+    ];
     for (const key of keys.map((it) => `${kind}/${it}`)) {
       const listed = this.byKey.get(key) ?? [];
       if (listed.at(-1)?.id !== record.id) listed.push(record);
@@ -63,11 +74,15 @@ export class Mentions {
 
   private find(kind: KindName, { name, tag, location }: Mention): NamedRecord[] {
     const tagged = (text: string) =>
-      tagKeysOf(text).map((key) => this.byKey.get(`${kind}/tag/${key}`)).find(Boolean);
+      tagKeysOf(text)
+        .map((key) => this.byKey.get(`${kind}/tag/${key}`))
+        .find(Boolean);
     const named = (name && this.byKey.get(`${kind}/name/${folded(name)}`)) || undefined;
     if (tag) return tagged(tag) ?? named?.filter((it) => !it.tag) ?? [];
     const found = named ?? (name ? tagged(name) : null) ?? [];
-    return location ? found.filter((it) => folded(it.location ?? location) === folded(location)) : found;
+    return location
+      ? found.filter((it) => folded(it.location ?? location) === folded(location))
+      : found;
   }
 
   private make(kind: NamedKind, { id, name, tag }: Mention, more: object = {}): string {
@@ -103,7 +118,8 @@ export class Mentions {
       this.sources.seen(label);
       const { create, species } = this.sources;
       const sex = draft.type === 'milk' || draft.type === 'eggs' ? 'female' : null;
-      if (!create || !isNamedKind(target) || (target === 'animal' && !species)) draft.sourceName ??= label;
+      if (!create || !isNamedKind(target) || (target === 'animal' && !species))
+        draft.sourceName ??= label;
       // When a plant was sown is not known, only that it was no later than this harvest.
       else draft[field] = this.make(target, mention, { species, sex, plantedOn: draft.date });
     }
@@ -118,7 +134,9 @@ export class Mentions {
     if (`${noun}Name` in fields && (name || tag)) {
       Object.assign(candidate.draft, { [`${noun}Name`]: name ?? tag, [`${noun}Tag`]: tag });
     } else {
-      (candidate.remarks ??= []).push(msg`No single record is called “${label}”, so that link was left out.`);
+      (candidate.remarks ??= []).push(
+        msg`No single record is called “${label}”, so that link was left out.`,
+      );
     }
   }
 
@@ -128,7 +146,10 @@ export class Mentions {
     const used = new Set(entries.flatMap(Object.values));
     for (const kind of namedKinds) {
       const needed = this.made.filter((it) => it.kind === kind && used.has(it.entry.id));
-      await this.ledger.add(kind, needed.map((it) => it.entry));
+      await this.ledger.add(
+        kind,
+        needed.map((it) => it.entry),
+      );
     }
   }
 }

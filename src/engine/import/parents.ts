@@ -4,7 +4,14 @@ import { findLoops } from '@/core/import/loops';
 import type { ParentMention } from '@/core/import/reading';
 import { animalLabel, bornAfter, type Sex } from '@/core/records/animal';
 import { fold, sortKey } from '@/core/text';
-import { matchParents, setParents, setSex, youngAt, type ParentMatch, type Young } from '@/store/import/family';
+import {
+  matchParents,
+  setParents,
+  setSex,
+  youngAt,
+  type ParentMatch,
+  type Young,
+} from '@/store/import/family';
 import type { Job } from '../job';
 import type { Ledger } from './ledger';
 
@@ -15,7 +22,8 @@ const ANIMALS_A_PAGE = 1000;
 /** Why this cannot be the young one's parent of this sex. */
 function faultOf(young: Young, parent: ParentMatch, sex: Sex): MessageDescriptor | null {
   const [name, parentName] = [animalLabel(young), animalLabel(parent)];
-  if (parent.id === young.id) return msg`${name} cannot be its own parent, so that link was left out.`;
+  if (parent.id === young.id)
+    return msg`${name} cannot be its own parent, so that link was left out.`;
   // An added animal of unknown sex takes the sex of its part. A stored one is never changed.
   const isSexOpen = parent.sex === 'unknown' && parent.place !== null;
   if (parent.species !== young.species || (parent.sex !== sex && !isSexOpen)) {
@@ -33,14 +41,20 @@ function narrow(matches: ParentMatch[], young: Young, { field }: ParentMention):
   const sexFor = (it: ParentMatch) => (field ? sexes[fields.indexOf(field)] : it.sex) ?? it.sex;
   const alike = keep(matches, (it) => it.species === young.species);
   const rank = alike.reduce((best, it) => Math.min(best, it.rank), Infinity);
-  const sound = keep(alike.filter((it) => it.rank === rank), (it) => !faultOf(young, it, sexFor(it)));
+  const sound = keep(
+    alike.filter((it) => it.rank === rank),
+    (it) => !faultOf(young, it, sexFor(it)),
+  );
   return keep(sound, (it) => it.place !== null);
 }
 
 async function findMentioned(ledger: Ledger, page: Young[]): Promise<Map<string, ParentMatch[]>> {
   const texts = [...new Set(page.flatMap((it) => it.parents.flatMap((parent) => parent.texts)))];
   const byText = new Map(texts.map((text) => [text, [] as ParentMatch[]]));
-  for (const match of await matchParents(ledger.db, texts.map((it) => [it, fold(it), sortKey(it)]))) {
+  for (const match of await matchParents(
+    ledger.db,
+    texts.map((it) => [it, fold(it), sortKey(it)]),
+  )) {
     byText.get(texts[match.asked] ?? '')?.push(match);
   }
   return byText;
@@ -50,13 +64,20 @@ async function findMentioned(ledger: Ledger, page: Young[]): Promise<Map<string,
 export async function linkParents(ledger: Ledger, count: number, job: Job): Promise<void> {
   const { db } = ledger;
   const remark = (young: Young, reason: MessageDescriptor) =>
-    ledger.note({ row: { line: young.line, cells: [young.name ?? '', young.tag ?? ''] }, outcome: 'remark', reason });
+    ledger.note({
+      row: { line: young.line, cells: [young.name ?? '', young.tag ?? ''] },
+      outcome: 'remark',
+      reason,
+    });
   // Stored animals never get a new parent, so a loop can only run through added ones.
   const sound = new Int32Array(2 * (count + 1));
   const faulty = new Map<number, number>();
 
   for (let first = 1; first <= count; first += ANIMALS_A_PAGE) {
-    const page = await youngAt(db, Array.from({ length: ANIMALS_A_PAGE }, (_, at) => first + at));
+    const page = await youngAt(
+      db,
+      Array.from({ length: ANIMALS_A_PAGE }, (_, at) => first + at),
+    );
     const byText = await findMentioned(ledger, page);
     const links = [new Map<string, string>(), new Map<string, string>()] as const;
     const sexTaken = new Map<string, Sex>();
@@ -66,18 +87,23 @@ export async function linkParents(ledger: Ledger, count: number, job: Job): Prom
         const [match, rival] = narrow(matches ?? [], young, mention);
         const [name, parentName] = [animalLabel(young), mention.texts.at(-1) ?? ''];
         if (!match || rival) {
-          remark(young, msg`No single animal is called “${parentName}”, so that parent of ${name} was left out.`);
+          remark(
+            young,
+            msg`No single animal is called “${parentName}”, so that parent of ${name} was left out.`,
+          );
           continue;
         }
         const parent = { ...match, sex: sexTaken.get(match.id) ?? match.sex };
-        const side = mention.field === 'motherId' || (!mention.field && parent.sex === 'female') ? 0 : 1;
+        const side =
+          mention.field === 'motherId' || (!mention.field && parent.sex === 'female') ? 0 : 1;
         const isUnclear = !mention.field && (parent.sex === 'unknown' || links[side].has(young.id));
         const fault = isUnclear
           ? msg`The file does not say whether ${parentName} is the mother or the father of ${name}, so that link was left out.`
           : faultOf(young, parent, sexes[side]);
         if (fault) {
           remark(young, fault);
-          if (parent.place && parent.id !== young.id) faulty.set(2 * young.place + side, parent.place);
+          if (parent.place && parent.id !== young.id)
+            faulty.set(2 * young.place + side, parent.place);
           continue;
         }
         links[side].set(young.id, parent.id);
@@ -87,7 +113,11 @@ export async function linkParents(ledger: Ledger, count: number, job: Job): Prom
     }
     for (const side of [0, 1] as const) {
       await setParents(db, fields[side], [...links[side]]);
-      await setSex(db, sexes[side], [...sexTaken].flatMap(([id, sex]) => (sex === sexes[side] ? id : [])));
+      await setSex(
+        db,
+        sexes[side],
+        [...sexTaken].flatMap(([id, sex]) => (sex === sexes[side] ? id : [])),
+      );
     }
     await ledger.saveNotes();
     await job.progress(first, count);
@@ -98,7 +128,10 @@ export async function linkParents(ledger: Ledger, count: number, job: Job): Prom
     const inOrder = line.flatMap((place) => members.find((it) => it.place === place) ?? []);
     const names = inOrder.map(animalLabel).join(', ');
     const last = inOrder.at(-1) as Young;
-    remark(last, msg`These animals would be their own ancestors, so a link between them was left out: ${names}.`);
+    remark(
+      last,
+      msg`These animals would be their own ancestors, so a link between them was left out: ${names}.`,
+    );
     await ledger.saveNotes();
     await job.progress(count, count);
     return last;

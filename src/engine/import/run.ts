@@ -75,7 +75,9 @@ async function writeFile(changes: Changes, survey: Survey, job: Job, mostRows: n
       if (!result.isWhole) break;
       rowCount += readings.length;
       const added = await writer.write(kind, readings);
-      result.examples.push(...added.slice(0, EXAMPLES - result.examples.length).map((it) => ({ ...it, kind })));
+      result.examples.push(
+        ...added.slice(0, EXAMPLES - result.examples.length).map((it) => ({ ...it, kind })),
+      );
       await reading.progress(done, sheet.size);
     }
     if (!result.isWhole) break;
@@ -102,7 +104,11 @@ export const runImport = (engine: Engine, survey: Survey, job = startJob()): Pro
   });
 
 /** The import itself on the first rows, rolled back, so that a preview cannot differ from the result. */
-export async function previewImport(engine: Engine, survey: Survey, job = startJob()): Promise<Preview> {
+export async function previewImport(
+  engine: Engine,
+  survey: Survey,
+  job = startJob(),
+): Promise<Preview> {
   const db = await engine.db.startTransaction().execute();
   try {
     const changes = new Changes(db, engine.device);

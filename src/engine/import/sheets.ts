@@ -19,7 +19,12 @@ async function* inPieces(chunks: AsyncIterable<Uint8Array>) {
   }
 }
 
-function textSheet(name: string, size: number, chunks: () => AsyncIterable<Uint8Array>, today: Day) {
+function textSheet(
+  name: string,
+  size: number,
+  chunks: () => AsyncIterable<Uint8Array>,
+  today: Day,
+) {
   const sheet: Sheet = {
     name,
     size,
@@ -61,7 +66,8 @@ async function openZip(file: SourceFile, today: Day): Promise<ImportFile> {
   if (entries.some((it) => it.name === 'xl/workbook.xml')) {
     return { name: file.name, sheets: await readWorkbook(entries), isZip: false };
   }
-  const isTable = ({ name }: ZipEntry) => /\.[ct]sv$/i.test(name) && !/(^|\/)(\.|__MACOSX)/.test(name);
+  const isTable = ({ name }: ZipEntry) =>
+    /\.[ct]sv$/i.test(name) && !/(^|\/)(\.|__MACOSX)/.test(name);
   const tables = entries.filter(isTable);
   if (tables.reduce((sum, it) => sum + it.size, 0) > limits.bytes) refuseSize();
   if (tables.length === 0) refuseFormat();
@@ -80,7 +86,9 @@ export async function openImportFile(file: SourceFile, today: Day, job = startJo
   if (file.size > limits.bytes) refuseSize();
   const start = String.fromCharCode(...(await file.read(0, 8)));
   if (/^PK[\x03\x05]/.test(start)) return openZip(file, today).catch(refuseBrokenZip);
-  if (/^(\xd0\xcf\x11\xe0|%PDF|\x89PNG|\xff\xd8\xff|\x1f\x8b|SQLite f|\{\\rtf|<[!?h])/.test(start)) {
+  if (
+    /^(\xd0\xcf\x11\xe0|%PDF|\x89PNG|\xff\xd8\xff|\x1f\x8b|SQLite f|\{\\rtf|<[!?h])/.test(start)
+  ) {
     refuseFormat();
   }
   await checkLineCount(file, job);

@@ -58,12 +58,19 @@ interface Columns {
 }
 
 /** Reads on only while a date or a number is in doubt and nothing has settled it. */
-async function settleSpelling(sheet: Sheet, spelling: Spelling, columns: Columns, answers: Answers, job: Job) {
+async function settleSpelling(
+  sheet: Sheet,
+  spelling: Spelling,
+  columns: Columns,
+  answers: Answers,
+  job: Job,
+) {
   const dateOrder = () => answers.dateOrder ?? spelling.dateOrder;
   const decimalMark = () => spelling.decimalMark ?? answers.decimalMark;
   for await (const { rows, done } of sheet.read(answers.encoding)) {
     for (const row of rows) {
-      if (row.line > columns.afterLine) spelling.observe(cleanRow(row), columns.isDate, columns.isNumber);
+      if (row.line > columns.afterLine)
+        spelling.observe(cleanRow(row), columns.isDate, columns.isNumber);
     }
     if (!(spelling.dateDoubt && !dateOrder()) && !(spelling.numberDoubt && !decimalMark())) break;
     await job.progress(done, sheet.size);
@@ -78,7 +85,13 @@ async function settleSpelling(sheet: Sheet, spelling: Spelling, columns: Columns
 
 const exportedIn = (head: Row[]): ExportedLayout | null => (head[0] ? findExported(head[0]) : null);
 
-async function surveySheet(sheet: Sheet, head: Row[], answers: Answers, today: Day, job: Job): Promise<Part> {
+async function surveySheet(
+  sheet: Sheet,
+  head: Row[],
+  answers: Answers,
+  today: Day,
+  job: Job,
+): Promise<Part> {
   const spelling = new Spelling(today);
   const exported = exportedIn(head);
   if (exported && (answers.kind ?? exported.kind) === exported.kind) {
@@ -104,7 +117,14 @@ async function surveySheet(sheet: Sheet, head: Row[], answers: Answers, today: D
   spelling.observe({ line: headerLine, cells: dated }, columns.isNumber, () => false);
   const { questions, ...found } = await settleSpelling(sheet, spelling, columns, answers, job);
   const readRow = sheetReader(plan, answers, { today, ...found });
-  return { sheet, kind: plan.kind, readRow, head, plan, questions: [...plan.questions, ...questions] };
+  return {
+    sheet,
+    kind: plan.kind,
+    readRow,
+    head,
+    plan,
+    questions: [...plan.questions, ...questions],
+  };
 }
 
 async function partsOf(file: ImportFile, answers: Answers, today: Day, job: Job): Promise<Part[]> {
@@ -113,11 +133,13 @@ async function partsOf(file: ImportFile, answers: Answers, today: Day, job: Job)
   const survey = (index: number, given = answers) =>
     surveySheet(file.sheets[index] as Sheet, heads[index] ?? [], given, today, job);
   if (file.sheets.length === 0) refuse('file', msg`This file has no rows to import.`);
-  if (answers.sheet !== undefined || file.sheets.length === 1) return [await survey(answers.sheet ?? 0)];
+  if (answers.sheet !== undefined || file.sheets.length === 1)
+    return [await survey(answers.sheet ?? 0)];
 
   const parts: Part[] = [];
   if (file.isZip && heads.every(exportedIn)) {
-    for (const index of heads.keys()) parts.push(await survey(index, { ...answers, kind: undefined }));
+    for (const index of heads.keys())
+      parts.push(await survey(index, { ...answers, kind: undefined }));
     return parts.sort((a, b) => kindNames.indexOf(a.kind) - kindNames.indexOf(b.kind));
   }
   // A workbook may start with a cover or a summary, or keep each kind on a sheet of its own.
@@ -131,9 +153,19 @@ async function partsOf(file: ImportFile, answers: Answers, today: Day, job: Job)
 }
 
 /** Proposes how to read a file, and says what it must ask first. It reads no record of the farm. */
-export async function surveyFile(file: ImportFile, answers: Answers, today: Day, job = startJob()): Promise<Survey> {
+export async function surveyFile(
+  file: ImportFile,
+  answers: Answers,
+  today: Day,
+  job = startJob(),
+): Promise<Survey> {
   const parts = await partsOf(file, answers, today, job).catch(refuseBrokenZip);
-  const all = [...(answers.encoding ? [encodingQuestion(false)] : []), ...parts.flatMap((it) => it.questions)];
-  const questions = all.filter((it, index) => all.findIndex(({ topic }) => topic === it.topic) === index);
+  const all = [
+    ...(answers.encoding ? [encodingQuestion(false)] : []),
+    ...parts.flatMap((it) => it.questions),
+  ];
+  const questions = all.filter(
+    (it, index) => all.findIndex(({ topic }) => topic === it.topic) === index,
+  );
   return { file, answers, parts, questions };
 }

@@ -29,7 +29,10 @@ export async function undoImport(engine: Engine, runId: string, job = startJob()
     if (dependents.length > 0) {
       const named = dependents.map((it, index) => (index < MOST_NAMED ? nameOf(it) : '…'));
       const records = named.map((it) => `\n• ${it}`).join('');
-      refuse('import', msg`This import cannot be undone, since later records depend on it: ${records}`);
+      refuse(
+        'import',
+        msg`This import cannot be undone, since later records depend on it: ${records}`,
+      );
     }
     const isBulk = addedCount(run) > BULK_RECORDS;
     const count = counter(job, addedCount(run));

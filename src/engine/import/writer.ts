@@ -66,7 +66,8 @@ export class Writer {
     if (kind === 'animal') await this.stageFamily(valid, storedAs);
     for (const { candidate } of storedAs.keys()) this.noteKnown(candidate);
     for (const { candidate } of fresh) {
-      for (const reason of candidate.remarks ?? []) ledger.note({ row: candidate.row, outcome: 'remark', reason });
+      for (const reason of candidate.remarks ?? [])
+        ledger.note({ row: candidate.row, outcome: 'remark', reason });
     }
     await ledger.saveNotes();
     return fresh;
@@ -99,7 +100,12 @@ export class Writer {
     const tagged = valid.filter((it) => !it.hasOwnId && (it.entry as Animal).tag);
     const byTag = new Map<string, KnownAnimal[]>();
     const list = (it: KnownAnimal) => byTag.set(tagKey(it), [...(byTag.get(tagKey(it)) ?? []), it]);
-    (await animalsTagged(this.ledger.db, tagged.map((it) => tagKey(it.entry as Animal)))).forEach(list);
+    (
+      await animalsTagged(
+        this.ledger.db,
+        tagged.map((it) => tagKey(it.entry as Animal)),
+      )
+    ).forEach(list);
     for (const it of tagged) {
       const animal = it.entry as Animal;
       const same = byTag.get(tagKey(animal))?.find((other) => isSameAnimal(animal, other));
@@ -108,13 +114,23 @@ export class Writer {
     }
   }
 
-  private async matchTwins(kind: KindName, valid: Valid[], storedAs: Map<Valid, string | undefined>) {
+  private async matchTwins(
+    kind: KindName,
+    valid: Valid[],
+    storedAs: Map<Valid, string | undefined>,
+  ) {
     // A task has one mark at most, whatever the mark's id.
     const open = valid.filter((it) =>
       it.hasOwnId ? kind === 'taskMark' : !(kind === 'animal' && (it.entry as Animal).tag),
     );
-    await this.twins.countStored(kind, valid.map((it) => it.entry));
-    const matched = await this.twins.match(kind, open.map((it) => it.entry));
+    await this.twins.countStored(
+      kind,
+      valid.map((it) => it.entry),
+    );
+    const matched = await this.twins.match(
+      kind,
+      open.map((it) => it.entry),
+    );
     open.forEach((it, place) => matched.has(place) && storedAs.set(it, undefined));
   }
 
@@ -122,11 +138,14 @@ export class Writer {
   private async stageFamily(valid: Valid[], storedAs: Map<Valid, string | undefined>) {
     const { db } = this.ledger;
     const keyOf = (it: Valid) => sortKey((it.entry as Animal).name ?? '');
-    const untagged = valid.filter((it) => it.candidate.ref && storedAs.has(it) && !storedAs.get(it));
+    const untagged = valid.filter(
+      (it) => it.candidate.ref && storedAs.has(it) && !storedAs.get(it),
+    );
     const named = untagged.length > 0 ? await findNamed(db, 'animal', untagged.map(keyOf), []) : [];
     const idsOf = (it: Valid) =>
       storedAs.has(it)
-        ? (storedAs.get(it) ?? named.filter(({ label }) => sortKey(label) === keyOf(it)).map(({ id }) => id))
+        ? (storedAs.get(it) ??
+          named.filter(({ label }) => sortKey(label) === keyOf(it)).map(({ id }) => id))
         : it.entry.id;
     await putRefs(
       db,
@@ -136,7 +155,10 @@ export class Writer {
       }),
     );
     const fresh = valid.filter((it) => !storedAs.has(it));
-    await putYoung(db, fresh.map(({ entry, candidate }) => [entry.id, candidate.row.line, candidate.parents ?? []]));
+    await putYoung(
+      db,
+      fresh.map(({ entry, candidate }) => [entry.id, candidate.row.line, candidate.parents ?? []]),
+    );
     this.youngCount += fresh.length;
   }
 }

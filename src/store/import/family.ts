@@ -21,7 +21,9 @@ export const dropFamilyTables = (db: Db) =>
 export async function putYoung(db: Db, young: [id: string, line: number, ParentMention[]][]) {
   await sql`
     insert into importYoung (id, line, parents)
-    select value ->> 0, value ->> 1, value -> 2 from json_each(${JSON.stringify(young)})`.execute(db);
+    select value ->> 0, value ->> 1, value -> 2 from json_each(${JSON.stringify(young)})`.execute(
+    db,
+  );
 }
 
 export async function putRefs(db: Db, refs: [key: string, id: string][]) {
@@ -41,7 +43,9 @@ const animalColumns = sql.raw('animal.id, name, tag, species, sex, birthDate');
 export async function youngAt(db: Db, places: number[]): Promise<Young[]> {
   const { rows } = await sql<Omit<Young, 'parents'> & { parents: string }>`
     select ${animalColumns}, place, line, parents from importYoung cross join animal using (id)
-    where place in (select value from json_each(${JSON.stringify(places)})) order by place`.execute(db);
+    where place in (select value from json_each(${JSON.stringify(places)})) order by place`.execute(
+    db,
+  );
   return rows.map((row) => ({ ...row, parents: JSON.parse(row.parents) }));
 }
 

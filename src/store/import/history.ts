@@ -48,7 +48,10 @@ export async function listRuns(db: Db): Promise<ImportRun[]> {
 }
 
 export async function getRun(db: Db, id: string): Promise<ImportRun | null> {
-  const query = db.selectFrom('localState').select('value').where('key', '=', RUNS + id);
+  const query = db
+    .selectFrom('localState')
+    .select('value')
+    .where('key', '=', RUNS + id);
   return JSON.parse((await query.executeTakeFirst())?.value ?? 'null');
 }
 
@@ -68,7 +71,7 @@ export const addedIds = (runId: string, kind: KindName) => sql`(
 
 export async function* addedIdPages(db: Db, runId: string, kind: KindName) {
   const prefix = recordsOf(runId, kind);
-  for (let after = prefix; ; ) {
+  for (let after = prefix; ;) {
     const { rows } = await sql<{ key: string; value: string }>`
       select key, value from localState where key > ${after} and key < ${`${prefix}~`}
       order by key limit 1`.execute(db);
