@@ -1,5 +1,5 @@
 import { earlierOfFamily } from './rotation';
-import { daysToHarvest, startsThisWeek, windowsOf } from './sowing';
+import { daysToHarvest, ripeOn, startsThisWeek, windowsOf } from './sowing';
 
 const tomato = {
   life: 'annual',
@@ -43,6 +43,18 @@ describe('sowing windows', () => {
   test('let an autumn sowing rest through winter', () => {
     const harvests = windowsOf(wheat, berlin, year).filter((it) => it.stage === 'harvest');
     expect(written(harvests)).toEqual(['harvest 2027-06-06 2027-08-08']);
+    expect(ripeOn(wheat, '2027-10-01', 'sow', berlin)).toBe('2028-06-15');
+    expect(ripeOn(wheat, '2027-03-10', 'sow', berlin)).toBe('2027-07-08');
+  });
+
+  test('let a perennial that is planted late bear in the next year', () => {
+    const strawberry = {
+      ...wheat,
+      life: 'perennial',
+      harvest: { days: 90, from: 'transplanting' },
+    };
+    expect(ripeOn(strawberry, '2027-04-10', 'plantOut', berlin)).toBe('2027-07-09');
+    expect(ripeOn(strawberry, '2027-08-10', 'plantOut', berlin)).toBe('2028-07-02');
   });
 
   test('without frost fill the growing season, across the new year too', () => {

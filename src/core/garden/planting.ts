@@ -3,21 +3,25 @@ import { addDays, type Day } from '../days';
 import type { PlantEntry } from '../encyclopedia/entries';
 import { day as dayField } from '../records/field';
 import type { Season } from './season';
-import { daysToHarvest, windowsOf, type Crop, type Start } from './sowing';
+import { ripeOn, windowsOf, type Crop, type Start } from './sowing';
 
 /** A date field holds all sorts of things while a year is being typed. */
 export const isPlantingDay = (day: Day | null | undefined): day is Day =>
   v.is(dayField.schema, day);
 
-/** Null for what takes years, and while the planted date is still being typed. */
-export function harvestDate(
-  crop: Crop | null | undefined,
-  plantedOn?: Day | null,
-  start?: Start | null,
-) {
-  const days = crop ? daysToHarvest(crop, start) : null;
-  return days !== null && isPlantingDay(plantedOn) ? addDays(plantedOn, days) : null;
+/** How a crop is started from the sowing calendar, which knows the garden's season. */
+export interface Method {
+  start: Start;
+  season: Season | null;
 }
+
+/** Null for what takes years, and while the planted date is still being typed. */
+export const harvestDate = (
+  crop: Crop | undefined,
+  plantedOn: Day | null | undefined,
+  method: Method | null,
+) =>
+  crop && isPlantingDay(plantedOn) ? ripeOn(crop, plantedOn, method?.start, method?.season) : null;
 
 /** What choosing a species fills in, apart from the harvest date. */
 export const speciesDefaults = ({ name, waterEveryDays, soilPh: [low, high] }: PlantEntry) => ({
@@ -26,11 +30,11 @@ export const speciesDefaults = ({ name, waterEveryDays, soilPh: [low, high] }: P
   soilPhTarget: Math.round((low + high) * 5) / 10,
 });
 
-export const plantingOf = (entry: PlantEntry, plantedOn: Day, start?: Start | null) => ({
+export const plantingOf = (entry: PlantEntry, plantedOn: Day, method: Method | null) => ({
   ...speciesDefaults(entry),
   speciesId: entry.id,
   plantedOn,
-  harvestOn: harvestDate(entry, plantedOn, start),
+  harvestOn: harvestDate(entry, plantedOn, method),
 });
 
 const MOST_REPEATS = 8;

@@ -86,27 +86,56 @@ function withoutFrost(crop: Crop, startsOn: Day, endsOn: Day): Window<Start>[] {
   });
 }
 
-function harvestOf(crop: Crop, window: Window<Start>, winter: Span | null): Window[] {
-  const days = daysToHarvest(crop, window.stage);
-  if (days === null || window.stage === 'startIndoors') return [];
-  const [from, to] = [addDays(window.from, days), addDays(window.to, days)];
-  const rests = winter && crop.weeks && days < WINTERED_DAYS && to > winter.from;
-  if (!rests) return [{ stage: 'harvest', from, to }];
-  if (from <= winter.from) return [{ stage: 'harvest', from, to: winter.from }];
-  const ripeOn = (sownOn: Day) =>
-    addDays(laterDay(winter.to, sownOn), days - Math.max(0, daysBetween(sownOn, winter.from)));
-  return [{ stage: 'harvest', from: ripeOn(window.from), to: ripeOn(window.to) }];
+/** The next time of year in which nothing grows outdoors, where the winter is long enough for one. */
+function restAfter(season: Season, day: Day): Span | undefined {
+  if (!season.hasFrost) return undefined;
+  return [-2, -1, 0, 1]
+    .map((offset) => Number(day.slice(0, 4)) + offset)
+    .map((year) => ({
+      from: addDays(seasonIn(season, year).endsOn, SHOULDER_DAYS),
+      to: addDays(seasonIn(season, year + 1).startsOn, -SHOULDER_DAYS),
+    }))
+    .find((rest) => rest.from < rest.to && day < rest.to);
+}
+
+/**
+ * When what is started on a day first ripens. With a season, an autumn sowing rests through winter,
+ * and a perennial that would ripen after the first frost bears in the next year.
+ */
+export function ripeOn(
+  crop: Crop,
+  day: Day,
+  start?: Start | null,
+  season?: Season | null,
+): Day | null {
+  const days = daysToHarvest(crop, start);
+  if (days === null) return null;
+  const plain = addDays(day, days);
+  const mayRest =
+    start !== 'startIndoors' && crop.weeks && crop.autumnWeeks && days < WINTERED_DAYS;
+  const rest = season && mayRest && restAfter(season, day);
+  // What goes in towards the end of winter is a spring sowing, which the figure is for.
+  if (!rest || daysBetween(rest.from, day) > daysBetween(day, rest.to)) return plain;
+  if (crop.life === 'perennial')
+    return plain > addDays(rest.from, -SHOULDER_DAYS) ? addDays(rest.to, days) : plain;
+  return plain > rest.from
+    ? addDays(rest.to, days - Math.max(0, daysBetween(day, rest.from)))
+    : plain;
+}
+
+function harvestOf(crop: Crop, { stage, ...span }: Window<Start>, season: Season): Window[] {
+  if (stage === 'startIndoors') return [];
+  const [from, to] = [span.from, span.to].map((day) => ripeOn(crop, day, stage, season));
+  if (!from || !to) return [];
+  // A window's last sowings may miss the autumn in which its first ones ripen.
+  const lastOn = addDays(from, daysBetween(span.from, span.to));
+  return [{ stage: 'harvest', from, to: earlierDay(to, lastOn) }];
 }
 
 function windowsOfSeason(crop: Crop, season: Season, year: number): Window[] {
   const { startsOn, endsOn } = seasonIn(season, year);
-  const rest = {
-    from: addDays(endsOn, SHOULDER_DAYS),
-    to: addDays(seasonIn(season, year + 1).startsOn, -SHOULDER_DAYS),
-  };
-  const winter = season.hasFrost && rest.from < rest.to ? rest : null;
   const windows = (season.hasFrost ? withFrost : withoutFrost)(crop, startsOn, endsOn);
-  return [...windows, ...windows.flatMap((it) => harvestOf(crop, it, winter))];
+  return [...windows, ...windows.flatMap((it) => harvestOf(crop, it, season))];
 }
 
 /** A crop's windows that touch a span, earliest first. Those of one stage that meet are joined. */

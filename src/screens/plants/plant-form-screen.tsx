@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { addMonths, daysBetween, type Day } from '@/core/days';
 import type { PlantEntry } from '@/core/encyclopedia/entries';
-import { harvestDate, isPlantingDay, plantingOf } from '@/core/garden/planting';
+import { harvestDate, isPlantingDay, plantingOf, type Method } from '@/core/garden/planting';
 import { isSouthern, WINTER_MONTHS, WINTER_STARTS } from '@/core/garden/season';
-import { starts, type Start } from '@/core/garden/sowing';
+import { starts } from '@/core/garden/sowing';
 import { savePlant, type PlantValues } from '@/engine/plants/actions';
 import { formatDay } from '@/i18n/format';
 import { readPlant } from '@/store/plants';
@@ -50,7 +50,7 @@ function WinterWateringField() {
   );
 }
 
-const PlantForm = ({ initial, start }: { initial: PlantValues; start: Start | null }) => (
+const PlantForm = ({ initial, method }: { initial: PlantValues; method: Method | null }) => (
   <RecordForm
     kind="plant"
     title={initial.id ? t`Edit plant` : t`New plant`}
@@ -59,7 +59,7 @@ const PlantForm = ({ initial, start }: { initial: PlantValues; start: Start | nu
     deletable={false}
   >
     <TextField name="name" label={t`Name`} autoFocus={!initial.name} />
-    <SpeciesChoice start={start} />
+    <SpeciesChoice method={method} />
     <LocationFields />
     <NumberField name="waterEveryDays" label={t`Watering interval in days`} />
     <DateField name="plantedOn" label={t`Planted date`} />
@@ -102,14 +102,16 @@ export function NewPlantScreen() {
   const { speciesId, location, ...params } = useLocalSearchParams<Prefill>();
   const today = useToday();
   const plantedOn = isPlantingDay(params.plantedOn) ? params.plantedOn : today;
-  const start = starts.find((it) => it === params.start) ?? null;
+  const start = starts.find((it) => it === params.start);
+  const { season } = useSettings();
+  const method = start ? { start, season } : null;
   const place = { location, ...(start === 'startIndoors' && { cover: 'indoors' as const }) };
   return (
     <WithEntry speciesId={speciesId}>
       {(entry) => (
         <PlantForm
-          start={start}
-          initial={{ ...place, plantedOn, ...(entry && plantingOf(entry, plantedOn, start)) }}
+          method={method}
+          initial={{ ...place, plantedOn, ...(entry && plantingOf(entry, plantedOn, method)) }}
         />
       )}
     </WithEntry>
@@ -118,16 +120,18 @@ export function NewPlantScreen() {
 
 export function EditPlantScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { season } = useSettings();
+  const methods = [null, ...starts.map((start) => ({ start, season }))];
   return (
     <Loaded live={useLive(readPlant, id)}>
       {(plant) => (
         <WithEntry speciesId={plant.speciesId}>
           {(entry) => {
             // A harvest date that the species explains was never edited, and goes on following.
-            const start = [null, ...starts].find(
+            const method = methods.find(
               (it) => harvestDate(entry, plant.plantedOn, it) === plant.harvestOn,
             );
-            return <PlantForm initial={plant} start={start ?? null} />;
+            return <PlantForm initial={plant} method={method ?? null} />;
           }}
         </WithEntry>
       )}

@@ -3,8 +3,13 @@ import { useEffect, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Day } from '@/core/days';
 import type { PlantEntry } from '@/core/encyclopedia/entries';
-import { harvestDate, isPlantingDay, repeatDays, speciesDefaults } from '@/core/garden/planting';
-import type { Start } from '@/core/garden/sowing';
+import {
+  harvestDate,
+  isPlantingDay,
+  repeatDays,
+  speciesDefaults,
+  type Method,
+} from '@/core/garden/planting';
 import type { PlantValues } from '@/engine/plants/actions';
 import { formatDay } from '@/i18n/format';
 import { ToggleChips } from '@/ui/toggle-chips';
@@ -14,12 +19,12 @@ import { SpeciesField } from '../shared/species-field';
 import { usePlantEntry } from '../shared/use-encyclopedia';
 
 /** A species fills what is empty or came from the species before, and leaves what the user typed. */
-export function SpeciesChoice({ start }: { start: Start | null }) {
+export function SpeciesChoice({ method }: { method: Method | null }) {
   const { getValues, setValue } = useFormContext<PlantValues>();
   const { speciesId, plantedOn } = useWatch<PlantValues>();
   const entry = usePlantEntry(speciesId);
 
-  const expected = harvestDate(entry, plantedOn, start);
+  const expected = harvestDate(entry, plantedOn, method);
   const followed = useRef(expected);
   useEffect(() => {
     const follows = (getValues('harvestOn') ?? null) === followed.current;

@@ -14,7 +14,7 @@ import { Tile } from '@/ui/icon';
 import { List } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useEngine, useToday } from '../shared/engine-context';
+import { useEngine, useSettings, useToday } from '../shared/engine-context';
 import { plantLook } from '../shared/plant-look';
 import { useAction } from '../shared/use-action';
 import { useAlmanac } from '../shared/use-almanac';
@@ -43,6 +43,7 @@ interface CropRowProps {
 function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
   const engine = useEngine();
   const today = useToday();
+  const { season } = useSettings();
   const run = useAction();
   const { name } = crop;
   const firstOn = laterDay(from, today);
@@ -56,7 +57,8 @@ function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
 
   function addOn(day: Day) {
     const date = formatDay(day, 'short');
-    const add = () => addPlant(engine, { ...plantingOf(crop, day, stage), ...place });
+    const add = () =>
+      addPlant(engine, { ...plantingOf(crop, day, { start: stage, season }), ...place });
     return {
       label: day === today ? t`Plant today: ${name}` : t`Plan for ${date}: ${name}`,
       onPress: () =>
