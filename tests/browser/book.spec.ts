@@ -48,7 +48,7 @@ test('Today loads neither encyclopedia nor almanac, and a page loads one languag
   await expect(shown(page, 'Waxing moon')).toBeVisible();
   expect(scripts.length).toBeGreaterThan(0);
   const holds = (code) =>
-    ['Solanum lycopersicum', 'Tie tall varieties', 'Entutora', 'Camelopardalis'].map((it) =>
+    ['Solanum lycopersicum', 'Tie tall varieties', 'Entutora', 'Triangulum Australe'].map((it) =>
       code.includes(it),
     );
   expect(holds(await loadedCode())).toEqual([false, false, false, false]);
@@ -85,4 +85,15 @@ test('the almanac gives phase times, the biodynamic day and the plants that it s
   expect(await violations(page)).toEqual([]);
   await press(page, 'Carrot');
   await expect(shown(page, 'Watered now')).toBeVisible();
+});
+
+test('in Arabic the entries are Arabic and the calendar runs from the right', async ({ page }) => {
+  await page.goto('/settings');
+  await pick(page, 'العربية');
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+  await page.goto('/encyclopedia?q=cucumber');
+  await expect(shown(page, 'خيار')).toBeVisible();
+  await page.goto('/moon?month=2027-04');
+  const startOf = async (day) => (await page.getByTestId(`moon-day-${day}`).boundingBox()).x;
+  expect(await startOf('2027-04-14')).toBeLessThan(await startOf('2027-04-13'));
 });

@@ -26,13 +26,15 @@ export function formatRange([low, high]: Range, fractionDigits = 0): string {
 }
 
 export function formatLength(cm: number, units: UnitSystem): string {
-  const rounded = (value: number) => i18n.number(value, { maximumSignificantDigits: 2 });
   if (units === 'metric') {
     const amount = i18n.number(cm < 100 ? cm : cm / 100);
     return cm < 100 ? t`${amount} cm` : t`${amount} m`;
   }
   const inches = cm / 2.54;
-  const amount = rounded(inches < 48 ? inches : inches / 12);
+  const value = inches < 48 ? inches : inches / 12;
+  // The figures are round ones, so 10 cm reads 4 in and not 3.9.
+  const steps = value < 1 ? 10 : value < 5 ? 2 : 1;
+  const amount = i18n.number(Math.max(1, Math.round(value * steps)) / steps);
   return inches < 48
     ? t({ message: `${amount} in`, context: 'inches' })
     : t({ message: `${amount} ft`, context: 'feet' });

@@ -29,7 +29,9 @@ export function AdviceCard({ day }: { day: Day }) {
     <Card>
       <View aria-live="polite" style={{ gap: 2 }}>
         <Text variant="detail">{formatDay(day, 'long')}</Text>
-        <Text role="heading" variant="heading">{i18n._(phaseLabels[phase])}</Text>
+        <Text role="heading" variant="heading">
+          {i18n._(phaseLabels[phase])}
+        </Text>
         <Text>{i18n._(moonAdvice[advice].text)}</Text>
       </View>
       <Suited day={day} by={{ advice }} />
@@ -47,14 +49,17 @@ function describeConstellation({ constellation, ingress }: Sky): string {
   return t`Moon in ${name} (${kind}) until ${time}, then in ${next} (${nextKind})`;
 }
 
-export function PartCard(props: DayProps) {
+export function PartCard({ isDated, ...props }: DayProps & { isDated: boolean }) {
   const sky = useSky(props);
   return (
     <Card>
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: 12 }}>
         <Tile {...partLooks[sky.part]} />
         <View style={{ flex: 1 }}>
-          <Text role="heading" variant="heading">{i18n._(partDayLabels[sky.part])}</Text>
+          {isDated && <Text variant="detail">{formatDay(props.day, 'long')}</Text>}
+          <Text role="heading" variant="heading">
+            {i18n._(partDayLabels[sky.part])}
+          </Text>
           <Text variant="detail">{describeConstellation(sky)}</Text>
         </View>
       </View>
@@ -68,7 +73,8 @@ function horizonFacts(horizon: Sky['horizon']): Fact[] {
   if (!horizon) return [];
   const { rises, sets, allDay } = horizon;
   if (allDay) {
-    const value = allDay === 'up' ? t`The moon stays up all day` : t`The moon stays below the horizon`;
+    const value =
+      allDay === 'up' ? t`The moon stays up all day` : t`The moon stays below the horizon`;
     return [{ wide: true, icon: 'moon', tone: 'water', label: t`No moonrise or moonset`, value }];
   }
   const times = (list: Time[]) => joinFacts(...list.map(formatTime)) || t`Not on this day`;
@@ -85,19 +91,39 @@ export function SkyCard({ day, almanac }: DayProps) {
     <Card>
       <Facts
         facts={[
-          { icon: 'moon', tone: 'harvest', label: t`Lit at noon`, value: i18n.number(illumination, { style: 'percent' }) },
-          exact && { icon: 'snooze', tone: 'harvest', label: i18n._(quarterLabels[exact.quarter]), value: formatTime(exact.time) },
+          {
+            icon: 'moon',
+            tone: 'harvest',
+            label: t`Lit at noon`,
+            value: i18n.number(illumination, { style: 'percent' }),
+          },
+          exact && {
+            icon: 'snooze',
+            tone: 'harvest',
+            label: i18n._(quarterLabels[exact.quarter]),
+            value: formatTime(exact.time),
+          },
           {
             wide: true,
             tone: 'leaf',
             ...(isAscending
-              ? { icon: 'trendUp', label: t`Ascending moon`, value: t`Good for sowing, grafting and picking fruit` }
-              : { icon: 'trendDown', label: t`Descending moon`, value: t`Good for planting out, pruning and feeding the soil` }),
+              ? {
+                  icon: 'trendUp',
+                  label: t`Ascending moon`,
+                  value: t`Good for sowing, grafting and picking fruit`,
+                }
+              : {
+                  icon: 'trendDown',
+                  label: t`Descending moon`,
+                  value: t`Good for planting out, pruning and feeding the soil`,
+                }),
           },
           ...horizonFacts(horizon),
         ]}
       />
-      {!horizon && <Text variant="detail">{t`Set a location in Settings to see moonrise and moonset.`}</Text>}
+      {!horizon && (
+        <Text variant="detail">{t`Set a location in Settings to see moonrise and moonset.`}</Text>
+      )}
     </Card>
   );
 }

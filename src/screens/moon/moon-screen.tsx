@@ -25,11 +25,25 @@ import { adviceLooks, partLabels, quarterLabels } from './wording';
 
 const cycles = { new: 0, first: 0.25, full: 0.5, last: 0.75 };
 
-const adviceTag = (advice: Moon['advice']): Tag => ({ ...adviceLooks[advice], label: i18n._(moonAdvice[advice].tag) });
+const adviceTag = (advice: Moon['advice']): Tag => ({
+  ...adviceLooks[advice],
+  label: i18n._(moonAdvice[advice].tag),
+});
 const partTag = (part: PlantPart): Tag => ({ ...partLooks[part], label: i18n._(partLabels[part]) });
 
-function Quarters({ almanac, first, onChoose }: { almanac: Almanac; first: Day; onChoose: (day: Day) => void }) {
-  const quarters = useMemo(() => almanac.quartersBetween(first, addDays(addMonths(first, 1), -1)), [almanac, first]);
+function Quarters({
+  almanac,
+  first,
+  onChoose,
+}: {
+  almanac: Almanac;
+  first: Day;
+  onChoose: (day: Day) => void;
+}) {
+  const quarters = useMemo(
+    () => almanac.quartersBetween(first, addDays(addMonths(first, 1), -1)),
+    [almanac, first],
+  );
   return (
     <View>
       <Heading>{t`Phases this month`}</Heading>
@@ -65,17 +79,32 @@ export function MoonScreen() {
   };
   const tagging =
     view === 'part' && almanac
-      ? { tags: (Object.keys(partLooks) as PlantPart[]).map(partTag), tagOn: (day: Day) => partTag(almanac.partOn(day)) }
-      : { tags: (Object.keys(adviceLooks) as Moon['advice'][]).map(adviceTag), tagOn: (day: Day) => adviceTag(moonOn(day, clock).advice) };
+      ? {
+          tags: (Object.keys(partLooks) as PlantPart[]).map(partTag),
+          tagOn: (day: Day) => partTag(almanac.partOn(day)),
+        }
+      : {
+          tags: (Object.keys(adviceLooks) as Moon['advice'][]).map(adviceTag),
+          tagOn: (day: Day) => adviceTag(moonOn(day, clock).advice),
+        };
   return (
     <Screen
       title={t`Moon calendar`}
-      action={chosen !== today && <IconButton icon="calendar" label={t`Go to today`} onPress={showToday} />}
+      action={
+        chosen !== today && (
+          <IconButton icon="calendar" label={t`Go to today`} onPress={showToday} />
+        )
+      }
     >
       <Card>
         <View style={{ flexDirection: 'row', alignItems: 'center', margin: -6 }}>
           <IconButton icon="previous" label={t`Previous month`} onPress={() => turn(-1)} />
-          <Text role="heading" aria-live="polite" variant="heading" style={{ flex: 1, textAlign: 'center' }}>
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant="heading"
+            style={{ flex: 1, textAlign: 'center' }}
+          >
             {formatDay(first, 'monthYear')}
           </Text>
           <IconButton icon="next" label={t`Next month`} onPress={() => turn(1)} />
@@ -93,7 +122,7 @@ export function MoonScreen() {
         />
       </Card>
       {view === 'phase' && <AdviceCard day={chosen} />}
-      {almanac && <PartCard day={chosen} almanac={almanac} />}
+      {almanac && <PartCard day={chosen} almanac={almanac} isDated={view === 'part'} />}
       {view === 'part' && <AdviceCard day={chosen} />}
       {error && <LoadFailure retry={retry} />}
       {almanac && (
