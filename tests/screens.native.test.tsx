@@ -47,6 +47,7 @@ describe('with records', () => {
       '/forecast': 'Temperature',
       '/plants': 'Basil',
       '/plants/new': 'Planted date',
+      '/import': 'Choose a file',
       '/plants/p': 'Watered now',
       '/plants/p/edit': 'Edit plant',
       '/beds': 'Add location',

@@ -25,7 +25,10 @@ export function useInputStyle() {
   } as const;
 }
 
-type Extras = Pick<TextInputProps, 'autoFocus' | 'multiline' | 'inputMode' | 'placeholder'> & {
+type Extras = Pick<
+  TextInputProps,
+  'autoFocus' | 'multiline' | 'numberOfLines' | 'inputMode' | 'placeholder'
+> & {
   ref?: Ref<TextInput>;
   /** Makes the return key a Next that keeps the keyboard open. */
   onNext?: () => void;

@@ -20,6 +20,9 @@ function valueOf(cell: string, rule: Field, read: CellReader, line: number): unk
     }
     case 'time':
       return cell.replace(/^(\d):/, '0$1:').replace(/^(\d\d:\d\d):00$/, '$1');
+    // An export holds no pictures, only their names.
+    case 'photo':
+      return null;
     case 'flag':
       return flagOf(cell) ? flagOf(cell) === 'true' : cell;
     case 'choice':

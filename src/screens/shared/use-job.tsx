@@ -11,7 +11,7 @@ import { Progress } from '@/ui/progress';
 import { Text } from '@/ui/text';
 import { diskFull } from './use-action';
 
-function describe(error: unknown): string {
+export function describeFailure(error: unknown): string {
   if (error instanceof Refusal) return error.problems.map((it) => i18n._(it.message)).join(' ');
   console.warn(error);
   return isDiskFull(error) ? diskFull() : t`This did not work. Try again.`;
@@ -52,7 +52,7 @@ export function useJob(): JobRunner {
       show(null);
       return result;
     } catch (error) {
-      show(error instanceof Cancelled ? null : { title, cancellable, failure: describe(error) });
+      show(error instanceof Cancelled ? null : { title, cancellable, failure: describeFailure(error) });
       return undefined;
     } finally {
       running.current = null;
