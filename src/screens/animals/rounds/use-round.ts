@@ -28,6 +28,9 @@ interface Cursor {
   error?: string;
 }
 
+/** An unconfirmed number is stored once typing pauses, so that it never holds up a confirmed one. */
+const PAUSE_MS = 400;
+
 function firstCursor({ stops, draft }: RoundStart, key: string): Cursor {
   const typedAt = draft?.round === key ? stops.findIndex((it) => it.id === draft.animalId) : -1;
   if (draft && typedAt >= 0) return { index: typedAt, value: draft.value };
@@ -41,12 +44,11 @@ export function useRound(start: RoundStart, { key, keep, doubt }: RoundRules) {
   const [stops, setStops] = useState(start.stops);
   const [cursor, setCursor] = useState(() => firstCursor(start, key));
   const pending = useRef(Promise.resolve(true));
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   const current = stops[cursor.index];
 
   const remember = (animalId: string, value: number | null) =>
-    roundDraft
-      .write(engine.db, value ? { round: key, animalId, value } : null)
-      .catch(console.warn);
+    roundDraft.write(engine.db, value ? { round: key, animalId, value } : null).catch(console.warn);
 
   /** Whether it was stored. If not, the cursor returns to the number. */
   async function store(stop: Stop, { index, value }: Cursor & { value: number }) {
@@ -73,6 +75,7 @@ export function useRound(start: RoundStart, { key, keep, doubt }: RoundRules) {
    */
   function goTo(index: number): Promise<boolean> {
     const { value } = cursor;
+    clearTimeout(pause.current);
     setCursor({ index, value: null });
     if (!current || value === null) return pending.current.then(() => true);
     pending.current = pending.current.then(() => store(current, { ...cursor, value }));
@@ -81,7 +84,8 @@ export function useRound(start: RoundStart, { key, keep, doubt }: RoundRules) {
 
   function type(value: number | null) {
     setCursor({ index: cursor.index, value });
-    if (current) void remember(current.id, value);
+    clearTimeout(pause.current);
+    if (current) pause.current = setTimeout(() => remember(current.id, value), PAUSE_MS);
   }
 
   return { stops, cursor, current, goTo, type, count: round.count, undo: round.undo };
