@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
+import { deferSharedChunk } from './defer-shared-chunk';
 
 const WORKER = 'dist/sw.js';
 const inputs = [
@@ -23,6 +24,7 @@ async function build() {
     stdio: ['inherit', process.stderr, 'inherit'],
     env: { ...process.env, ...offline },
   });
+  deferSharedChunk('dist/index.html');
   await generateSW({
     swDest: WORKER,
     globDirectory: 'dist',

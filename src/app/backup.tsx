@@ -1,1 +1,3 @@
-export { BackupScreen as default } from '@/screens/data/backup-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/data/backup-screen'), 'BackupScreen');

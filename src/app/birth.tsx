@@ -1,1 +1,3 @@
-export { BirthScreen as default } from '@/screens/breeding/birth-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/breeding/birth-screen'), 'BirthScreen');

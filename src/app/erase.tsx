@@ -1,1 +1,3 @@
-export { EraseScreen as default } from '@/screens/data/erase-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/data/erase-screen'), 'EraseScreen');

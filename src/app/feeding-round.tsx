@@ -1,1 +1,3 @@
-export { FeedingRoundScreen as default } from '@/screens/today/feeding-round-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/today/feeding-round-screen'), 'FeedingRoundScreen');

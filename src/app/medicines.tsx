@@ -1,1 +1,3 @@
-export { MedicineBookScreen as default } from '@/screens/medicine/medicine-book-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/medicine/medicine-book-screen'), 'MedicineBookScreen');

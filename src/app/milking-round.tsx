@@ -1,1 +1,6 @@
-export { MilkingRoundScreen as default } from '@/screens/animals/rounds/milking-round-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/animals/rounds/milking-round-screen'),
+  'MilkingRoundScreen',
+);

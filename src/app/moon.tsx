@@ -1,1 +1,3 @@
-export { MoonScreen as default } from '@/screens/moon/moon-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/moon/moon-screen'), 'MoonScreen');

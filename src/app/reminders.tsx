@@ -1,1 +1,3 @@
-export { ScheduledScreen as default } from '@/screens/settings/scheduled-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/settings/scheduled-screen'), 'ScheduledScreen');

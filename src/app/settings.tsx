@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/screens/settings/settings-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/settings/settings-screen'), 'SettingsScreen');

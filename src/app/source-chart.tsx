@@ -1,1 +1,3 @@
-export { SourceChartScreen as default } from '@/screens/production/source-chart-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/production/source-chart-screen'), 'SourceChartScreen');

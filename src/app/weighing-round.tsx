@@ -1,1 +1,6 @@
-export { WeighingRoundScreen as default } from '@/screens/animals/rounds/weighing-round-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/animals/rounds/weighing-round-screen'),
+  'WeighingRoundScreen',
+);

@@ -1,1 +1,3 @@
-export { WithheldScreen as default } from '@/screens/medicine/withheld-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/medicine/withheld-screen'), 'WithheldScreen');

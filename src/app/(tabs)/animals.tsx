@@ -1,1 +1,3 @@
-export { AnimalsScreen as default } from '@/screens/animals/animals-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/animals-screen'), 'AnimalsScreen');

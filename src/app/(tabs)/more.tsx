@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/screens/settings/more-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/settings/more-screen'), 'MoreScreen');

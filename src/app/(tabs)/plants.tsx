@@ -1,1 +1,3 @@
-export { PlantsScreen as default } from '@/screens/plants/plants-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/plants/plants-screen'), 'PlantsScreen');

@@ -1,1 +1,3 @@
-export { ProductionScreen as default } from '@/screens/production/production-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/production/production-screen'), 'ProductionScreen');

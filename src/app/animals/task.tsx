@@ -1,1 +1,3 @@
-export { TaskAnimalsScreen as default } from '@/screens/animals/task-animals-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/task-animals-screen'), 'TaskAnimalsScreen');

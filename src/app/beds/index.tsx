@@ -1,1 +1,3 @@
-export { BedsScreen as default } from '@/screens/plants/beds-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/plants/beds-screen'), 'BedsScreen');

@@ -1,1 +1,3 @@
-export { BedFormScreen as default } from '@/screens/plants/bed-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/plants/bed-form-screen'), 'BedFormScreen');

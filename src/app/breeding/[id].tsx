@@ -1,1 +1,3 @@
-export { BreedingFormScreen as default } from '@/screens/breeding/breeding-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/breeding/breeding-form-screen'), 'BreedingFormScreen');

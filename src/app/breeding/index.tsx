@@ -1,1 +1,3 @@
-export { BreedingScreen as default } from '@/screens/breeding/breeding-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/breeding/breeding-screen'), 'BreedingScreen');

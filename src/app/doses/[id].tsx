@@ -1,1 +1,3 @@
-export { DoseFormScreen as default } from '@/screens/medicine/dose-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/medicine/dose-form-screen'), 'DoseFormScreen');

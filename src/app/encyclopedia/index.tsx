@@ -1,1 +1,6 @@
-export { EncyclopediaScreen as default } from '@/screens/encyclopedia/encyclopedia-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/encyclopedia/encyclopedia-screen'),
+  'EncyclopediaScreen',
+);

@@ -1,1 +1,3 @@
-export { SourcesScreen as default } from '@/screens/encyclopedia/sources-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/encyclopedia/sources-screen'), 'SourcesScreen');

@@ -1,1 +1,3 @@
-export { FeedingFormScreen as default } from '@/screens/animals/feeding-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/feeding-form-screen'), 'FeedingFormScreen');

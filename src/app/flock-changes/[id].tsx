@@ -1,1 +1,6 @@
-export { FlockChangeFormScreen as default } from '@/screens/animals/flocks/flock-change-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/animals/flocks/flock-change-form-screen'),
+  'FlockChangeFormScreen',
+);

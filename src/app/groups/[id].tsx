@@ -1,1 +1,3 @@
-export { GroupFormScreen as default } from '@/screens/animals/groups/group-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/groups/group-form-screen'), 'GroupFormScreen');

@@ -1,1 +1,3 @@
-export { GroupsScreen as default } from '@/screens/animals/groups/groups-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/groups/groups-screen'), 'GroupsScreen');

@@ -1,1 +1,3 @@
-export { MoveFormScreen as default } from '@/screens/animals/groups/move-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/groups/move-form-screen'), 'MoveFormScreen');

@@ -1,1 +1,3 @@
-export { HealthFormScreen as default } from '@/screens/medicine/health-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/medicine/health-form-screen'), 'HealthFormScreen');

@@ -1,1 +1,3 @@
-export { NoteFormScreen as default } from '@/screens/journal/note-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/journal/note-form-screen'), 'NoteFormScreen');

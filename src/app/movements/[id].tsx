@@ -1,1 +1,6 @@
-export { MovementFormScreen as default } from '@/screens/animals/movements/movement-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/animals/movements/movement-form-screen'),
+  'MovementFormScreen',
+);

@@ -1,1 +1,6 @@
-export { MovementsScreen as default } from '@/screens/animals/movements/movements-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/animals/movements/movements-screen'),
+  'MovementsScreen',
+);

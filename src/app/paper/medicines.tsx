@@ -1,1 +1,3 @@
-export { PrintMedicinesScreen as default } from '@/screens/paper/book-screens';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/paper/book-screens'), 'PrintMedicinesScreen');

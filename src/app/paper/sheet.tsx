@@ -1,1 +1,3 @@
-export { PrintSheetScreen as default } from '@/screens/paper/sheet-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/paper/sheet-screen'), 'PrintSheetScreen');

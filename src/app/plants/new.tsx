@@ -1,1 +1,3 @@
-export { NewPlantScreen as default } from '@/screens/plants/plant-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/plants/plant-form-screen'), 'NewPlantScreen');

@@ -1,1 +1,6 @@
-export { ProductionFormScreen as default } from '@/screens/production/production-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/production/production-form-screen'),
+  'ProductionFormScreen',
+);

@@ -1,1 +1,3 @@
-export { SowingScreen as default } from '@/screens/sowing/sowing-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/sowing/sowing-screen'), 'SowingScreen');

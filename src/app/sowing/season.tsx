@@ -1,1 +1,3 @@
-export { SeasonScreen as default } from '@/screens/sowing/season-form';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/sowing/season-form'), 'SeasonScreen');

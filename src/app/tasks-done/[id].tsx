@@ -1,1 +1,3 @@
-export { TaskDoneFormScreen as default } from '@/screens/journal/task-done-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/journal/task-done-form-screen'), 'TaskDoneFormScreen');

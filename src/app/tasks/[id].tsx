@@ -1,1 +1,3 @@
-export { TaskFormScreen as default } from '@/screens/today/task-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/today/task-form-screen'), 'TaskFormScreen');

@@ -1,1 +1,3 @@
-export { CustomTasksScreen as default } from '@/screens/today/custom-tasks-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/today/custom-tasks-screen'), 'CustomTasksScreen');

@@ -1,1 +1,3 @@
-export { VetFormScreen as default } from '@/screens/animals/vet-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/vet-form-screen'), 'VetFormScreen');

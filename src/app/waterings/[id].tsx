@@ -1,1 +1,3 @@
-export { WateringFormScreen as default } from '@/screens/plants/watering-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/plants/watering-form-screen'), 'WateringFormScreen');

@@ -1,1 +1,6 @@
-export { WeighingFormScreen as default } from '@/screens/animals/weights/weighing-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/animals/weights/weighing-form-screen'),
+  'WeighingFormScreen',
+);

@@ -9,12 +9,14 @@ import { FormRecovery } from '../shared/recovered-form';
 import { FreshWeather } from './fresh-weather';
 import { LanguageProvider, screenLayout } from './language';
 import { Onboarding } from './onboarding';
+import { usePreloadedScreens } from './preload';
 import { Reminders } from './reminders';
 import { Shut } from './shut';
 import { useFarm } from './use-farm';
 
 function Routes() {
   const { paper } = useTheme();
+  usePreloadedScreens();
   return useSettings().onboarded ? (
     <Stack screenLayout={screenLayout} screenOptions={{ headerShown: false }} />
   ) : (

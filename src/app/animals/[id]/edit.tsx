@@ -1,1 +1,3 @@
-export { AnimalFormScreen as default } from '@/screens/animals/animal-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/animal-form-screen'), 'AnimalFormScreen');

@@ -1,1 +1,3 @@
-export { FlockScreen as default } from '@/screens/animals/flocks/flock-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/flocks/flock-screen'), 'FlockScreen');

@@ -1,1 +1,3 @@
-export { AnimalScreen as default } from '@/screens/animals/animal-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/animal-screen'), 'AnimalScreen');

@@ -1,1 +1,6 @@
-export { AnimalJournalScreen as default } from '@/screens/journal/animal-journal-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/journal/animal-journal-screen'),
+  'AnimalJournalScreen',
+);

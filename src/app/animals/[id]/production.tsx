@@ -1,1 +1,6 @@
-export { AnimalProductionScreen as default } from '@/screens/animals/animal-production-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/animals/animal-production-screen'),
+  'AnimalProductionScreen',
+);

@@ -1,1 +1,3 @@
-export { WeightsScreen as default } from '@/screens/animals/weights/weights-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/animals/weights/weights-screen'), 'WeightsScreen');

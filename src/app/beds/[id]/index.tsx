@@ -1,1 +1,3 @@
-export { BedScreen as default } from '@/screens/plants/bed-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/plants/bed-screen'), 'BedScreen');

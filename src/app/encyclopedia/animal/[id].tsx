@@ -1,1 +1,6 @@
-export { AnimalEntryScreen as default } from '@/screens/encyclopedia/animal-entry-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(
+  () => import('@/screens/encyclopedia/animal-entry-screen'),
+  'AnimalEntryScreen',
+);

@@ -1,1 +1,3 @@
-export { PlantEntryScreen as default } from '@/screens/encyclopedia/plant-entry-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/encyclopedia/plant-entry-screen'), 'PlantEntryScreen');

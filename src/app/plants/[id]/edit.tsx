@@ -1,1 +1,3 @@
-export { EditPlantScreen as default } from '@/screens/plants/plant-form-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/plants/plant-form-screen'), 'EditPlantScreen');

@@ -1,1 +1,3 @@
-export { PlantScreen as default } from '@/screens/plants/plant-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/plants/plant-screen'), 'PlantScreen');

@@ -1,0 +1,2 @@
+// A phone's bundle is one file, so there is nothing to fetch.
+export {};

@@ -1,0 +1,2 @@
+/** A phone holds every screen's code already. */
+export function usePreloadedScreens(): void {}
