@@ -1,1 +1,3 @@
-export { ForecastScreen as default } from '@/screens/today/weather/forecast-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/today/weather/forecast-screen'), 'ForecastScreen');
