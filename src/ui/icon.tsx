@@ -1,8 +1,26 @@
 import { Image, View } from 'react-native';
 import { isRtl } from '@/i18n/language';
-import { Glyph } from './glyph';
 import { iconPaths, type IconName } from './icon-paths';
+import { Path, Svg } from './shapes';
 import { useTheme, type Tone } from './theme';
+
+function Glyph({
+  path,
+  color,
+  size,
+  mirrored,
+}: {
+  path: string;
+  color: string;
+  size: number;
+  mirrored?: boolean;
+}) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
+      <Path d={path} fill={color} transform={mirrored ? 'matrix(-1 0 0 1 24 0)' : undefined} />
+    </Svg>
+  );
+}
 
 const arrows: IconName[] = ['back', 'next', 'previous'];
 

@@ -1,6 +1,6 @@
-import Svg, { Circle, Path } from 'react-native-svg';
 import type { Day } from '@/core/days';
 import { litShape, moonOn } from '@/core/moon';
+import { Circle, Path, Svg } from '@/ui/shapes';
 import { night } from '@/ui/theme';
 import { useEngine, useSettings } from './engine-context';
 
@@ -11,7 +11,7 @@ export function useMoon(day: Day) {
 export function MoonIcon({ cycle, size }: { cycle: number; size: number }) {
   const { path } = litShape(cycle, useSettings().location?.lat ?? 0);
   return (
-    <Svg width={size} height={size} viewBox="-1 -1 2 2" aria-hidden>
+    <Svg width={size} height={size} viewBox="-1 -1 2 2" aria-hidden style={{ flexShrink: 0 }}>
       <Circle r={1} fill={night.shade} />
       <Path d={path} fill={night.lit} />
     </Svg>
