@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ForecastHour } from '@/core/weather/forecast';
 import { startOf } from '@/core/weather/outlook';
 import { formatDay, formatTime, joinFacts } from '@/i18n/format';
@@ -12,6 +12,8 @@ import { SkyIcon, skyText } from './sky-icon';
 export function HourTable({ hours }: { hours: ForecastHour[] }) {
   const { clock } = useEngine().device;
   const { units } = useSettings();
+  // Equal cells keep the columns straight, and wrap when the text is large.
+  const cell = { flexGrow: 1, flexBasis: 54 * useWindowDimensions().fontScale };
   const rows = hours.map((hour) => {
     const { day, time } = clock.local(startOf(hour));
     return {
@@ -37,17 +39,17 @@ export function HourTable({ hours }: { hours: ForecastHour[] }) {
               aria-label={joinFacts(time, skyText(hour.symbol), temperature, rain, wind)}
               style={styles.row}
             >
-              <Text variant="detail" style={styles.cell}>
+              <Text variant="detail" style={cell}>
                 {time}
               </Text>
               <SkyIcon symbol={hour.symbol} />
-              <Text variant="strong" align="end" style={styles.cell}>
+              <Text variant="strong" align="end" style={cell}>
                 {temperature}
               </Text>
-              <Text variant="detail" tone="water" align="end" style={styles.cell}>
+              <Text variant="detail" tone="water" align="end" style={cell}>
                 {rain}
               </Text>
-              <Text variant="detail" align="end" style={styles.cell}>
+              <Text variant="detail" align="end" style={cell}>
                 {wind}
               </Text>
             </View>
@@ -59,5 +61,4 @@ export function HourTable({ hours }: { hours: ForecastHour[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
-  cell: { flexGrow: 1, minWidth: 56 },
 });
