@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
 export const press = (page: Page, name: string | RegExp) =>
@@ -8,6 +9,9 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 export const setDay = (page: Page, day: string) => page.clock.setSystemTime(`${day}T12:00:00Z`);
+
+export const expectAccessible = async (page: Page) =>
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
 export async function fill(page: Page, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values))
