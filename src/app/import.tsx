@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/screens/import/import-screen';
+import { later } from '@/screens/shell/later';
+
+export default later(() => import('@/screens/import/import-screen'), 'ImportScreen');

@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings -- lists of the encyclopedia's ids */
 import { msg } from '@lingui/core/macro';
 import type { PlantFacts, PlantPart } from '@/core/encyclopedia/entries';
 import type { Picture } from '@/ui/icon';
