@@ -34,7 +34,10 @@ export function periodWithEnd(event: HealthEvent & DosesGiven, produce: Produce)
   if (end === 'nothing' || end === 'notEntered') return periodText(event, produce);
   if (end === OPEN_END) return joinFacts(periodText(event, produce), t`course not finished`);
   const day = formatDay(end);
-  return joinFacts(periodText(event, produce), t`through ${day}`);
+  return joinFacts(
+    periodText(event, produce),
+    t({ message: `through ${day}`, context: 'until and including' }),
+  );
 }
 
 export const doseText = ({ dose, doseUnit, route }: Partial<HealthEvent>): string =>

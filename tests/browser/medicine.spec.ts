@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { fromMenu, openRow, print } from './animals';
-import { fill, openTab, pick, press, save, setDay, shown, test } from './app';
+import { expectAccessible, fill, openTab, pick, press, save, setDay, shown, test } from './app';
 
 async function addGoat(page, name, sex, parents = {}) {
   await press(page, 'Add animal');
@@ -15,9 +14,6 @@ async function addGoat(page, name, sex, parents = {}) {
   }
   await save(page);
 }
-
-const faults = async (page) =>
-  (await new AxeBuilder({ page }).analyze()).violations.map((it) => `${it.id} ${it.nodes[0].html}`);
 
 test('a course withholds until its last dose, and its next use is prefilled and confirmed', async ({
   page,
@@ -35,7 +31,7 @@ test('a course withholds until its last dose, and its next use is prefilled and 
     'Batch number': 'A17',
   });
   await expect(shown(page, 'Counted as 3 days')).toBeVisible();
-  expect(await faults(page)).toEqual([]);
+  await expectAccessible(page);
   await save(page);
   await expect(shown(page, 'Withhold milk: the course is not finished')).toBeVisible();
   await expect(shown(page, 'Withdrawal not entered')).toBeVisible();
@@ -44,7 +40,7 @@ test('a course withholds until its last dose, and its next use is prefilled and 
   await page.goto('/');
   await press(page, 'Done: Give a dose to <b>Bo</b>');
   await expect(shown(page, '<b>Bo</b> · Withhold milk through 21 Apr')).toBeVisible();
-  await expect(shown(page, 'Milk withdrawal is over for <b>Bo</b>')).toBeVisible();
+  await expect(shown(page, 'Milk withdrawal ends for <b>Bo</b>')).toBeVisible();
 
   await press(page, 'Milk');
   await fill(page, { Quantity: '5' });
@@ -73,6 +69,25 @@ test('a course withholds until its last dose, and its next use is prefilled and 
   await expect(sheet.locator('.warning')).toHaveCSS('font-weight', '700');
 });
 
+test('a treatment entered afterwards asks about milk with no source', async ({ page }) => {
+  await press(page, 'Milk');
+  await fill(page, { Quantity: '5' });
+  await save(page);
+  await openTab(page, 'Animals');
+  await addGoat(page, 'Clover', 'Female');
+  await openRow(page, 'Clover');
+  await fromMenu(page, 'Treat');
+  await pick(page, 'Yesterday');
+  await fill(page, { Name: 'Drench', 'Milk withdrawal (days)': '1' });
+  await press(page, 'Save');
+  await press(page, 'Yes, mark it as withheld');
+  await openRow(page, 'Drench');
+  await fill(page, { 'Milk withdrawal (days)': '2' });
+  await save(page);
+  await page.goto('/production');
+  await expect(shown(page, /Withheld/)).toBeVisible();
+});
+
 test('case 19: a mother and her son are drawn, and their young shows 25 %', async ({ page }) => {
   await openTab(page, 'Animals');
   await addGoat(page, 'Clover', 'Female');
@@ -89,12 +104,12 @@ test('case 19: a mother and her son are drawn, and their young shows 25 %', asyn
 
   await fromMenu(page, 'Record birth or hatch');
   await fill(page, { 'Young 1: Name': 'Hazel' });
-  expect(await faults(page)).toEqual([]);
+  await expectAccessible(page);
   await save(page);
   await pick(page, 'Family');
   await openRow(page, 'Hazel');
   await pick(page, 'Family');
   await expect(shown(page, 'Inbreeding 25%')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Mother: Clover' })).toHaveCount(2);
-  expect(await faults(page)).toEqual([]);
+  await expectAccessible(page);
 });

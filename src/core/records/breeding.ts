@@ -18,7 +18,7 @@ export type BreedingType = (typeof breedingTypes)[number];
 export const breedingLabels: Record<BreedingType, MessageDescriptor> = {
   mating: msg`Mating`,
   insemination: msg`Insemination`,
-  eggsSet: msg`Eggs set`,
+  eggsSet: msg({ message: 'Eggs set', context: 'put to incubate' }),
   pregnant: msg`Check: pregnant`,
   notPregnant: msg`Check: not pregnant`,
   birth: msg`Birth or hatch`,

@@ -47,29 +47,29 @@ const titles: Record<Exclude<TaskKind, 'custom'>, Title> = {
         }),
   milkClears: (name, count) =>
     count === 1
-      ? msg`Milk withdrawal is over for ${name}`
+      ? msg`Milk withdrawal ends for ${name}`
       : msg({
           message: plural(count, {
-            one: 'Milk withdrawal is over for # animal',
-            other: 'Milk withdrawal is over for # animals',
+            one: 'Milk withdrawal ends for # animal',
+            other: 'Milk withdrawal ends for # animals',
           }),
         }),
   eggsClears: (name, count) =>
     count === 1
-      ? msg`Egg withdrawal is over for ${name}`
+      ? msg`Egg withdrawal ends for ${name}`
       : msg({
           message: plural(count, {
-            one: 'Egg withdrawal is over for # animal',
-            other: 'Egg withdrawal is over for # animals',
+            one: 'Egg withdrawal ends for # animal',
+            other: 'Egg withdrawal ends for # animals',
           }),
         }),
   meatClears: (name, count) =>
     count === 1
-      ? msg`Meat withdrawal is over for ${name}`
+      ? msg`Meat withdrawal ends for ${name}`
       : msg({
           message: plural(count, {
-            one: 'Meat withdrawal is over for # animal',
-            other: 'Meat withdrawal is over for # animals',
+            one: 'Meat withdrawal ends for # animal',
+            other: 'Meat withdrawal ends for # animals',
           }),
         }),
   heat: (name, count) =>

@@ -5,6 +5,7 @@ import type { Paper, Printer } from './port';
 
 const LETTER_REGIONS = ['US', 'CA', 'MX'];
 /** In points. iOS ignores the page's own margins; Android ignores these. */
+// eslint-disable-next-line no-restricted-syntax -- expo-print's own names, equal on both sides
 const margins = { top: 34, bottom: 34, left: 34, right: 34 };
 
 function pageOf({ html, landscape }: Paper) {

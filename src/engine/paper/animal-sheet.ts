@@ -56,7 +56,7 @@ async function history(engine: Engine, id: string, job: Job) {
       [t`Date`, 15],
       [t`Health event`, 24],
       [t`Notes`, 28],
-      [t`Withdrawal`, 33],
+      [t({ message: 'Withdrawal', context: 'waiting period after a medicine' }), 33],
     ],
     rows,
   );

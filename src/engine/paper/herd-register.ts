@@ -47,7 +47,7 @@ function rowOf(it: HeldRow, scope: BookScope, movements: Movement[], changes: Fl
   return tableRow(
     lines(it.tag),
     lines(it.name),
-    lines(i18n._(speciesLabels[it.species]), it.breed),
+    lines(joinFacts(i18n._(speciesLabels[it.species]), it.breed)),
     it.sex !== 'unknown' && i18n._(sexLabels[it.sex]),
     birthText(it.birthDate),
     lines(nameAndTag(it.damName, it.damTag)),
@@ -96,15 +96,15 @@ export async function herdRegister(engine: Engine, scope: BookScope, job: Job) {
   const listed = rows.concat(await rowsOfDeleted(engine, scope));
   const register = table(
     [
-      [t`Tag`, 12],
+      [t`Tag`, 11],
       [t`Name`, 10],
-      [t`Species and breed`, 10],
+      [t`Species and breed`, 14],
       [t`Sex`, 7],
       [t`Birth date`, 10],
-      [t`Mother`, 12],
+      [t`Mother`, 11],
       [t`Arrived, and from where`, 14],
       [t`Left, and where to`, 14],
-      [t`Status`, 11],
+      [t`Status`, 9],
     ],
     listed,
   );

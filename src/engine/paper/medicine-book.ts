@@ -49,7 +49,7 @@ function rowOf(alike: EventRow[]): Markup[] {
     ),
     alike.map((it, index) => [
       index > 0 && ', ',
-      markup`<bdi>${nameAndTag(it.heldName, it.heldTag)}</bdi>`,
+      markup`<bdi class="whole">${nameAndTag(it.heldName, it.heldTag)}</bdi>`,
     ]),
   ];
   return [tableRow(dates, animals, product, dose, reason, withdrawal, people)];
@@ -87,10 +87,10 @@ export async function medicineBook(engine: Engine, scope: BookScope, job: Job) {
     [
       [t`First and last dose`, 10],
       [t`Animals`, 19],
-      [t`Product`, 14],
+      [t({ message: 'Product', context: 'medicine' }), 14],
       [t`Dose`, 11],
       [t`Reason`, 11],
-      [t`Withdrawal`, 20],
+      [t({ message: 'Withdrawal', context: 'waiting period after a medicine' }), 20],
       [t`Given and supplied by`, 15],
     ],
     rows,

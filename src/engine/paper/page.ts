@@ -21,6 +21,7 @@ const style = new Markup(`
   th, td { padding: 3pt 5pt; border: 0.5pt solid #888; text-align: start; vertical-align: top }
   td { white-space: pre-line }
   th { background: #e1eedd; print-color-adjust: exact; -webkit-print-color-adjust: exact }
+  .whole { display: inline-block }
   tr { break-inside: avoid }
   .pedigree td { vertical-align: middle }
   .warning { margin: 6pt 0; padding: 5pt 8pt; border: 1.5pt solid #a5321f; font-weight: bold }
@@ -58,7 +59,7 @@ export const nothingRecorded = () => markup`<p>${t`Nothing is recorded.`}</p>`;
 
 /** A fact after its name, or nothing. The value keeps its own direction. */
 export const fact = (label: string, value: string | null): Content =>
-  value && markup`<span class="small">${label}:</span> <bdi>${value}</bdi>`;
+  value && markup`<span class="small">${label}:</span> <bdi class="whole">${value}</bdi>`;
 
 export const nameAndTag = (name: string | null, tag: string | null): string =>
   name && tag ? `${name} (${tag})` : (name ?? tag ?? '');

@@ -64,7 +64,7 @@ export function BreedingLink({ animal }: { animal: Animal }) {
       title={t`Breeding`}
       detail={
         due
-          ? t`Due ${due}`
+          ? t({ message: `Due ${due}`, context: 'expected day of a birth or hatch' })
           : latest && joinFacts(i18n._(breedingLabels[latest.type]), formatDay(latest.date))
       }
       leading={<Tile icon="breeding" tone="plum" />}

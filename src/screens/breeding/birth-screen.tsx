@@ -42,7 +42,7 @@ async function readBirth(db: Db, today: Day, animalId = '', after = '') {
 
 function YoungFields({ index, placeholder }: { index: number; placeholder: string }) {
   const number = index + 1;
-  const title = t`Young ${number}`;
+  const title = t({ message: `Young ${number}`, context: 'one newborn animal' });
   const named = (label: string) => `${title}: ${label}`;
   return (
     <Card>

@@ -90,7 +90,10 @@ function StepFields() {
       )}
       {due || heat ? (
         <Text variant="strong" tone="plum">
-          {joinFacts(heat && t`Next heat about ${heat}`, due && t`Due ${due}`)}
+          {joinFacts(
+            heat && t`Next heat about ${heat}`,
+            due && t({ message: `Due ${due}`, context: 'expected day of a birth or hatch' }),
+          )}
         </Text>
       ) : null}
       {usual || isCheck ? <MoreFields>{figures}</MoreFields> : figures}

@@ -17,7 +17,7 @@ import { useLive, usePaged } from '../shared/use-live';
 
 function dueText({ dueOn }: Expected) {
   const due = formatDay(dueOn);
-  return t`Due ${due}`;
+  return t({ message: `Due ${due}`, context: 'expected day of a birth or hatch' });
 }
 
 function FarmBreeding() {

@@ -2,15 +2,10 @@ import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { healthLabels } from '@/core/medicine/labels';
-import { periodField, produces } from '@/core/medicine/withdrawal';
-import { validate } from '@/core/records/kind';
-import { healthEvent, healthTypes, isMedicine } from '@/core/records/health-event';
-import type { Engine } from '@/engine/engine';
-import { periodText, shownProduces } from '@/i18n/medicine';
+import { healthTypes, isMedicine } from '@/core/records/health-event';
 import type { Db } from '@/store/connection';
 import { describePatients } from '@/store/medicine/events';
 import { getRecord } from '@/store/records';
-import { confirm } from '@/ui/overlays';
 import { Text } from '@/ui/text';
 import { AnimalsForm, WithAnimals } from '../shared/animals-form';
 import { useToday } from '../shared/engine-context';
@@ -18,7 +13,8 @@ import { ChoiceField, DateField, optionsOf, TextField } from '../shared/fields';
 import { useLive } from '../shared/use-live';
 import { Loaded } from '../shared/with-record';
 import { MedicineFields, MedicineDetails } from './medicine-fields';
-import { medicineFields, ProductField, type HealthValues } from './product-field';
+import { ProductField, type HealthValues } from './product-field';
+import { useHealthQuestions } from './use-health-questions';
 
 /** A task opens the form for the event that follows the one named by `after`. */
 async function readPrefill(db: Db, type = '', afterId = '') {
@@ -27,22 +23,6 @@ async function readPrefill(db: Db, type = '', afterId = '') {
     type: earlier?.type ?? healthTypes.find((it) => it === type) ?? 'vaccination',
     name: earlier?.name,
   };
-}
-
-/** A label can change, so periods that the keeper did not type are confirmed each time. */
-async function prepare({ prefilled, ...values }: HealthValues, engine: Engine) {
-  if (!isMedicine(values.type))
-    return { ...values, ...Object.fromEntries(medicineFields.map((name) => [name, null])) };
-  if (!prefilled) return values;
-  const event = validate(healthEvent, values, engine.today());
-  if (produces.every((it) => event[periodField(it)] === null)) return values;
-  const { asked } = await describePatients(engine.db, values.animalIds);
-  const question = [
-    t`Do these withdrawal periods match the label?`,
-    '',
-    ...shownProduces(event, asked).map((it) => periodText(event, it)),
-  ];
-  return (await confirm(question.join('\n'), t`Yes, they match`)) && values;
 }
 
 function HealthFields() {
@@ -67,6 +47,7 @@ function HealthFields() {
 export function HealthFormScreen() {
   const { type, after } = useLocalSearchParams<{ type?: string; after?: string }>();
   const date = useToday();
+  const questions = useHealthQuestions();
   return (
     <Loaded live={useLive(readPrefill, type, after)}>
       {(prefill) => (
@@ -77,7 +58,7 @@ export function HealthFormScreen() {
               animals={animals}
               title={t`Health event`}
               initial={{ ...prefill, date, ...stored }}
-              prepare={prepare}
+              {...questions}
             >
               {stored.id ? (
                 <Text variant="heading">

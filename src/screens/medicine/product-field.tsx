@@ -75,7 +75,7 @@ export function ProductField({ species }: { species: Species | null }) {
             t`Filled in from ${day}`,
             last.reason,
             doseText(last),
-            lot && t`Batch ${lot}`,
+            lot && t({ message: `Batch ${lot}`, context: 'of a medicine' }),
             last.givenBy,
             last.vet,
             last.supplier,

@@ -5,11 +5,9 @@ import type { Job } from '@/engine/job';
 import { deliver, type Delivery } from '@/engine/paper/deliver';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
-import { toast } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine } from '../shared/engine-context';
-import { useAction } from '../shared/use-action';
 import { useJob } from '../shared/use-job';
 
 interface PaperScreenProps {
@@ -24,18 +22,11 @@ interface PaperScreenProps {
 export function PaperScreen({ title, description, isReady, compose, children }: PaperScreenProps) {
   const engine = useEngine();
   const { run, dialog } = useJob();
-  const once = useAction();
   const canShare = engine.device.printer.toPdf !== undefined;
-  // The progress dialog closes first: iOS shows one dialog at a time.
-  const start = (delivery: Delivery) =>
-    once(async () => {
-      const paper = isReady?.() === false ? undefined : await run(t`Preparing the pages`, compose);
-      if (!paper) return;
-      await deliver(engine, paper, delivery).catch((error: unknown) => {
-        console.warn(error);
-        toast(t`This did not work. Try again.`);
-      });
-    });
+  function start(delivery: Delivery) {
+    if (isReady?.() === false) return;
+    void run(t`Preparing the pages`, async (job) => deliver(engine, await compose(job), delivery));
+  }
   return (
     <Screen
       title={title}

@@ -76,3 +76,23 @@ export async function summariseWithheld(db: Db, day: Day) {
   }));
   return (await Promise.all(summaries)).filter((it) => it.count > 0);
 }
+
+/** Entries not marked as withheld that these animals may have had a share in: their groups', or no source's. */
+export const pooledEntries = (
+  db: Db,
+  animalIds: string[],
+  { type, from, to }: { type: 'milk' | 'eggs'; from: Day; to: Day },
+) =>
+  db
+    .selectFrom('production')
+    .select('id')
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .where('type', '=', type)
+    .where('withheld', '=', false)
+    .where(sql`coalesce(animalId, sourceName)`, 'is', null)
+    .where(
+      sql<boolean>`(groupId is null
+        or groupId in (select groupId from animal where id in ${listOf(animalIds)}))`,
+    )
+    .execute();
