@@ -43,6 +43,12 @@ test.each([
   expect(faultsOf('plants', tomato)).toEqual([expect.stringContaining(fault)]);
 });
 
+test('there are at least 160 plants, of every group', () => {
+  const plants = Object.values(content.plants);
+  expect(plants.length).toBeGreaterThanOrEqual(160);
+  expect(new Set(plants.map(({ group }) => group)).size).toBe(7);
+});
+
 test('every species of animal has an entry, and only mammals are weaned', () => {
   expect(Object.keys(content.animals).sort()).toEqual(
     species.filter((it) => it !== 'other').sort(),

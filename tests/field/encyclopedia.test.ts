@@ -48,7 +48,7 @@ function check(fact, entries, compare) {
   const differing = results.filter(({ findings }) => !findings.some(({ agrees }) => agrees));
   const reasons = settled[fact] ?? {};
   report.push(
-    `${fact}: ${results.length} of ${entries.length} compared, ${differing.length} differ for a recorded reason`,
+    `${fact}: ${results.length} of ${entries.length} compared, ${differing.length} differ`,
   );
   expect(results.length).toBeGreaterThan(0);
   expect(
@@ -119,14 +119,13 @@ describe('LiteFarm', () => {
     check(fact, plants, (plant) => {
       const ours = figureOf(plant);
       return rows
-        .filter(
-          (row) => isSpecies(plant, `${row.crop_genus} ${row.crop_specie}`) && ours && +row[column],
-        )
+        .filter((row) => isSpecies(plant, `${row.crop_genus} ${row.crop_specie}`))
         .filter(
           (row, _, all) =>
             isNamed(plant, row.crop_common_name) ||
             !all.some((it) => isNamed(plant, it.crop_common_name)),
         )
+        .filter((row) => ours && +row[column])
         .map((row) => ({
           ours,
           theirs: `${+(row[column] * scale).toFixed(1)} (${row.crop_common_name})`,

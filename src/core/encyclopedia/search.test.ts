@@ -1,5 +1,5 @@
 import { loadEncyclopedia, loadFacts } from '@/i18n/encyclopedia/load';
-import { plantNamed, searchEncyclopedia, searchEntries } from './search';
+import { plantNamed, searchEncyclopedia } from './search';
 
 const names = async (language, query) =>
   searchEncyclopedia(await loadEncyclopedia(language), query).map(({ entry }) => entry.name);
@@ -7,14 +7,7 @@ const names = async (language, query) =>
 test('case 14: accents and Turkish letters are ignored, and the exact name comes first', async () => {
   expect((await names('es', 'limon'))[0]).toBe('Limón');
   expect((await names('tr', 'incir'))[0]).toBe('İncir');
-  const spinach = {
-    name: 'Ispanak',
-    synonyms: [],
-    englishNames: ['Spinach'],
-    botanical: 'Spinacia oleracea',
-    family: 'Amaranthaceae',
-  };
-  expect(searchEntries([spinach], 'ıspanak')).toEqual([spinach]);
+  expect((await names('tr', 'ıspanak'))[0]).toBe('Ispanak');
   expect((await names('en', 'Potato')).slice(0, 2)).toEqual(['Potato', 'Sweet potato']);
 });
 
