@@ -49,7 +49,7 @@ export function describeEvent(
       return { title: t`Archived` };
     case 'watering':
       return {
-        title: event.type === 'rain' ? t`Watered by rain` : t`Watered`,
+        title: event.type === 'rain' ? t`Watered by the rain` : t`Watered`,
         detail: quantity === null ? null : formatQuantity(convert(quantity, 'L', volume), volume),
       };
     case 'production':
