@@ -61,7 +61,7 @@ function PlantMenu({ plant }: { plant: PlantDetail }) {
     },
     {
       icon: 'archive',
-      label: archivedOn ? t`Restore` : t`Archive`,
+      label: archivedOn ? t`Restore` : t({ message: 'Archive', context: 'verb' }),
       onPress: () => run(archive, archivedOn ? undefined : t`Archived`),
     },
     { icon: 'delete', tone: 'alarm', label: t`Delete`, onPress: () => run(remove) },
