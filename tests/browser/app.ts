@@ -33,12 +33,15 @@ export async function onboard(page: Page) {
   await expect(shown(page, 'No tasks today')).toBeVisible();
 }
 
-/** An onboarded app on 2027-04-16. Any uncaught error fails the test. */
+/** An onboarded app on 2027-04-16. An uncaught error, or a blocked resource, fails the test. */
 export const test = base.extend({
   timezoneId: 'UTC',
   page: async ({ page }, use) => {
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
+    page.on('console', (line) => {
+      if (/Content Security Policy/i.test(line.text())) errors.push(new Error(line.text()));
+    });
     await setDay(page, '2027-04-16');
     await onboard(page);
     await use(page);
