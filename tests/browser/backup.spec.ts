@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
-import { fill, openTab, press, save, setDay, shown, test } from './app';
+import { fill, openTab, press, save, setDay, shown, skipOnboarding, test } from './app';
 
 async function chooseFile(page, button, buffer, name = 'backup.zip', mimeType = 'application/zip') {
   const chooser = page.waitForEvent('filechooser');
@@ -119,6 +119,28 @@ test('Today mentions a month of changes without a backup, until there is one', a
   await press(page, 'Back');
   await expect(shown(page, 'No tasks today')).toBeVisible();
   await expect(mention).toBeHidden();
+});
+
+test('deleting all data leaves no text in the browser’s database files', async ({ page }) => {
+  async function isStored() {
+    await page.goto('/manifest.json');
+    return page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      let text = '';
+      for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+        text += await (await handle.getFile()).text();
+      }
+      return /basil/i.test(text);
+    });
+  }
+  await addPlant(page, 'Basil');
+  expect(await isStored()).toBe(true);
+  await page.goto('/erase');
+  await fill(page, { 'Type DELETE': 'DELETE' });
+  await press(page, 'Delete everything');
+  await skipOnboarding(page);
+  await expect(shown(page, 'No tasks today')).toBeVisible();
+  expect(await isStored()).toBe(false);
 });
 
 test('Settings exports every kind and the calendar', async ({ page }) => {

@@ -63,15 +63,15 @@ export function Onboarding() {
       }
     >
       <Text>{t`Your records stay on this device. No account is needed.`}</Text>
-      <LanguageChoice />
-      <UnitsChoice value={units} onChange={setUnits} />
-      <LocationChoice />
       <Button
         tone="neutral"
         icon="restore"
         label={t`Restore a backup`}
         onPress={() => setRestoring(true)}
       />
+      <LanguageChoice />
+      <UnitsChoice value={units} onChange={setUnits} />
+      <LocationChoice />
     </Screen>
   );
 }

@@ -30,14 +30,18 @@ export async function* jsonPages(db: Db, source: PageSource): AsyncGenerator<Jso
       select it.${source.key} as position,
         '[' || concat_ws(',', ${source.values.map(asJson).join(', ')}) || ']' as line
       from ${source.table} it where it.${source.key} > ? order by 1 limit ${ROWS_A_PAGE})`;
-  for (let after = ''; ;) {
-    const { rows } = await db.executeQuery<JsonPage & { last: string }>(
-      CompiledQuery.raw(query, [after]),
-    );
-    const [page] = rows;
-    if (page?.count) yield page;
-    if (page?.count !== ROWS_A_PAGE) return;
-    after = page.last;
+  const read = async (after: string) =>
+    (await db.executeQuery<JsonPage & { last: string }>(CompiledQuery.raw(query, [after]))).rows[0];
+  for (let page = await read(''); page?.count;) {
+    // SQLite has a thread of its own, and reads the next page while this one is compressed.
+    const next = page.count === ROWS_A_PAGE ? read(page.last) : undefined;
+    const settled = next?.catch(() => {});
+    try {
+      yield page;
+    } finally {
+      await settled;
+    }
+    page = await next;
   }
 }
 

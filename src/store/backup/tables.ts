@@ -64,7 +64,17 @@ export async function loadTable(
   const insert = `with page as materialized (select jsonb(value) as line from json_each(?))
     insert into ${name} (${columns.join(', ')})
     select ${columns.map((_, index) => `line ->> ${index}`).join(', ')} from page`;
-  for await (const json of pages) await db.executeQuery(CompiledQuery.raw(insert, [json]));
+  // SQLite has a thread of its own, and stores one page while the next is unpacked.
+  let storing: Promise<unknown> | undefined;
+  try {
+    for await (const json of pages) {
+      await storing;
+      storing = db.executeQuery(CompiledQuery.raw(insert, [json]));
+      storing.catch(() => {});
+    }
+  } finally {
+    await storing;
+  }
   for (const [done, index] of indexes.entries()) {
     await runAll(db, [index.sql]);
     await onIndex(done + 1, indexes.length);
