@@ -2,7 +2,7 @@ import type { Device } from '@/device/port';
 import { compact } from '@/store/erase';
 import { startOver } from '@/store/schema';
 import type { Engine } from './engine';
-import { databaseOf, EXISTS_MARK, OWN_FARM, photosOf, type Farm } from './farm';
+import { databaseOf, EXISTS_MARK, OWN_FARM, photosOf, SAMPLE_FARM, type Farm } from './farm';
 import { clearNotifications } from './reminders/turns';
 import { listSafetyCopies } from './safety-copies';
 
@@ -12,7 +12,8 @@ async function eraseCopies({ device, farm }: Pick<Farm, 'device' | 'farm'>) {
 }
 
 async function eraseTraces({ device, farm, photos }: Omit<Farm, 'db'>) {
-  for (const name of await photos.list()) await photos.remove(name);
+  for (const folder of [photos, photosOf(device, SAMPLE_FARM)])
+    for (const name of await folder.list()) await folder.remove(name);
   if (farm === OWN_FARM) await clearNotifications(device.notifications);
 }
 

@@ -5,6 +5,8 @@ import { connect, type Db } from '@/store/connection';
 /** The user's real farm, and the only one that has reminders. */
 export const OWN_FARM = 'farm';
 
+export const SAMPLE_FARM = 'sample';
+
 /** What a farm keeps on the device. Unlike an engine, it needs no database in working order. */
 export interface Farm {
   readonly device: Device;
@@ -13,7 +15,8 @@ export interface Farm {
   readonly photos: PhotoFolder;
 }
 
-export const databaseOf = (farm: string): string => `${farm}.db`;
+export const databaseOf = (farm: string): string =>
+  farm === SAMPLE_FARM ? ':memory:' : `${farm}.db`;
 export const photosOf = (device: Device, farm: string) => device.photos.folder(`${farm}-photos`);
 
 /** An empty file beside the database. Without it a lost database would pass for a new one. */

@@ -8,9 +8,10 @@ import { RADIUS, TARGET, useTheme } from './theme';
 export function SearchInput({
   label,
   placeholder = label,
+  autoFocus,
   value,
   onChange,
-}: InputProps<string> & { placeholder?: string }) {
+}: InputProps<string> & { placeholder?: string; autoFocus?: boolean }) {
   const { neutral, muted } = useTheme();
   const field = { backgroundColor: neutral.tint, borderWidth: 0, borderRadius: RADIUS };
   const edge = { position: 'absolute', width: TARGET, alignItems: 'center' } as const;
@@ -20,6 +21,7 @@ export function SearchInput({
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={muted}
+        autoFocus={autoFocus}
         autoCorrect={false}
         enterKeyHint="search"
         value={value ?? ''}

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { OWN_FARM } from '@/engine/farm';
 import { saveSettings } from '@/engine/records';
 import { Screen } from '@/ui/screen';
 import { useEngine, useSettings } from '../shared/engine-context';
@@ -19,8 +20,12 @@ export function SettingsScreen() {
         onChange={(units) => run(() => saveSettings(engine, { units }))}
       />
       <LocationChoice />
-      <ReminderSettings />
-      <YourData />
+      {engine.farm === OWN_FARM && (
+        <>
+          <ReminderSettings />
+          <YourData />
+        </>
+      )}
     </Screen>
   );
 }

@@ -2,15 +2,18 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { device } from '@/device';
+import type { Engine } from '@/engine/engine';
 import { Overlays } from '@/ui/overlays';
 import { useTheme } from '@/ui/theme';
 import { EngineProvider, useSettings } from '../shared/engine-context';
 import { FormRecovery } from '../shared/recovered-form';
+import { OpenSample } from '../shared/sample-context';
 import { FreshWeather } from './fresh-weather';
 import { LanguageProvider, screenLayout } from './language';
 import { Onboarding } from './onboarding';
 import { usePreloadedScreens } from './preload';
 import { Reminders } from './reminders';
+import { SampleFrame, useSampleFarm } from './sample-farm';
 import { Shut } from './shut';
 import { useFarm } from './use-farm';
 
@@ -26,19 +29,36 @@ function Routes() {
   );
 }
 
-export function RootLayout() {
-  const { engine, trouble, reopen } = useFarm(device);
-  if (!engine) return <Shut device={device} trouble={trouble} onReopen={reopen} />;
+function Farm({ own }: { own: Engine }) {
+  const { sample, open, leave } = useSampleFarm(own);
+  const engine = sample ?? own;
   return (
-    <EngineProvider engine={engine}>
+    <EngineProvider key={engine.farm} engine={engine}>
       <StatusBar style="auto" />
       <LanguageProvider>
-        <Routes />
+        <OpenSample value={open}>
+          {sample ? (
+            <SampleFrame onLeave={leave}>
+              <Routes />
+            </SampleFrame>
+          ) : (
+            <Routes />
+          )}
+        </OpenSample>
         <Overlays />
         <FormRecovery />
         <Reminders />
         <FreshWeather />
       </LanguageProvider>
     </EngineProvider>
+  );
+}
+
+export function RootLayout() {
+  const { engine, trouble, reopen } = useFarm(device);
+  return engine ? (
+    <Farm own={engine} />
+  ) : (
+    <Shut device={device} trouble={trouble} onReopen={reopen} />
   );
 }

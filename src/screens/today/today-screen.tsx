@@ -7,15 +7,15 @@ import { formatDay } from '@/i18n/format';
 import { listFeedingTasks } from '@/store/tasks/feeding-queries';
 import { listTasks } from '@/store/tasks/queries';
 import { Button, IconButton } from '@/ui/button';
-import { Card, Inline } from '@/ui/layout';
+import { Inline } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { useToday } from '../shared/engine-context';
 import { useMilkLink } from '../shared/milk-link';
 import { useLive, usePaged } from '../shared/use-live';
 import { BackupMention } from './backup-mention';
 import { MoonCard } from './moon-card';
+import { NoTasks } from './no-tasks';
 import { ReminderBanner } from './reminder-banner';
 import { TaskRow } from './task-row';
 import { RainOffer, rainHint } from './weather/rain-offer';
@@ -47,8 +47,12 @@ export function TodayScreen() {
       root
       list
       title={t`Today`}
+      overline={formatDay(today, 'long')}
       action={
-        <IconButton icon="add" label={t`Add task`} onPress={() => router.push('/tasks/new')} />
+        <>
+          <IconButton icon="search" label={t`Search`} onPress={() => router.push('/search')} />
+          <IconButton icon="add" label={t`Add task`} onPress={() => router.push('/tasks/new')} />
+        </>
       }
     >
       <List
@@ -70,7 +74,6 @@ export function TodayScreen() {
         }
         header={
           <>
-            <Text variant="detail">{formatDay(today, 'long')}</Text>
             <ReminderBanner hasTasks={Boolean(tasks?.length)} />
             <MoonCard today={today} />
             {weather && <WeatherStrip weather={weather} />}
@@ -96,23 +99,7 @@ export function TodayScreen() {
             </Inline>
             {weather && <RainOffer weather={weather} />}
             <BackupMention today={today} />
-            {tasks?.every((task) => task.showOn > today) && (
-              <Card>
-                <Text variant="heading">{t`No tasks today`}</Text>
-                <Inline>
-                  <Button
-                    icon="plant"
-                    label={t`Add plant`}
-                    onPress={() => router.push('/plants/new')}
-                  />
-                  <Button
-                    icon="animal"
-                    label={t`Add animal`}
-                    onPress={() => router.push('/animals/new')}
-                  />
-                </Inline>
-              </Card>
-            )}
+            {tasks?.every((task) => task.showOn > today) && <NoTasks />}
           </>
         }
       />

@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import type { Db } from './connection';
+import { matches, PAGE_SIZE } from './page';
+
+const animal = (id: string) => `(select coalesce(name, tag) from animal where id = ${id})`;
+const plant = (id: string) => `(select name from plant where id = ${id})`;
+const kept = `coalesce(${animal('animalId')}, animalName, animalTag)`;
+const either = `coalesce(${animal('animalId')}, ${plant('plantId')})`;
+
+/** For each kind that holds free text: what it is about, the text, and its day. */
+const noted = {
+  plant: ['name', `concat_ws(' ', notes, soilNotes)`, 'null'],
+  animal: ['coalesce(name, tag)', 'notes', 'null'],
+  journalEntry: [either, 'notes', 'date'],
+  healthEvent: [kept, 'notes', 'date'],
+  vetVisit: [animal('animalId'), 'reason', 'date'],
+  breeding: [animal('animalId'), 'notes', 'date'],
+  movement: [kept, 'notes', 'date'],
+  production: [`coalesce(${either}, sourceName)`, 'note', 'date'],
+  customTask: ['title', 'notes', 'dueOn'],
+} as const;
+
+export interface FoundNote {
+  id: string;
+  kind: keyof typeof noted;
+  subject: string | null;
+  text: string | null;
+  day: Day | null;
+}
+
+/** The latest entered first. Only records that have a note are looked at, in an index of their own. */
+export async function searchNotes(db: Db, query: string, after?: FoundNote): Promise<FoundNote[]> {
+  const pages = Object.entries(noted).map(
+    ([kind, [subject, text, day]]) => sql`
+      select id, ${sql.lit(kind)} kind, ${sql.raw(`${subject} subject, ${text} text, ${day} day`)}
+      from (select id from ${sql.table(kind)} indexed by ${sql.id(`${kind}Notes`)}
+            where notesKey is not null and ${matches('notesKey', query)} and id < ${after?.id ?? '~'}
+            order by id desc limit ${PAGE_SIZE})
+        cross join ${sql.table(kind)} using (id)`,
+  );
+  const all = sql<FoundNote>`${sql.join(pages, sql` union all `)} order by id desc limit ${PAGE_SIZE}`;
+  return (await all.execute(db)).rows;
+}
