@@ -28,9 +28,17 @@ export const choose = (text: string, answers: string[]) =>
 export const confirm = async (text: string, answer: string) => (await choose(text, [answer])) === 0;
 export const toast = (text: string, undo?: () => void) => host.toast({ text, undo });
 
-export function Sheet({ onClose, children }: { onClose: () => void; children: ReactNode }) {
+export function Sheet({
+  label = t`Choose`,
+  onClose,
+  children,
+}: {
+  label?: string;
+  onClose: () => void;
+  children: ReactNode;
+}) {
   return (
-    <Modal onRequestClose={onClose}>
+    <Modal aria-label={label} onRequestClose={onClose}>
       <SafeAreaView style={{ flex: 1, paddingVertical: 16, backgroundColor: useTheme().paper }}>
         {children}
         <View style={{ paddingHorizontal: 16 }}>
@@ -78,7 +86,7 @@ export function Overlays() {
         </View>
       )}
       {question && (
-        <Modal transparent onRequestClose={() => answer(null)}>
+        <Modal transparent aria-label={question.text} onRequestClose={() => answer(null)}>
           <View style={styles.scrim}>
             <Card>
               <Text style={{ padding: 8, maxWidth: 420 }}>{question.text}</Text>

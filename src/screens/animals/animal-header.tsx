@@ -33,7 +33,7 @@ export function AnimalHeader({ animal }: { animal: Animal }) {
             i18n._(speciesLabels[species]),
             animal.breed,
             sex !== 'unknown' && i18n._(sexLabels[sex]),
-            bornOn && !hasLeft(status) ? i18n._(ageOn(bornOn, today)) : born && t`Born ${born}`,
+            bornOn && !hasLeft(status) && i18n._(ageOn(bornOn, today)),
             animal.name && tag && t`Tag ${tag}`,
           )}
         </Text>
@@ -43,6 +43,7 @@ export function AnimalHeader({ animal }: { animal: Animal }) {
             tone={statusTones[status]}
           />
           {group && <Badge label={group.name} tone="neutral" />}
+          {born ? <Text variant="detail">{t`Born ${born}`}</Text> : null}
         </Inline>
       </View>
     </View>

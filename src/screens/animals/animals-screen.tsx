@@ -1,7 +1,7 @@
 import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { dairySpecies } from '@/core/animals/species';
 import { hasLeft } from '@/core/records/animal';
@@ -23,6 +23,7 @@ import { AnimalRow } from './animal-row';
 import { listLinks, openLink } from './herd-actions';
 import { HerdFilters, type Counts, type Sorts } from './herd-filters';
 import { SelectionBar } from './selection-bar';
+import { useSelection } from './use-selection';
 
 const total = (counts: Counts, { species, sex, status }: Sorts) =>
   counts
@@ -34,14 +35,6 @@ const hasMilkers = (counts: Counts) =>
   counts.some(
     (it) => dairySpecies.includes(it.species) && it.sex === 'female' && !hasLeft(it.status),
   );
-
-/** The ticked animals, or null while none are being selected. A save ends the selection. */
-function useSelection() {
-  const engine = useEngine();
-  const [ticked, setTicked] = useState<ReadonlySet<string> | null>(null);
-  useEffect(() => engine.subscribe((event) => event === 'write' && setTicked(null)), [engine]);
-  return [ticked, setTicked] as const;
-}
 
 export function AnimalsScreen() {
   const { db } = useEngine();

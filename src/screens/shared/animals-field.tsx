@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { describeAnimals } from '@/store/herd';
 import { listNamed } from '@/store/named';
 import { Button, Touchable } from '@/ui/button';
-import { Input, useInputStyle, type InputProps } from '@/ui/input';
+import { useInputStyle, type InputProps } from '@/ui/input';
 import { List } from '@/ui/list';
 import { Sheet } from '@/ui/overlays';
 import { Row } from '@/ui/row';
+import { SearchInput } from '@/ui/search-input';
 import { Text } from '@/ui/text';
 import { Field } from './fields';
 import { useLive, usePaged } from './use-live';
@@ -31,9 +32,7 @@ function Choices({ ids, onDone }: { ids: string[]; onDone: (ids: string[]) => vo
       <List
         source={usePaged(listNamed, { kind: 'animal', ...among })}
         empty={t`Nothing matches.`}
-        header={
-          <Input label={t`Search`} placeholder={t`Search`} value={query} onChange={setQuery} />
-        }
+        header={<SearchInput label={t`Search`} value={query} onChange={setQuery} />}
         row={(it) => (
           <Row
             title={it.label}
@@ -69,7 +68,7 @@ function AnimalsInput({ label, value, onChange }: InputProps<string[]>) {
         <Text>{chosen}</Text>
       </Touchable>
       {open && (
-        <Sheet onClose={() => setOpen(false)}>
+        <Sheet label={t`Select animals`} onClose={() => setOpen(false)}>
           <Choices
             ids={ids}
             onDone={(ticked) => {

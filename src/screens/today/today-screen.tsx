@@ -11,7 +11,7 @@ import { Inline } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { useToday } from '../shared/engine-context';
-import { useMilkLink } from '../shared/milk-link';
+import { useLogMilk } from '../shared/use-log-milk';
 import { useLive, usePaged } from '../shared/use-live';
 import { BackupMention } from './backup-mention';
 import { MoonCard } from './moon-card';
@@ -26,7 +26,7 @@ import { WithheldToday } from './withheld-today';
 const UPCOMING_DAYS = 14;
 
 export function TodayScreen() {
-  const milkLink = useMilkLink();
+  const logMilk = useLogMilk();
   const today = useToday();
   const weather = useWeather();
   const [daysAhead, setDaysAhead] = useState(UPCOMING_DAYS);
@@ -85,12 +85,7 @@ export function TodayScreen() {
                 label={t`Eggs`}
                 onPress={() => router.push('/production/new?type=eggs')}
               />
-              <Button
-                icon="milk"
-                tone="water"
-                label={t`Milk`}
-                onPress={() => router.push(milkLink)}
-              />
+              <Button icon="milk" tone="water" label={t`Milk`} onPress={logMilk} />
               <Button
                 icon="harvest"
                 label={t`Harvest`}

@@ -1,15 +1,16 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
-import type { Unit } from '@/core/units';
+import { unitLabels, type Unit } from '@/core/units';
 import { formatNumber, formatQuantity, joinFacts } from '@/i18n/format';
 import type { Db } from '@/store/connection';
 import { roundDraft, type Stop } from '@/store/livestock/rounds';
 import { Button } from '@/ui/button';
 import { NumberInput } from '@/ui/input';
-import { ErrorText } from '@/ui/layout';
+import { Card, ErrorText } from '@/ui/layout';
 import { List, LoadFailure } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { goBack, Screen } from '@/ui/screen';
@@ -75,13 +76,15 @@ function Stops<Roster>({
   const total = kept.reduce((sum, it) => sum + it, 0);
   const next = () => move(cursor.index + 1);
   const entry = current && (
-    <>
+    <Card>
       <About stop={current} near={nearOf(cursor.index)}>
         {(detail, warnings) => (
           <View aria-live="polite" style={{ gap: 2 }}>
             <Text variant="heading">{current.label}</Text>
             <Text variant="detail">
-              {current.kept === null ? detail : t`A new number replaces this one, and 0 removes it.`}
+              {current.kept === null
+                ? detail
+                : t`A new number replaces this one, and 0 removes it.`}
             </Text>
             {warnings}
           </View>
@@ -94,7 +97,9 @@ function Stops<Roster>({
             ref={input}
             autoFocus
             label={current.label}
-            placeholder={current.kept === null ? '' : formatQuantity(current.kept, unit)}
+            placeholder={
+              current.kept === null ? i18n._(unitLabels[unit]) : formatQuantity(current.kept, unit)
+            }
             value={cursor.value}
             onChange={type}
             onNext={next}
@@ -102,7 +107,7 @@ function Stops<Roster>({
         </View>
         <Button primary label={t`Next`} onPress={next} />
       </View>
-    </>
+    </Card>
   );
   return (
     <Screen
@@ -160,10 +165,16 @@ function Loading<Roster extends { stops: Stop[] }>({ rules }: { rules: RoundProp
     );
   }, [db, load, start]);
   if (start && start !== 'failed') return <Stops rules={rules} start={start} />;
-  return <Screen title={rules.title}>{start && <LoadFailure retry={() => setStart(undefined)} />}</Screen>;
+  return (
+    <Screen title={rules.title}>
+      {start && <LoadFailure retry={() => setStart(undefined)} />}
+    </Screen>
+  );
 }
 
 /** One number for each animal in turn, typed into one field so that the keyboard never closes. */
-export const Round = <Roster extends { stops: Stop[] }>({ rules }: { rules: RoundProps<Roster> }) => (
-  <Loading key={rules.key} rules={rules} />
-);
+export const Round = <Roster extends { stops: Stop[] }>({
+  rules,
+}: {
+  rules: RoundProps<Roster>;
+}) => <Loading key={rules.key} rules={rules} />;
