@@ -22,7 +22,7 @@ function provenMark(digits: string): DecimalMark | null {
   return marks.length > 1 && marks[0] === last ? otherMark(last) : last;
 }
 
-const NUMBER = String.raw`-?(?:\d{1,3}(?:[ '٬]\d{3})+|\d*)[\d.,٫]*\d\.?(?:e[-+]?\d+)?`;
+const NUMBER = String.raw`-?(?:\d{1,3}(?:[ '٬]\d{3})+(?:[.,٫]\d+)?|[\d.,٫]*\d\.?)(?:e[-+]?\d+)?`;
 const FRACTION = String.raw`(?:(\d+) )?([1-7])[/⁄]([2348])(?!\d)`;
 const leadingAmount = new RegExp(`^\\+?(?:${FRACTION}|(${NUMBER})) ?([^\\d]*)(.*)$`);
 

@@ -32,7 +32,10 @@ export interface NewSources {
 export class Mentions {
   private readonly ids = new Set<string>();
   private readonly byKey = new Map<string, NamedRecord[]>();
-  private readonly made: { kind: NamedKind; entry: Entry<NamedKind> }[] = [];
+  private readonly made = new Map<
+    string,
+    { kind: NamedKind; entry: Entry<NamedKind>; label: string }
+  >();
 
   constructor(
     private readonly ledger: Ledger,
@@ -87,9 +90,10 @@ export class Mentions {
 
   private make(kind: NamedKind, { id, name, tag }: Mention, more: object = {}): string {
     const entry = this.ledger.validate(kind, { id, name, tag, ...more });
-    this.made.push({ kind, entry });
+    const label = name ?? tag ?? '';
+    this.made.set(entry.id, { kind, entry, label });
     this.ids.add(`${kind}/${entry.id}`);
-    this.list(kind, { id: entry.id, label: name ?? tag ?? '', tag: tag ?? null, location: null });
+    this.list(kind, { id: entry.id, label, tag: tag ?? null, location: null });
     return entry.id;
   }
 
@@ -140,12 +144,21 @@ export class Mentions {
     }
   }
 
+  /** An entry whose source is not stored yet, with that source's name in its place. */
+  byName<Linked extends object>(entry: Linked): Linked {
+    const { animalId, plantId } = entry as Partial<Entry<'production'>>;
+    const source = this.made.get(animalId ?? plantId ?? '');
+    return source ? { ...entry, sourceName: source.label } : entry;
+  }
+
   /** Stores the records that were made for this batch, if one of its entries needs them. */
   async saveFor(entries: object[]): Promise<void> {
-    if (this.made.length === 0) return;
+    if (this.made.size === 0) return;
     const used = new Set(entries.flatMap(Object.values));
     for (const kind of namedKinds) {
-      const needed = this.made.filter((it) => it.kind === kind && used.has(it.entry.id));
+      const needed = [...this.made.values()].filter(
+        (it) => it.kind === kind && used.has(it.entry.id),
+      );
       await this.ledger.add(
         kind,
         needed.map((it) => it.entry),

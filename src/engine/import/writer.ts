@@ -57,7 +57,7 @@ export class Writer {
     );
     const storedAs = new Map<Valid, string | undefined>();
     if (kind === 'animal') await this.matchTagged(valid, storedAs);
-    await this.matchTwins(kind, valid, storedAs);
+    await this.matchTwins(kind, valid, storedAs, mentions);
 
     const fresh = valid.filter((it) => !storedAs.has(it));
     const entries = fresh.map((it) => it.entry);
@@ -118,6 +118,7 @@ export class Writer {
     kind: KindName,
     valid: Valid[],
     storedAs: Map<Valid, string | undefined>,
+    mentions: Mentions,
   ) {
     // A task has one mark at most, whatever the mark's id.
     const open = valid.filter((it) =>
@@ -129,7 +130,7 @@ export class Writer {
     );
     const matched = await this.twins.match(
       kind,
-      open.map((it) => it.entry),
+      open.map((it) => mentions.byName(it.entry)),
     );
     open.forEach((it, place) => matched.has(place) && storedAs.set(it, undefined));
   }
