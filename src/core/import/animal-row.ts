@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { hasLeft } from '../records/animal';
 import { refuse } from '../refusal';
+import { isBlank } from './cells';
 import { numberWords } from './header-words';
 import type { Candidate, ParentMention } from './reading';
 import { codeIn, type SheetRow } from './sheet-row';
@@ -34,7 +35,7 @@ function parentsOf(it: SheetRow): ParentMention[] {
   return [...named, ...listed].filter(({ texts }) => texts.length > 0);
 }
 
-const withoutPoint = (cell: string) => codeIn(cell) ?? cell;
+const withoutPoint = (cell: string) => cell.replace(/\.0$/, '');
 const sexIn = (cell: string) =>
   cell.includes('♀') ? 'female' : cell.includes('♂') ? 'male' : sexOf(withoutPoint(cell));
 
@@ -44,7 +45,7 @@ export function readAnimal(it: SheetRow): Candidate {
   const tag = it.code('tag') ?? (name && it.plan.roles.includes('tag') ? null : ref);
   const species =
     it.word('species', speciesOf) ??
-    (it.code('species') ? 'other' : it.plan.species) ??
+    (isBlank(it.cell('species')) ? it.plan.species : 'other') ??
     refuse('species', msg`This is needed.`);
   const [leftOn, diedOn] = [it.day('leftOn'), it.day('diedOn')];
   const given = it.word('status', keyOf(it.header('status')) === 'causso' ? synelExitOf : statusOf);

@@ -70,7 +70,7 @@ export function readDateNumber(cell: string, today: Day): DateReadings | null {
 
 /** Of `2019`, `2019.0`, `03/2019` or `March 2019`: a birth date may be a year alone. */
 export function readYear(cell: string): string | null {
-  const text = fold(cell);
+  const text = fold(cell).replace(/^([12])[ .,'](\d{3})$/, '$1$2');
   const match =
     /^((?:19|20)\d\d)(?:[.,]0+|[-/]\d\d?)?$/.exec(text) ??
     /^(?:\d\d?[-/.]|\D+)((?:19|20)\d\d)$/.exec(text);

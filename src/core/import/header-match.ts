@@ -4,6 +4,7 @@ import {
   headerWords,
   nameWords,
   numberWords,
+  otherEventWords,
   subjectWords,
   weightWords,
 } from './header-words';
@@ -32,6 +33,7 @@ export function headerScore(header: string, role: Role): number {
   const known = headerWords[role];
   const words = meaningfulWords(header.normalize('NFKC').replace(/(.)[([].*[)\]]/, '$1'));
   if (!known || words.length === 0) return 0;
+  if (role === 'date' && words.some((word) => otherEventWords.has(word))) return 0;
   const whole = words.join('');
   const core = words.filter((word) => !isQualifier(role, word)).join('');
   if (known.sure.has(whole)) return 100;

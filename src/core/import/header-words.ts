@@ -44,7 +44,7 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
   ),
   id: words(`id,uuid,indiv,individual,identifier,identifiant,kimlik,معرف`, NUMBER),
   species: words(
-    `species,animal type,especie,espèce,Tierart,specie,hayvan türü,فصيلة`,
+    `species,species_id,plant type,Pflanzenart,animal type,especie,espèce,Tierart,specie,hayvan türü,فصيلة`,
     `${TYPE},${ANIMAL},cins,cinsi`,
   ),
   breed: words('breed,raza,race,Rasse,raça,razza,ırk,ırkı,سلالة,TYRASU', 'cins,cinsi,variety'),
@@ -86,7 +86,6 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
     'description,descripción,Beschreibung,descrição,descrizione,memo,details,وصف',
   ),
   variety: words('variety,cultivar,variedad,variété,Sorte,variedade,varietà,çeşit,çeşidi,صنف'),
-  speciesId: words('species_id'),
   location: words(
     `location,locations,bed,plot,field,ubicación,bancal,parcela,emplacement,planche,parcelle,Standort,Beet,
     Ort,local,localização,canteiro,posizione,aiuola,konum,yer,tarh,parsel,موقع,مكان,حوض`,
@@ -171,6 +170,12 @@ export const otherFigureWords =
   contrôle,Preis,verkauft,kaputt,Futter,Fett,Eiweiß,Tage,Hennen,Hühner,Kühe,Tiere,Durchschnitt,preço,
   quebrados,ração,gordura,galinhas,média,prezzo,vendute,rotte,mangime,grasso,giorni,galline,fiyat,satılan,
   kırık,yem,yağ,ortalama,سعر,مباع,مكسور,علف,دهن,متوسط`);
+
+/** A date under these is not the day of production. */
+export const otherEventWords =
+  phraseSet(`birth,born,calving,calved,kidding,lambing,fresh,planted,planting,sown,sowing,expiry,created,
+  updated,parto,nacimiento,siembra,vêlage,naissance,semis,Kalbung,Geburt,Aussaat,nascimento,plantio,nascita,
+  semina,doğum,buzağılama,ekim,ولادة,ميلاد,زراعة`);
 
 /** Headers that only a cattle register has. */
 export const cattleRegisterHeaders = phraseSet('NOBOVI,SEXBOV,NUNATI,LOM,LOM_MUT');

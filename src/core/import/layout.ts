@@ -1,5 +1,5 @@
 import type { Day } from '../days';
-import { isFiller, shapeOf, type Row, type Shape } from './cells';
+import { isComment, isFiller, shapeOf, type Row, type Shape } from './cells';
 import { readDateNumber } from './dates';
 import { isKnownHeader } from './header-match';
 import type { ImportKind } from './roles';
@@ -60,7 +60,10 @@ function findHeader(rows: Row[], kind: ImportKind, today: Day): { header?: Row; 
   const widths = rows.map(filledCount).sort((a, b) => a - b);
   const usualWidth = widths[Math.floor(widths.length / 2)] ?? 0;
   const fits = (row: Row) => filledCount(row) >= Math.min(2, usualWidth);
-  const ranked = scores.map((score, index) => (fits(rows[index] as Row) ? score : 0));
+  const ranked = scores.map((score, index) => {
+    const row = rows[index] as Row;
+    return fits(row) ? score - (isComment(row) ? 0.5 : 0) : 0;
+  });
   const best = Math.max(0, ...ranked);
   if (best > 0) return { header: rows[ranked.indexOf(best)] };
 

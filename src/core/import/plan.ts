@@ -84,7 +84,8 @@ function questionsOf(plan: Plan, columns: SampleColumn[], answers: Answers, toda
       ask('species', msg`Which species are these animals?`, lacks('species') && !plan.species);
     }
   } else if (plan.kind === 'plant') {
-    if (lacks('name', 'variety')) ask('columns', msg`Which column holds the name?`, true);
+    if (lacks('name', 'species', 'variety'))
+      ask('columns', msg`Which column holds the name?`, true);
     if (hasGaps('plantedOn')) {
       const isOpen = lacks('plantedOn') && !answers.date;
       ask('date', msg`Which date should rows without one get?`, isOpen);
@@ -118,7 +119,11 @@ function questionsOf(plan: Plan, columns: SampleColumn[], answers: Answers, toda
     }
     const hasParts = !lacks('year') && !lacks('month') && !lacks('day');
     if (hasGaps('date') && !hasParts && !quantities.every((it) => dateInHeader(it.header, today))) {
-      ask('date', msg`Which date should rows without one get?`, lacks('date') && !answers.date);
+      const hasUnused = columns.some((it) => it.shape === 'date' && !plan.roles[it.index]);
+      const isOpen = lacks('date') && !answers.date;
+      if (isOpen && hasUnused && !answers.columns)
+        ask('columns', msg`Which column holds the date?`, true);
+      ask('date', msg`Which date should rows without one get?`, isOpen);
     }
     if (answers.createSources && plan.type !== 'crop') {
       ask('species', msg`Which species are these animals?`, Boolean(plan.type) && !plan.species);

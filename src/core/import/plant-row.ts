@@ -16,15 +16,24 @@ function daysIn(cell: string): number | null {
     : null;
 }
 
-export function readPlant(it: SheetRow, date: Day | undefined): Candidate {
+/** The id of the encyclopedia's entry for a name. */
+export type FindSpecies = (name: string) => string | undefined;
+
+export function readPlant(
+  it: SheetRow,
+  date: Day | undefined,
+  findSpecies?: FindSpecies,
+): Candidate {
+  const species = it.text('species');
   const [name, variety, location] = [it.text('name'), it.text('variety'), it.code('location')];
   const plantedOn = it.day('plantedOn') ?? date;
+  const speciesId = findSpecies?.(species ?? name ?? '');
   const days = it.word('daysToHarvest', daysIn);
   return {
     row: it.row,
     draft: {
-      name: name ?? variety,
-      speciesId: it.word('speciesId', (cell) => (/^[a-z-]+$/.test(cell) ? cell : null)),
+      name: name ?? species ?? variety,
+      speciesId,
       plantedOn,
       harvestOn: it.day('harvestOn') ?? (plantedOn && days ? addDays(plantedOn, days) : null),
       waterEveryDays: it.word('waterEveryDays', daysIn) || null,
@@ -33,7 +42,7 @@ export function readPlant(it: SheetRow, date: Day | undefined): Candidate {
       soilPhTarget: it.word('soilPhTarget', (cell) => readAmount(cell)?.value['.']),
       soilNotes: it.text('soilNotes'),
       archivedOn: it.day('archivedOn'),
-      notes: it.notes(name && variety),
+      notes: it.notes(speciesId ? null : name && species, (name ?? species) && variety),
     },
     mentions: location ? [{ field: 'bedId', target: 'bed', name: location }] : [],
     remarks: it.remarks,

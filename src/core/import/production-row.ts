@@ -64,7 +64,10 @@ export function readProduction(it: SheetRow, measure: Measure, date?: Day): Cand
     (type === 'eggs' ? { unit: 'count', factor: 1 } : plan.unit);
 
   const variety = it.text('variety');
-  const named = measure.source ?? it.text('source') ?? product;
+  const named =
+    measure.source ??
+    (/^\d/.test(it.cell('source')) ? it.code('source') : it.text('source')) ??
+    product;
   const source = { name: named ?? variety, tag: it.code('tag') };
   const mention: Mention =
     type === 'crop'

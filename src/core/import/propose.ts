@@ -1,14 +1,21 @@
 import type { Day } from '../days';
 import { readDate, readDateNumber, readMonth, readYear } from './dates';
 import { headerScore, SURE } from './header-match';
+import { otherFigureWords } from './header-words';
 import { dateInHeader, quantityColumns } from './quantity-columns';
 import { holdsDates, rolesOf, type ImportKind, type Role, type Roles } from './roles';
 import { mostly, type SampleColumn } from './sample';
 import { unitOf } from './unit-words';
 import { milkingOf, sexOf, speciesOf, statusOf, typeOf } from './value-words';
+import { meaningfulWords } from './vocabulary';
 
 /** Whether a column's cells can be what its header suggests. */
-function agrees(role: Role, { filled, shape }: SampleColumn, score: number, today: Day): boolean {
+function agrees(
+  role: Role,
+  { header, filled, shape }: SampleColumn,
+  score: number,
+  today: Day,
+): boolean {
   if (filled.length === 0) return score >= SURE;
   if (holdsDates(role)) {
     const isDate = (cell: string) =>
@@ -28,8 +35,12 @@ function agrees(role: Role, { filled, shape }: SampleColumn, score: number, toda
   if (score >= SURE) return true;
   if (role === 'species') return mostly(filled, speciesOf);
   if (role === 'status') return mostly(filled, statusOf);
-  // `Nombre` is a name in Spanish and a count in French.
-  if (role === 'source') return shape !== 'number' && shape !== 'type';
+  if (role === 'source') {
+    // Numbers under `Cow` are tags. Under `Hens` or the French `Nombre` they are counts.
+    const words = meaningfulWords(header);
+    const holdsTags = words.some(speciesOf) && !words.some((it) => otherFigureWords.has(it));
+    return shape === 'number' ? holdsTags : shape !== 'type';
+  }
   return role !== 'name' || shape !== 'species';
 }
 
@@ -41,7 +52,11 @@ function byHeader(kind: ImportKind, columns: SampleColumn[], roles: Roles, today
       return { role, index: column.index, score: column.filled.length > 0 ? score : score / 10 };
     }),
   );
+  // Of two dates that fit equally, the one further left is no likelier to be right.
+  const [date, rival] = offers.filter((it) => it.role === 'date').sort((a, b) => b.score - a.score);
+  const isDateOpen = date !== undefined && date.score < SURE && date.score === rival?.score;
   for (const { role, index } of offers.sort((a, b) => b.score - a.score)) {
+    if (role === 'date' && isDateOpen) continue;
     const isParent = role === 'mother' || role === 'father';
     if (roles[index] === null && (isParent || !roles.includes(role))) roles[index] = role;
   }
@@ -75,7 +90,7 @@ function byContent(kind: ImportKind, columns: SampleColumn[], roles: Roles, toda
     if (hasNoHeader || lacks('name', 'tag', 'id')) give('name', shaped('text'));
   } else if (kind === 'plant') {
     give('plantedOn', unnamed('date'));
-    if (hasNoHeader || lacks('name', 'variety')) give('name', shaped('text'));
+    if (hasNoHeader || lacks('name', 'species', 'variety')) give('name', shaped('text'));
   } else {
     const isWide = columns.some((it) => dateInHeader(it.header, today));
     // Beside a column for each date, another date is something else, such as the last calving.

@@ -27,7 +27,7 @@ export const rolesOf = {
   plant: [
     'name',
     'variety',
-    'speciesId',
+    'species',
     'location',
     'plantedOn',
     'harvestOn',
@@ -99,7 +99,6 @@ export const roleLabels: Record<Role, MessageDescriptor> = {
   isFlock: msg`Flock`,
   note: msg`Notes`,
   variety: msg`Variety`,
-  speciesId: msg`Species`,
   location: msg`Location`,
   plantedOn: msg`Planted date`,
   harvestOn: msg`Expected harvest date`,

@@ -5,7 +5,7 @@ import { cleanCell, isBlank, isComment, isFiller, type Row } from './cells';
 import type { ExportedLayout } from './exported';
 import { readExported } from './exported-row';
 import type { Plan } from './plan';
-import { readPlant } from './plant-row';
+import { readPlant, type FindSpecies } from './plant-row';
 import { measuresOf, readProduction } from './production-row';
 import type { Answers } from './questions';
 import { cellReader, type Candidate, type Conventions, type Note } from './reading';
@@ -39,7 +39,12 @@ export function exportedReader(
       : [orNote(row, () => readExported(row, layout, read))];
 }
 
-export function sheetReader(plan: Plan, { date }: Answers, conventions: Conventions): RowReader {
+export function sheetReader(
+  plan: Plan,
+  { date }: Answers,
+  conventions: Conventions,
+  findSpecies?: FindSpecies,
+): RowReader {
   const { kind, headers, roles } = plan;
   const read = cellReader(conventions);
   const measures = measuresOf(plan, conventions.today);
@@ -64,7 +69,7 @@ export function sheetReader(plan: Plan, { date }: Answers, conventions: Conventi
       kind === 'production' ? [it.cell('date'), it.cell('source'), it.cell('type')] : [];
     if (isTotalRow(row, labels, conventions.today)) return skip(msg`It is a row of totals.`);
     if (kind === 'animal') return [orNote(row, () => readAnimal(it))];
-    if (kind === 'plant') return [orNote(row, () => readPlant(it, date))];
+    if (kind === 'plant') return [orNote(row, () => readPlant(it, date, findSpecies))];
     const filled = measures.filter(({ column }) => !isBlank(row.cells[column] ?? ''));
     return (filled.length > 0 ? filled : measures.slice(0, 1)).map((measure) =>
       orNote(row, () => readProduction(it, measure, date)),

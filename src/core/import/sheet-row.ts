@@ -1,4 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { refuse } from '../refusal';
 import { isBlank, type Row } from './cells';
 import type { Plan } from './plan';
 import { leftOut, type CellReader } from './reading';
@@ -29,7 +31,6 @@ export class SheetRow {
     return /^([-–—?]*|NA|#?N\/A|n\/a|NULL|NaN)$/.test(cell) ? null : cell;
   }
 
-  /** A tag or an id. A spreadsheet may have made `12.0` of it. */
   code(role: Role): string | null {
     return codeIn(this.cell(role));
   }
@@ -57,5 +58,17 @@ export class SheetRow {
   }
 }
 
-export const codeIn = (cell: string): string | null =>
-  isBlank(cell) ? null : cell.replace(/^(\d+)[.,]0$/, '$1');
+/** A tag or an id, without what a spreadsheet does to one that it takes for a number. */
+export function codeIn(cell: string): string | null {
+  if (isBlank(cell)) return null;
+  const code = cell.normalize('NFKC').replace(/^(\d+)[.,]0$/, '$1');
+  if (/^[1-9]\d{0,2}(,\d{3})+$|^[1-9]\d{0,2}(\.\d{3}){2,}$/.test(code))
+    return code.replace(/[.,]/g, '');
+  const [, first, rest = '', exponent] = /^(\d)(?:[.,](\d+))?E\+(\d\d)$/i.exec(code) ?? [];
+  const lost = Number(exponent) - rest.length;
+  // 2.76E+14 would make one animal of a whole herd.
+  if (/^#[A-Z/0]+[!?]$/.test(code) || (lost > 0 && Number(exponent) > 10)) {
+    refuse('', msg`A spreadsheet has turned a tag into “${cell}”. Format that column as text.`);
+  }
+  return first && lost >= 0 ? first + rest + '0'.repeat(lost) : code;
+}

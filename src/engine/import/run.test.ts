@@ -183,3 +183,29 @@ test('a cancelled bulk import leaves the farm as it was, with its totals and tri
   await expect(importInto(engine, manyEggs, {}, job)).rejects.toThrow(Cancelled);
   expect(await dumpDatabase(engine.device)).toEqual(before);
 });
+
+test('a tag that a spreadsheet shortened is refused, and one that it only restyled is read', async () => {
+  const engine = await openFarm();
+  const { notes } = await importInto(engine, 'Tag;Sex\n2,76001E+14;F\n1.234E+03;F\n12.0;M', goats);
+  expect(notes).toMatchObject([{ line: 2, outcome: 'skipped' }]);
+  expect(await columnsOf(engine, 'animal', 'tag')).toEqual(['1234', '12']);
+});
+
+test('a plant finds its species and its bed, and a harvest its plant', async () => {
+  const engine = await openFarm();
+  await importInto(
+    engine,
+    'Plant,Bed,Sown,Days to harvest\nTomato,1,2026-03-04,10\nTomato,2,2026-03-04,',
+  );
+  await importInto(engine, 'Date,Crop,Bed,Kg\n2026-07-01,tomato,2,1\n2026-07-02,tomato,,1', {
+    createSources: true,
+  });
+  expect(await columnsOf(engine, 'plant', 'bed', 'harvest_on')).toEqual(['1|2026-03-14', '2|']);
+  expect(await engine.db.selectFrom('plant').select('speciesId').distinct().execute()).toEqual([
+    { speciesId: 'tomato' },
+  ]);
+  expect(await columnsOf(engine, 'production', 'plant', 'source_name')).toEqual([
+    'Tomato|',
+    '|tomato',
+  ]);
+});

@@ -194,3 +194,10 @@ test('a file past the limits, or of another format, is refused before it is read
   await expect(entriesOf(declaring(zip, 20))).rejects.toThrow('damaged');
   await expect(entriesOf(zip.subarray(0, 60))).rejects.toThrow('damaged');
 });
+
+test('of several dates, that of the milking is taken, or else asked for', async () => {
+  expect(
+    await entriesOf('Calving date,Cow,Test date,Milk kg\n2026-01-01,412,2026-03-04,20'),
+  ).toEqual(['2026-03-04 milk 20 kg 412']);
+  expect(await asks('Start date,End date,Eggs\n2026-01-01,2026-03-04,20')).toContain('columns');
+});

@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
+import { plantNamed } from '@/core/encyclopedia/search';
 import { isFiller, type Row } from '@/core/import/cells';
 import { findExported, type ExportedLayout } from '@/core/import/exported';
 import { makePlan, proposeKind, type Plan } from '@/core/import/plan';
@@ -15,8 +16,10 @@ import { holdsDates, holdsQuantities } from '@/core/import/roles';
 import { cleanRow, exportedReader, sheetReader, type RowReader } from '@/core/import/rows';
 import type { ImportFile, Sheet } from '@/core/import/sheet';
 import { Spelling } from '@/core/import/spelling';
+import { remembered } from '@/core/import/vocabulary';
 import { kindNames, type KindName } from '@/core/records/registry';
 import { refuse } from '@/core/refusal';
+import { loadEncyclopedia } from '@/i18n/encyclopedia/load';
 import { startJob, type Job } from '../job';
 import { refuseBrokenZip } from './sheets';
 
@@ -83,6 +86,11 @@ async function settleSpelling(
   return { questions, dateOrder: dateOrder(), decimalMark: decimalMark() };
 }
 
+async function speciesFinder() {
+  const book = await loadEncyclopedia();
+  return remembered((name) => (book.plants.has(name) ? name : plantNamed(book, name)?.id));
+}
+
 const exportedIn = (head: Row[]): ExportedLayout | null => (head[0] ? findExported(head[0]) : null);
 
 async function surveySheet(
@@ -116,7 +124,8 @@ async function surveySheet(
   const dated = headers.map((it) => (dateInHeader(it, today) ? it.replace(/\s*\(.*\)$/, '') : ''));
   spelling.observe({ line: headerLine, cells: dated }, columns.isNumber, () => false);
   const { questions, ...found } = await settleSpelling(sheet, spelling, columns, answers, job);
-  const readRow = sheetReader(plan, answers, { today, ...found });
+  const findSpecies = plan.kind === 'plant' ? await speciesFinder() : undefined;
+  const readRow = sheetReader(plan, answers, { today, ...found }, findSpecies);
   return {
     sheet,
     kind: plan.kind,
