@@ -17,10 +17,13 @@ async function eraseTraces({ device, farm, photos }: Omit<Farm, 'db'>) {
   if (farm === OWN_FARM) await clearNotifications(device.notifications);
 }
 
-/** The copies go first: once the app shows onboarding, nobody would think to delete again. */
-export async function eraseEverything(engine: Engine): Promise<void> {
+/**
+ * The copies go first: once the app shows onboarding, nobody would think to delete again.
+ * `onEmptied` is called at the last moment before it does.
+ */
+export async function eraseEverything(engine: Engine, onEmptied?: () => void): Promise<void> {
   await eraseCopies(engine);
-  await engine.write((changes) => startOver(changes.db));
+  await engine.write((changes) => startOver(changes.db).then(onEmptied));
   await Promise.all([compact(engine.db), eraseTraces(engine)]);
 }
 

@@ -52,14 +52,16 @@ export function useJob(): JobRunner {
       show(null);
       return result;
     } catch (error) {
-      show(error instanceof Cancelled ? null : { title, cancellable, failure: describeFailure(error) });
+      show(
+        error instanceof Cancelled ? null : { title, cancellable, failure: describeFailure(error) },
+      );
       return undefined;
     } finally {
       running.current = null;
     }
   };
 
-  const close = () => (running.current ? cancel() : show(null));
+  const close = () => (running.current ? shown?.cancellable && cancel() : show(null));
   const dialog = shown && (
     <Modal transparent aria-label={shown.title} onRequestClose={close}>
       <View style={styles.scrim}>
