@@ -11,16 +11,23 @@ export const HOW_TO_TURN_ON =
 const FRESH_S = 3600;
 const STALE_S = 300;
 
-const everyAnswer = { 'Content-Type': 'application/json', 'Access-Control-Allow-Origin': '*' };
-
 function refuse(status: number, body: ForecastError): Response {
-  const headers = { ...everyAnswer, 'Cache-Control': 'no-store' };
-  return new Response(JSON.stringify(body), { status, headers });
+  const headers = { 'Access-Control-Allow-Origin': '*', 'Cache-Control': 'no-store' };
+  return Response.json(body, { status, headers });
 }
 
 function markedStale({ json, confirmedAt }: CachedForecast): string {
   const forecast = JSON.parse(json.toString()) as Forecast;
   return JSON.stringify({ ...forecast, staleSince: new Date(confirmedAt).toISOString() });
+}
+
+let lastDate = { second: NaN, text: '' };
+
+/** Writing a date costs more than finding the forecast, so a second's answers share one. */
+function httpDate(ms: number): string {
+  const second = Math.floor(ms / 1000);
+  if (second !== lastDate.second) lastDate = { second, text: new Date(ms).toUTCString() };
+  return lastDate.text;
 }
 
 function answer({ state, forecast }: Lookup, nowMs: number): Response {
@@ -31,13 +38,16 @@ function answer({ state, forecast }: Lookup, nowMs: number): Response {
   }
   const fresh = state === 'fresh';
   const seconds = fresh ? FRESH_S : STALE_S;
-  return new Response(fresh ? forecast.json : markedStale(forecast), {
-    headers: {
-      ...everyAnswer,
-      'Cache-Control': `public, max-age=${seconds}`,
-      Expires: new Date(nowMs + seconds * 1000).toUTCString(),
-    },
-  });
+  const body = fresh ? forecast.json : Buffer.from(markedStale(forecast));
+  // Written out in full: spreading into this object, or adding to it, slows every answer.
+  const headers = {
+    'Content-Type': 'application/json',
+    'Content-Length': String(body.length),
+    'Access-Control-Allow-Origin': '*',
+    'Cache-Control': `public, max-age=${seconds}`,
+    Expires: httpDate(nowMs + seconds * 1000),
+  };
+  return new Response(body, { headers });
 }
 
 /** `GET /weather?lat=&lon=` and `GET /health`. */

@@ -15,7 +15,6 @@ async function startWeather() {
 
 /** Like the usual test, on a real backend of its own in front of a stand-in for MET Norway. */
 export const test = base.extend<{ weather: Awaited<ReturnType<typeof startWeather>> }>({
-  // eslint-disable-next-line no-empty-pattern
   weather: async ({}, use) => {
     const weather = await startWeather();
     await use(weather);
