@@ -1,3 +1,5 @@
+import { addDays, type Day } from '../days';
+import type { Task } from '../tasks/task';
 import type { ForecastHour } from './forecast';
 
 export const HOUR_MS = 3_600_000;
@@ -31,3 +33,7 @@ export const isRainExpected = (hours: readonly ForecastHour[], now: number): boo
 /** Whether enough rain was forecast around now that it may have done the watering. */
 export const isRainAround = (hours: readonly ForecastHour[], now: number): boolean =>
   rainMm(hoursBehind(hours, now)) + rainAheadMm(hours, now) >= RAIN_HINT_MM;
+
+/** A watering that is due by tomorrow, of a plant that the rain reaches. */
+export const canRainDo = ({ kind, showOn, cover }: Task, today: Day): boolean =>
+  kind === 'water' && showOn <= addDays(today, 1) && (cover ?? 'outdoors') === 'outdoors';

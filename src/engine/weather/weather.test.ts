@@ -1,6 +1,6 @@
-import { HOUR_MS, isRainAround } from '@/core/weather/outlook';
+import { canRainDo, HOUR_MS, isRainAround } from '@/core/weather/outlook';
 import { readWeather } from '@/store/weather';
-import { openFarm } from '../../../tests/support/farm';
+import { openFarm, openTasks } from '../../../tests/support/farm';
 import { openEngine } from '../engine';
 import { eraseEverything } from '../erase';
 import { saveSettings } from '../records';
@@ -140,6 +140,12 @@ describe('with plants', () => {
       changes.patch('plant', ['Basil', 'Tomatoes'], { bedId: 'glass' }),
     );
     expect((await outlook()).groundFrost).toBeNull();
+  });
+
+  test('a watering under cover, or one that is far off, gets no rain hint', async () => {
+    const waterings = (await openTasks(farm)).filter((it) => it.kind === 'water');
+    const unhinted = waterings.filter((it) => !canRainDo(it, farm.today()));
+    expect(unhinted.map((it) => it.subject)).toEqual(['Under glass', 'Celeriac']);
   });
 
   test('rain waters the thirsty plants outside, once, and only when asked', async () => {

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { addDays, type Day } from '@/core/days';
+import type { Day } from '@/core/days';
 import type { Task } from '@/core/tasks/task';
-import { isRainAround, isRainExpected, rainAheadMm } from '@/core/weather/outlook';
+import { canRainDo, isRainAround, isRainExpected, rainAheadMm } from '@/core/weather/outlook';
 import { recordRain } from '@/engine/weather/rain';
 import { formatRain } from '@/i18n/weather-units';
 import { isAnyThirstyOutside } from '@/store/outdoor-plants';
@@ -12,12 +12,11 @@ import { useAction } from '../../shared/use-action';
 import { useLive } from '../../shared/use-live';
 import type { Weather } from './use-weather';
 
-/** For a watering that is due by tomorrow, of a plant that the rain will reach. */
-export function rainHint(task: Task, weather: Weather | undefined, today: Day): string | false {
-  if (!weather || task.kind !== 'water' || task.showOn > addDays(today, 1)) return false;
-  const isOutside = (task.cover ?? 'outdoors') === 'outdoors';
-  return isOutside && isRainExpected(weather.ahead, weather.now) && t`Rain expected`;
-}
+export const rainHint = (task: Task, weather: Weather | undefined, today: Day): string | false =>
+  weather !== undefined &&
+  canRainDo(task, today) &&
+  isRainExpected(weather.ahead, weather.now) &&
+  t`Rain expected`;
 
 function Offer({ weather: { ahead, now } }: { weather: Weather }) {
   const engine = useEngine();
