@@ -12,8 +12,17 @@ export async function fromMenu(page: Page, item: string, opener = 'More actions'
 
 /** What the open screen hands to the browser's print dialog. */
 export async function print(page: Page) {
+  await page.evaluate(() => {
+    const watch = ({ target }: Event) => {
+      if (target instanceof HTMLIFrameElement)
+        target.contentWindow?.addEventListener(
+          'beforeprint',
+          () => (target.dataset.printed = 'yes'),
+        );
+    };
+    document.addEventListener('load', watch, { capture: true });
+  });
   await press(page, 'Print or save as PDF');
-  const paper = page.frameLocator('iframe');
-  await expect(paper.locator('h1')).not.toBeEmpty();
-  return paper;
+  await expect(page.locator('iframe')).toHaveAttribute('data-printed', 'yes');
+  return page.frameLocator('iframe');
 }

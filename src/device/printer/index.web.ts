@@ -10,7 +10,6 @@ export const printer: Printer = {
       const own = (frame = document.createElement('iframe'));
       own.title = title;
       own.inert = true;
-      own.setAttribute('sandbox', 'allow-same-origin allow-modals');
       Object.assign(own.style, { position: 'fixed', width: 0, height: 0, border: 0 });
       own.srcdoc = html;
       own.onload = () => {

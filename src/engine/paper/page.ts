@@ -40,6 +40,7 @@ export function page({ title, subtitle, landscape, today, photoUri, body }: Page
   const day = formatDay(today);
   const { source } = markup`<!doctype html>
 <html lang="${activeLanguage()}" dir="${isRtl() ? 'rtl' : 'ltr'}"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
 <meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title>
 <style>@page { size: ${landscape ? 'landscape' : 'portrait'}; margin: 12mm;
   @bottom-center { content: counter(page) " / " counter(pages); direction: ltr; font: 8pt system-ui, sans-serif } }
