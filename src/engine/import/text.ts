@@ -20,5 +20,5 @@ export function textReader(head: Uint8Array, encoding = 'utf-8') {
 export function sampleIn(head: Uint8Array, encoding: string): string {
   const text = new TextDecoder(encoding).decode(head);
   const words = text.split(/[\s,;"|]+/).filter((word) => /[^ -~]/.test(word));
-  return words.slice(0, 3).join(' ').slice(0, 40);
+  return [...new Set(words)].slice(0, 2).join(' ').slice(0, 20);
 }

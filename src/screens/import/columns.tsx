@@ -72,7 +72,7 @@ export function Columns({ plan, head, onAnswer }: ColumnsProps) {
         onChange={setHasHeader}
       />
       {changing !== null && (
-        <Sheet onClose={() => setChanging(null)}>
+        <Sheet label={titleOf(changing)} onClose={() => setChanging(null)}>
           <ScrollView contentContainerStyle={{ padding: 16, gap: 8 }}>
             <Heading>{t`What does this column hold?`}</Heading>
             <Text>{joinFacts(titleOf(changing), examples[changing]?.slice(0, 200))}</Text>

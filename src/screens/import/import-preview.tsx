@@ -26,6 +26,9 @@ import { usePreview } from './use-preview';
 
 const NOTES_SHOWN = 10;
 
+/** The encoding comes before all else, and once chosen it makes room for the rest. */
+const isSettled = ({ topic, isOpen }: Question) => topic === 'encoding' && !isOpen;
+
 const Rows = ({ title, rows }: { title: string; rows: ReactElement[] }) =>
   rows.length > 0 ? (
     <Stack gap={0}>
@@ -106,6 +109,9 @@ export function ImportPreview({ file, onDone, onClose }: ImportPreviewProps) {
     if (done) onDone(done.id);
   }
 
+  const cardOf = (question: Question) => (
+    <QuestionCard key={question.topic} {...{ question, file, plan, answers }} onAnswer={answer} />
+  );
   const footer = (
     <Inline>
       <Button tone="neutral" label={t`Cancel`} onPress={onClose} />
@@ -140,13 +146,7 @@ export function ImportPreview({ file, onDone, onClose }: ImportPreviewProps) {
         />
       )}
       {error ? <ErrorText>{describeFailure(error)}</ErrorText> : null}
-      {questions.map((question) => (
-        <QuestionCard
-          key={question.topic}
-          {...{ question, file, plan, answers }}
-          onAnswer={answer}
-        />
-      ))}
+      {questions.filter((it) => !isSettled(it)).map(cardOf)}
       {plan && (answers.createSources || Boolean(preview?.newSources.length)) && (
         <Card>
           <SwitchRow
@@ -168,6 +168,7 @@ export function ImportPreview({ file, onDone, onClose }: ImportPreviewProps) {
           <NoteRow key={it.id} note={it} />
         ))}
       />
+      {questions.filter(isSettled).map(cardOf)}
       {dialog}
     </Screen>
   );

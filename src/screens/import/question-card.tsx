@@ -35,8 +35,9 @@ function encodingOptions({ sheets }: ImportFile) {
     'windows-1250': t`Central European`,
     'windows-1251': t`Cyrillic`,
     macintosh: 'Mac',
-    'utf-16le': 'UTF-16',
-  }).map(([value, name]) => ({ value, label: joinFacts(name, sampleIn(head, value)) }));
+  })
+.map(([value, name]) => ({ value, label: joinFacts(name, sampleIn(head, value)) }))
+.concat({ value: 'utf-16le', label: 'UTF-16' });
 }
 
 function Control({ question, file, plan, answers, onAnswer }: QuestionProps) {
