@@ -51,6 +51,7 @@ export function Chips<Value>({
             style={[
               {
                 minHeight: TARGET,
+                maxWidth: '100%',
                 paddingHorizontal: 14,
                 alignItems: 'center',
                 justifyContent: 'center',

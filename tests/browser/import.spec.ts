@@ -14,7 +14,10 @@ async function chooseFile(page, buffer) {
 }
 
 test('a Windows file is asked about, previewed, imported once and undone', async ({ page }) => {
-  const file = Buffer.from('Date;Chèvre;Lait;Remarque\n03/04/2027;Zoé;2,5;\n04/04/2027;Zoé;0;\n05/04/2027;Zoé;3;\n', 'latin1');
+  const file = Buffer.from(
+    'Date;Chèvre;Lait;Remarque\n03/04/2027;Zoé;2,5;\n04/04/2027;Zoé;0;\n05/04/2027;Zoé;3;\n',
+    'latin1',
+  );
   async function answerAll() {
     await chooseFile(page, file);
     await pick(page, 'Western European · Chèvre Zoé');
@@ -49,7 +52,9 @@ test('a Windows file is asked about, previewed, imported once and undone', async
 test('pasted rows, with a column changed', async ({ page }) => {
   await openImport(page);
   await press(page, 'Paste rows');
-  await fill(page, { 'Pasted rows': 'Name\tSpecies\tSex\tCollar\nClover\tGoat\tF\t0412\n<b>Bo</b>\tGoat\tM\t0413' });
+  await fill(page, {
+    'Pasted rows': 'Name\tSpecies\tSex\tCollar\nClover\tGoat\tF\t0412\n<b>Bo</b>\tGoat\tM\t0413',
+  });
   await press(page, 'Preview');
   await press(page, /Collar/);
   await expectAccessible(page);

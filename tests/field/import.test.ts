@@ -47,7 +47,9 @@ test('planting_kansas', async () => {
 test('herd_synel_animals_fr', async () => {
   const { rows, noted } = await importField('records', 'herd_synel_animals_fr', 'animal');
   const countOf = (sex) => rows.filter((it) => it.sex === sex).length;
-  expect([rows.length, countOf('female'), countOf('male'), noted.known]).toEqual([438, 253, 185, 1]);
+  expect([rows.length, countOf('female'), countOf('male'), noted.known]).toEqual([
+    438, 253, 185, 1,
+  ]);
 });
 
 test.each([
@@ -80,7 +82,9 @@ test('the herd book with errors has each faulty link named, and the rest taken',
   }
   expect(new Set(reasons.flatMap((it) => it.match(/called “(\d+)”/)?.[1] ?? [])).size).toBe(2);
 
-  const lines = readFileSync(fieldData('pedigree', `${name}.csv`), 'utf8').trim().split('\n');
+  const lines = readFileSync(fieldData('pedigree', `${name}.csv`), 'utf8')
+    .trim()
+    .split('\n');
   const given = lines.slice(1).flatMap((line) => line.split(',').slice(1, 3).filter(Boolean));
   const taken = rows.flatMap((it) => [it.mother, it.father].filter(Boolean));
   expect(taken).toHaveLength(given.length - (reasons.length - loops.length));

@@ -18,3 +18,13 @@ for (const name of [
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
+// Where it finds Node's Buffer, this library takes Expo's UTF-8 decoder for a full one. Phones have no Buffer.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    Object.assign(globalThis, { Buffer });
+  }
+});

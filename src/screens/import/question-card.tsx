@@ -36,8 +36,8 @@ function encodingOptions({ sheets }: ImportFile) {
     'windows-1251': t`Cyrillic`,
     macintosh: 'Mac',
   })
-.map(([value, name]) => ({ value, label: joinFacts(name, sampleIn(head, value)) }))
-.concat({ value: 'utf-16le', label: 'UTF-16' });
+    .map(([value, name]) => ({ value, label: joinFacts(name, sampleIn(head, value)) }))
+    .concat({ value: 'utf-16le', label: 'UTF-16' });
 }
 
 function Control({ question, file, plan, answers, onAnswer }: QuestionProps) {
