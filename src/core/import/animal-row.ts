@@ -5,7 +5,7 @@ import { isBlank } from './cells';
 import { numberWords } from './header-words';
 import type { Candidate, ParentMention } from './reading';
 import { codeIn, type SheetRow } from './sheet-row';
-import { flagOf, sexOf, speciesOf, statusOf, synelExitOf } from './value-words';
+import { flagOf, sexOf, speciesIn, statusOf, synelExitOf } from './value-words';
 import { keyOf, meaningfulWords, remembered } from './vocabulary';
 
 const namesNumber = remembered((header) =>
@@ -44,7 +44,7 @@ export function readAnimal(it: SheetRow): Candidate {
   // Where there is a tag column, the file's own numbers only link its rows.
   const tag = it.code('tag') ?? (name && it.plan.roles.includes('tag') ? null : ref);
   const species =
-    it.word('species', speciesOf) ??
+    it.word('species', speciesIn) ??
     (isBlank(it.cell('species')) ? it.plan.species : 'other') ??
     refuse('species', msg`This is needed.`);
   const [leftOn, diedOn] = [it.day('leftOn'), it.day('diedOn')];

@@ -9,13 +9,13 @@ import { headerScore, SURE } from './header-match';
 import { cattleRegisterHeaders } from './header-words';
 import { findLayout, type Layout } from './layout';
 import { proposeRoles } from './propose';
-import { dateInHeader, typeIn } from './quantity-columns';
+import { dateInHeader, namesSeveralTypes, typeIn } from './quantity-columns';
 import type { Answers, Question, Topic } from './questions';
 import { holdsQuantities, importKinds, type ImportKind, type Role, type Roles } from './roles';
 import { isRepeatedHeader, isTotalRow } from './row-sorts';
 import { sampleColumns, type SampleColumn } from './sample';
 import { unitInHeader, type FileUnit } from './unit-words';
-import { speciesOf, typeOf } from './value-words';
+import { speciesOf, produceIn } from './value-words';
 import { keyOf, meaningfulWords } from './vocabulary';
 
 /** How to read someone's own sheet: the proposal, with the user's answers worked in. */
@@ -96,16 +96,15 @@ function questionsOf(plan: Plan, columns: SampleColumn[], answers: Answers, toda
       ask('columns', msg`Which column holds the quantity?`, true);
       return questions;
     }
-    const ownTypes = quantities.map((it) => typeIn(it.header));
-    const isMixed = ownTypes.every(Boolean) && new Set(ownTypes).size > 1;
-    const namesOthers = withRole('type').some((it) => !it.cells.every(typeOf));
+    const isMixed = namesSeveralTypes(quantities.map((it) => it.header));
+    const namesOthers = withRole('type').some((it) => !it.cells.every(produceIn));
     if (!isMixed && (lacks('type') || namesOthers)) {
       ask('type', msg`Which type of production is this?`, lacks('type') && !plan.type);
     }
     const typeCells = withRole('type')[0]?.filled ?? [];
     const isEggs = (column: SampleColumn) =>
       typeCells.length > 0
-        ? typeCells.every((cell) => typeOf(cell) === 'eggs')
+        ? typeCells.every((cell) => produceIn(cell) === 'eggs')
         : (isMixed ? typeIn(column.header) : plan.type) === 'eggs';
     const bare = quantities.filter(
       (it) =>

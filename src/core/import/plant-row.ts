@@ -35,7 +35,9 @@ export function readPlant(
       name: name ?? species ?? variety,
       speciesId,
       plantedOn,
-      harvestOn: it.day('harvestOn') ?? (plantedOn && days ? addDays(plantedOn, days) : null),
+      harvestOn:
+        it.word('harvestOn', () => it.dayIfAny('harvestOn')) ??
+        (plantedOn && days ? addDays(plantedOn, days) : null),
       waterEveryDays: it.word('waterEveryDays', daysIn) || null,
       winterWaterEveryDays: it.word('winterWaterEveryDays', daysIn),
       soilType: it.word('soilType', soilOf),

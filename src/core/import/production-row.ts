@@ -5,25 +5,24 @@ import { tidy } from './amounts';
 import { isBlank } from './cells';
 import { readMonth } from './dates';
 import type { Plan } from './plan';
-import { dateInHeader, milkingIn, typeIn } from './quantity-columns';
+import { dateInHeader, milkingIn, namesSeveralTypes, typeIn } from './quantity-columns';
 import type { Candidate, Mention, Note } from './reading';
 import { holdsQuantities } from './roles';
 import type { SheetRow } from './sheet-row';
 import { unitInHeader, unitOf } from './unit-words';
-import { flagOf, milkingOf, typeOf } from './value-words';
+import { flagOf, milkingOf, produceIn } from './value-words';
 
 /** What each column of quantities says in its header. */
 export function measuresOf({ roles, headers }: Plan, today: Day) {
   const columns = roles.flatMap((role, column) => (holdsQuantities(role) ? column : []));
-  const types = columns.map((column) => typeIn(headers[column] ?? ''));
-  const isMixed = types.every(Boolean) && new Set(types).size > 1;
-  return columns.map((column, index) => {
+  const isMixed = namesSeveralTypes(columns.map((column) => headers[column] ?? ''));
+  return columns.map((column) => {
     const header = headers[column] ?? '';
     const bare = header.replace(/\s*\(.*\)$/, '');
     const isSource = roles[column] === 'sourceQuantity';
     return {
       column,
-      type: isMixed ? types[index] : undefined,
+      type: isMixed ? typeIn(header) : undefined,
       unit: unitInHeader(isSource ? header.slice(bare.length) : header),
       date: dateInHeader(header, today) ? bare : undefined,
       milking: isSource ? undefined : milkingIn(header),
@@ -48,7 +47,7 @@ export function readProduction(it: SheetRow, measure: Measure, date?: Day): Cand
   if (amount.value === 0) return { row, outcome: 'zero', reason: msg`The quantity is 0.` };
 
   const [typeCell, unitCell] = [it.cell('type'), it.cell('unit')];
-  const ownType = typeOf(typeCell);
+  const ownType = produceIn(typeCell);
   const type = ownType ?? measure.type ?? plan.type;
   // A column of products may name a crop where others say milk or eggs.
   const product = ownType || isBlank(typeCell) ? null : typeCell;

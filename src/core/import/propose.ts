@@ -6,7 +6,7 @@ import { dateInHeader, quantityColumns } from './quantity-columns';
 import { holdsDates, rolesOf, type ImportKind, type Role, type Roles } from './roles';
 import { mostly, type SampleColumn } from './sample';
 import { unitOf } from './unit-words';
-import { milkingOf, sexOf, speciesOf, statusOf, typeOf } from './value-words';
+import { milkingOf, produceIn, sexOf, speciesIn, speciesOf, statusOf, typeOf } from './value-words';
 import { meaningfulWords } from './vocabulary';
 
 /** Whether a column's cells can be what its header suggests. */
@@ -27,18 +27,19 @@ function agrees(
     );
   }
   if (shape === 'date' && role !== 'note') return false;
-  if (role === 'type') return filled.some(typeOf);
+  if (role === 'type') return filled.some(produceIn);
   if (role === 'milking') return mostly(filled, milkingOf);
   if (role === 'month') return mostly(filled, readMonth);
   if (role === 'day' || role === 'year') return shape === 'number';
   if (role === 'unit') return shape !== 'number' && (score >= SURE || mostly(filled, unitOf));
   if (score >= SURE) return true;
-  if (role === 'species') return mostly(filled, speciesOf);
+  if (role === 'species') return mostly(filled, speciesIn);
   if (role === 'status') return mostly(filled, statusOf);
   if (role === 'source') {
-    // Numbers under `Cow` are tags. Under `Hens` or the French `Nombre` they are counts.
+    // Numbers under `Cow ID` are tags. Under `Hens` or the French `Nombre` they are counts.
     const words = meaningfulWords(header);
-    const holdsTags = words.some(speciesOf) && !words.some((it) => otherFigureWords.has(it));
+    const holdsTags =
+      words.some(speciesOf) && !words.some((it) => it !== 'id' && otherFigureWords.has(it));
     return shape === 'number' ? holdsTags : shape !== 'type';
   }
   return role !== 'name' || shape !== 'species';

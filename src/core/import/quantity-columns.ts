@@ -19,6 +19,12 @@ export function typeIn(text: string): ProductionType | undefined {
   return types.find((it) => it !== 'crop') ?? types[0] ?? (/\blã/i.test(text) ? 'wool' : undefined);
 }
 
+/** Whether each column of quantities has a type of its own, as in `Eggs, Milk`. */
+export function namesSeveralTypes(headers: string[]): boolean {
+  const types = headers.map(typeIn);
+  return types.every(Boolean) && new Set(types).size > 1;
+}
+
 export const milkingIn = (header: string) => firstIn(header, milkingOf)[0];
 
 export const dateInHeader = (header: string, today: Day) =>

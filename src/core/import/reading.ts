@@ -83,7 +83,7 @@ export function cellReader({ today, dateOrder, decimalMark }: Conventions) {
   const dayOrYear = (cell: string, line: number) =>
     (dates(cell) ? null : readYear(cell)) ?? day(cell, line);
 
-  return { day, dayOrYear, amount };
+  return { day, dayOrYear, amount, isDate: (cell: string) => dates(cell) !== null };
 }
 
 export type CellReader = ReturnType<typeof cellReader>;

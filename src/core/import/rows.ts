@@ -49,6 +49,10 @@ export function sheetReader(
   const read = cellReader(conventions);
   const measures = measuresOf(plan, conventions.today);
   const width = headers.length;
+  const [pounds = -1, ounces = -1] = ['lb', 'oz'].map(
+    (unit) =>
+      measures.find((it) => it.unit?.unit === unit && !it.date && !it.type && !it.source)?.column,
+  );
 
   return (raw) => {
     const row = cleanRow(raw);
@@ -70,6 +74,10 @@ export function sheetReader(
     if (isTotalRow(row, labels, conventions.today)) return skip(msg`It is a row of totals.`);
     if (kind === 'animal') return [orNote(row, () => readAnimal(it))];
     if (kind === 'plant') return [orNote(row, () => readPlant(it, date, findSpecies))];
+    if ([pounds, ounces].every((column) => /^\d+([.,]\d+)?$/.test(row.cells[column] ?? ''))) {
+      row.cells[pounds] = [row.cells[pounds], 'lb', row.cells[ounces], 'oz'].join(' ');
+      row.cells[ounces] = '';
+    }
     const filled = measures.filter(({ column }) => !isBlank(row.cells[column] ?? ''));
     return (filled.length > 0 ? filled : measures.slice(0, 1)).map((measure) =>
       orNote(row, () => readProduction(it, measure, date)),

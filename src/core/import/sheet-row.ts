@@ -39,6 +39,11 @@ export class SheetRow {
     return this.read.day(this.cell(role), this.row.line);
   }
 
+  /** For a date that a record can do without, where people also write `June`. */
+  dayIfAny(role: Role) {
+    return this.read.isDate(this.cell(role)) ? this.day(role) : null;
+  }
+
   /** A value that is not understood costs no record: it is kept in the notes, and reported. */
   word<Value>(role: Role, lookUp: (cell: string) => Value | null | undefined): Value | null {
     const cell = this.cell(role);

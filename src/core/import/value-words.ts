@@ -3,14 +3,14 @@ import type { Species } from '../animals/species';
 import type { Sex, Status } from '../records/animal';
 import type { soilTypes } from '../records/plant';
 import type { ProductionType } from '../records/production';
-import { lexicon, phraseSet } from './vocabulary';
+import { lexicon, phraseSet, remembered, wordsOf } from './vocabulary';
 
 export const speciesOf = lexicon<Species>({
-  cattle: `cow,cows,bull,calf,heifer,steer,ox,bovine,beef,dairy cow,dairy cattle,beef cattle,vaca,vacas,
+  cattle: `Milchkuh,cow,cows,bull,calf,heifer,steer,ox,bovine,beef,dairy cow,dairy cattle,beef cattle,vaca,vacas,
     vacuno,ganado vacuno,bovino,bovinos,toro,ternero,ternera,novilla,vache,vaches,bovin,bovins,taureau,
     veau,génisse,Rind,Rinder,Kuh,Kühe,Bulle,Stier,Kalb,Färse,gado,boi,touro,bezerro,bezerra,novilha,
     mucca,mucche,vacca,bovini,vitello,manza,sığır,inek,boğa,dana,düve,buzağı,بقر,بقرة,أبقار,ثور,عجل`,
-  goat: `goats,caprine,cabra,cabras,caprino,caprinos,chivo,chèvre,chèvres,caprin,caprins,bouc,Ziege,
+  goat: `goats,Milchziege,caprine,cabra,cabras,caprino,caprinos,chivo,chèvre,chèvres,caprin,caprins,bouc,Ziege,
     Ziegen,Geiß,Ziegenbock,bode,capra,capre,caprini,keçi,teke,oğlak,ماعز,عنزة,معز,تيس`,
   sheep: `ewe,ewes,ram,lamb,ovine,oveja,ovejas,ovino,ovinos,carnero,cordero,mouton,moutons,brebis,ovin,
     ovins,bélier,agneau,agnelle,Schaf,Schafe,Lamm,Widder,ovelha,ovelhas,carneiro,pecora,pecore,ovini,
@@ -18,7 +18,7 @@ export const speciesOf = lexicon<Species>({
   pig: `pigs,swine,hog,sow,boar,gilt,piglet,porcine,cerdo,cerda,cerdos,porcino,porc,porcs,cochon,porcin,
     truie,verrat,Schwein,Schweine,Sau,Eber,Ferkel,porco,porca,suíno,suínos,maiale,maiali,suini,scrofa,
     domuz,خنزير,خنازير`,
-  chicken: `chickens,hen,hens,rooster,cockerel,pullet,chick,layer,broiler,gallina,gallinas,pollo,gallo,
+  chicken: `Legehenne,chickens,hen,hens,rooster,cockerel,pullet,chick,layer,broiler,gallina,gallinas,pollo,gallo,
     poule,poules,poulet,coq,Huhn,Hühner,Henne,Hennen,Hahn,galinha,galinhas,frango,galo,galline,polli,
     tavuk,horoz,piliç,دجاج,دجاجة,ديك`,
   duck: 'ducks,drake,pato,pata,patos,canard,canards,cane,Ente,Enten,Erpel,anatra,anatre,ördek,بط,بطة',
@@ -128,3 +128,28 @@ export const monthNames = [
   'November,noviembre,novembre,novembro,kasım,نوفمبر,تشرين الثاني,نونبر',
   'December,diciembre,décembre,Dezember,dezembro,dicembre,aralık,ديسمبر,كانون الأول,دجنبر',
 ];
+
+/** Also of `Dairy goat` and `Vache laitière`, but not of a guinea pig. */
+export const speciesIn = remembered(
+  (cell) =>
+    speciesOf(
+      wordsOf(cell)
+        .filter((word) => !purposeWords.has(word))
+        .join(' '),
+    ) ?? speciesOf(cell),
+);
+
+const purposeWords =
+  phraseSet(`dairy,meat,laying,milk,wool,lechera,ponedora,laitière,pondeuse,leiteira,poedeira,
+  ovaiola,süt,حلوب,بياضة`);
+
+/** Also of `Goat milk` and `Œufs de poule`, but not of milk thistle. */
+export const produceIn = remembered(
+  (cell) =>
+    typeOf(cell) ??
+    typeOf(
+      wordsOf(cell)
+        .filter((word) => !speciesOf(word))
+        .join(' '),
+    ),
+);

@@ -201,3 +201,13 @@ test('of several dates, that of the milking is taken, or else asked for', async 
   ).toEqual(['2026-03-04 milk 20 kg 412']);
   expect(await asks('Start date,End date,Eggs\n2026-01-01,2026-03-04,20')).toContain('columns');
 });
+
+test('pounds and ounces in two columns are one weight, and produce may name its animal', async () => {
+  expect(await entriesOf('Date,Crop,Lbs,Oz\n2026-07-01,Kale,2,4\n2026-07-02,Kale,,9')).toEqual([
+    '2026-07-01 crop 36 oz Kale',
+    '2026-07-02 crop 9 oz Kale',
+  ]);
+  expect(await entriesOf('Date,Goat ID,Product,Qty\n2026-07-01,412,Goat milk,2 L')).toEqual([
+    '2026-07-01 milk 2 L 412',
+  ]);
+});
