@@ -5,7 +5,7 @@ import { kindOf, type Entry, type KindName } from '@/core/records/registry';
 import { snakeCase } from '@/core/export/columns';
 import { roleLabels, type Role } from '@/core/import/roles';
 import type { Db } from '@/store/connection';
-import { putAddedIds, putNotes, type ImportNote, type ImportRun } from '@/store/import/history';
+import { putAdded, putNotes, type ImportNote, type ImportRun } from '@/store/import/history';
 import { putRecords } from '@/store/records';
 import type { Changes } from '../changes';
 
@@ -43,12 +43,15 @@ export class Ledger {
     return validate(kindOf(kind), draft, this.changes.today);
   }
 
-  async add<Name extends KindName>(kind: Name, entries: Entry<Name>[]): Promise<void> {
+  async add<Name extends KindName>(
+    kind: Name,
+    entries: Entry<Name>[],
+    fingerprints: string[] = [],
+  ): Promise<void> {
     if (entries.length === 0) return;
     const before = this.run.added[kind] ?? 0;
     await putRecords(this.db, kind, entries);
-    const ids = entries.map((entry) => entry.id);
-    await putAddedIds(this.db, this.run.id, kind, before, ids);
+    await putAdded(this.db, this.run.id, kind, before, entries, fingerprints);
     this.run.added[kind] = before + entries.length;
   }
 

@@ -209,3 +209,22 @@ test('a plant finds its species and its bed, and a harvest its plant', async () 
     '|tomato',
   ]);
 });
+
+test('a repeated file doubles nothing after its records were edited, and brings back a deleted one', async () => {
+  const engine = await openFarm();
+  await importInto(engine, herd, goats);
+  await importInto(engine, log);
+  const [first, , last] = await engine.db
+    .selectFrom('production')
+    .select('id')
+    .orderBy('id')
+    .execute();
+  await saveRecord(engine, 'production', { ...first, quantity: 9, date: '2026-01-01' });
+  await saveRecord(engine, 'animal', { id: await idOf(engine, 'Clover'), name: 'Trèfle' });
+  await engine.write((changes) => changes.remove('production', [last.id]));
+  expect((await importInto(engine, herd, goats)).added).toEqual({});
+  expect(await importInto(engine, log)).toMatchObject({
+    added: { production: 1 },
+    noted: { known: 2 },
+  });
+});

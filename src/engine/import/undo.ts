@@ -44,7 +44,7 @@ export async function undoImport(engine: Engine, runId: string, job = startJob()
       }
     }
     if (isBulk) await buildDerived(db);
-    await forgetRun(db, runId);
+    await forgetRun(db, run);
   });
   await sweepPhotos(engine);
 }

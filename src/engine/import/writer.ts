@@ -1,11 +1,12 @@
 import { msg } from '@lingui/core/macro';
+import { fingerprintOf } from '@/core/import/fingerprint';
 import type { Candidate, Note } from '@/core/import/reading';
 import { orNote } from '@/core/import/rows';
 import type { Animal } from '@/core/records/animal';
 import type { Entry, KindName } from '@/core/records/registry';
-import { fold, sortKey } from '@/core/text';
+import { fold } from '@/core/text';
 import { putRefs, putYoung } from '@/store/import/family';
-import { animalsTagged, findNamed, storedIds, type KnownAnimal } from '@/store/import/lookup';
+import { animalsTagged, storedIds, type KnownAnimal } from '@/store/import/lookup';
 import type { Twins } from '@/store/import/twins';
 import type { Ledger } from './ledger';
 import { Mentions, type NewSources } from './mentions';
@@ -13,8 +14,8 @@ import { Mentions, type NewSources } from './mentions';
 export interface Valid {
   candidate: Candidate;
   entry: Entry<KindName>;
-  /** A row of the app's own export is known by its id; any other by what it says. */
-  hasOwnId: boolean;
+  /** Empty for a row of the app's own export, which is known by its id. */
+  fingerprint: string;
 }
 
 const isNote = (it: object): it is Note => 'outcome' in it;
@@ -49,20 +50,23 @@ export class Writer {
     const valid = this.keep(
       candidates.map((candidate) =>
         orNote(candidate.row, (): Valid => {
-          const hasOwnId = Boolean(candidate.draft.id);
+          const fingerprint = candidate.draft.id ? '' : fingerprintOf(candidate);
           mentions.link(candidate);
-          return { candidate, entry: ledger.validate(kind, candidate.draft), hasOwnId };
+          return { candidate, entry: ledger.validate(kind, candidate.draft), fingerprint };
         }),
       ),
     );
-    const storedAs = new Map<Valid, string | undefined>();
+    const storedAs = await this.matchTwins(kind, valid, mentions);
     if (kind === 'animal') await this.matchTagged(valid, storedAs);
-    await this.matchTwins(kind, valid, storedAs, mentions);
 
     const fresh = valid.filter((it) => !storedAs.has(it));
     const entries = fresh.map((it) => it.entry);
     await mentions.saveFor(entries);
-    await ledger.add(kind, entries);
+    await ledger.add(
+      kind,
+      entries,
+      fresh.map((it) => it.fingerprint),
+    );
     if (kind === 'animal') await this.stageFamily(valid, storedAs);
     for (const { candidate } of storedAs.keys()) this.noteKnown(candidate);
     for (const { candidate } of fresh) {
@@ -95,9 +99,11 @@ export class Writer {
   }
 
   /** An animal with a tag is one animal, however often a file lists it. */
-  private async matchTagged(valid: Valid[], storedAs: Map<Valid, string | undefined>) {
+  private async matchTagged(valid: Valid[], storedAs: Map<Valid, string>) {
     const tagKey = (animal: KnownAnimal) => fold(animal.tag ?? '');
-    const tagged = valid.filter((it) => !it.hasOwnId && (it.entry as Animal).tag);
+    const tagged = valid.filter(
+      (it) => it.fingerprint && !storedAs.has(it) && (it.entry as Animal).tag,
+    );
     const byTag = new Map<string, KnownAnimal[]>();
     const list = (it: KnownAnimal) => byTag.set(tagKey(it), [...(byTag.get(tagKey(it)) ?? []), it]);
     (
@@ -114,47 +120,25 @@ export class Writer {
     }
   }
 
-  private async matchTwins(
-    kind: KindName,
-    valid: Valid[],
-    storedAs: Map<Valid, string | undefined>,
-    mentions: Mentions,
-  ) {
+  /** The id of the stored record for each row that repeats one. */
+  private async matchTwins(kind: KindName, valid: Valid[], mentions: Mentions) {
     // A task has one mark at most, whatever the mark's id.
-    const open = valid.filter((it) =>
-      it.hasOwnId ? kind === 'taskMark' : !(kind === 'animal' && (it.entry as Animal).tag),
-    );
-    await this.twins.countStored(
+    const open = valid.filter((it) => it.fingerprint || kind === 'taskMark');
+    const entries = open.map((it) => mentions.byName(it.entry));
+    const ids = await this.twins.match(
       kind,
-      valid.map((it) => it.entry),
+      entries,
+      open.map((it) => it.fingerprint),
     );
-    const matched = await this.twins.match(
-      kind,
-      open.map((it) => mentions.byName(it.entry)),
-    );
-    open.forEach((it, place) => matched.has(place) && storedAs.set(it, undefined));
+    return new Map(open.flatMap((it, place) => (ids[place] ? [[it, ids[place]] as const] : [])));
   }
 
   /** A row that was already recorded still answers to its number, for the young that name it. */
-  private async stageFamily(valid: Valid[], storedAs: Map<Valid, string | undefined>) {
+  private async stageFamily(valid: Valid[], storedAs: Map<Valid, string>) {
     const { db } = this.ledger;
-    const keyOf = (it: Valid) => sortKey((it.entry as Animal).name ?? '');
-    const untagged = valid.filter(
-      (it) => it.candidate.ref && storedAs.has(it) && !storedAs.get(it),
-    );
-    const named = untagged.length > 0 ? await findNamed(db, 'animal', untagged.map(keyOf), []) : [];
-    const idsOf = (it: Valid) =>
-      storedAs.has(it)
-        ? (storedAs.get(it) ??
-          named.filter(({ label }) => sortKey(label) === keyOf(it)).map(({ id }) => id))
-        : it.entry.id;
-    await putRefs(
-      db,
-      valid.flatMap((it) => {
-        const { ref } = it.candidate;
-        return ref ? [idsOf(it)].flat().map((id): [string, string] => [fold(ref), id]) : [];
-      }),
-    );
+    const refOf = (it: Valid): [string, string][] =>
+      it.candidate.ref ? [[fold(it.candidate.ref), storedAs.get(it) ?? it.entry.id]] : [];
+    await putRefs(db, valid.flatMap(refOf));
     const fresh = valid.filter((it) => !storedAs.has(it));
     await putYoung(
       db,

@@ -29,6 +29,7 @@ export interface ImportNote {
 const RUNS = 'import/run/';
 const notesOf = (runId: string) => `import/of/${runId}/notes/`;
 const recordsOf = (runId: string, kind: KindName) => `import/of/${runId}/${kind}/`;
+const spansOf = (kind: string) => `import/spans/${kind}/`;
 const numbered = (prefix: string, place: number) => prefix + String(place).padStart(9, '0');
 const under = (prefix: string) => sql`key > ${prefix} and key < ${`${prefix}~`}`;
 
@@ -55,18 +56,53 @@ export async function getRun(db: Db, id: string): Promise<ImportRun | null> {
   return JSON.parse((await query.executeTakeFirst())?.value ?? 'null');
 }
 
-export async function forgetRun(db: Db, id: string): Promise<void> {
+export async function forgetRun(db: Db, { id, added }: ImportRun): Promise<void> {
+  for (const kind of Object.keys(added)) {
+    await sql`delete from localState where ${under(`${spansOf(kind)}${id}/`)}`.execute(db);
+  }
   await sql`delete from localState where key = ${RUNS + id}`.execute(db);
   await sql`delete from localState where ${under(`import/of/${id}/`)}`.execute(db);
 }
 
-/** `place` is the number of records of this kind that the import added before these. */
-export const putAddedIds = (db: Db, runId: string, kind: KindName, place: number, ids: string[]) =>
-  put(db, numbered(recordsOf(runId, kind), place), ids);
+/** Where a page of added records is kept, and the days that it covers. */
+export interface PageSpan {
+  key: string;
+  from: Day;
+  to: Day;
+}
+
+export function spanOf(entries: object[]): Omit<PageSpan, 'key'> {
+  const days = entries.map((it) => ('date' in it ? String(it.date) : '')).sort();
+  return { from: days[0] ?? '', to: days.at(-1) ?? '' };
+}
+
+/**
+ * Keeps the ids of added records, each with its row's fingerprint if it has one. `place` is the
+ * number of records of this kind that the import added before these.
+ */
+export async function putAdded(
+  db: Db,
+  runId: string,
+  kind: KindName,
+  place: number,
+  entries: { id: string }[],
+  fingerprints: string[],
+) {
+  const key = numbered(recordsOf(runId, kind), place);
+  await put(db, key, Object.fromEntries(entries.map((it, at) => [it.id, fingerprints[at] ?? ''])));
+  if (fingerprints.some(Boolean)) {
+    await put(db, numbered(`${spansOf(kind)}${runId}/`, place), { key, ...spanOf(entries) });
+  }
+}
+
+export async function listSpans(db: Db, kind: KindName): Promise<PageSpan[]> {
+  const query = sql<{ value: string }>`select value from localState where ${under(spansOf(kind))}`;
+  return (await query.execute(db)).rows.map((row) => JSON.parse(row.value));
+}
 
 /** A subquery of the ids that an import added. */
 export const addedIds = (runId: string, kind: KindName) => sql`(
-  select listed.value from (select value as ids from localState where ${under(recordsOf(runId, kind))}),
+  select listed.key from (select value as ids from localState where ${under(recordsOf(runId, kind))}),
     json_each(ids) listed)`;
 
 export async function* addedIdPages(db: Db, runId: string, kind: KindName) {
@@ -76,7 +112,7 @@ export async function* addedIdPages(db: Db, runId: string, kind: KindName) {
       select key, value from localState where key > ${after} and key < ${`${prefix}~`}
       order by key limit 1`.execute(db);
     if (!rows[0]) return;
-    yield JSON.parse(rows[0].value) as string[];
+    yield Object.keys(JSON.parse(rows[0].value));
     after = rows[0].key;
   }
 }
