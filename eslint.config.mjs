@@ -9,7 +9,7 @@ const intlLacks = ['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmente
 );
 
 export default [
-  { ignores: ['dist', 'bin', 'android', 'ios', '.expo', 'test-results'] },
+  { ignores: ['dist', 'bin', 'android', 'ios', '.expo', 'test-results', 'bench/out', 'bench/bare/dist'] },
   ...typescript.configs.recommended,
   { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
