@@ -55,7 +55,6 @@ export function Screen({
           {action}
         </View>
         <View style={{ flex: 1 }}>
-          {' '}
           {list ? (
             children
           ) : (
