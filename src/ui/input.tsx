@@ -1,5 +1,5 @@
 import { useState, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { readNumber, writeNumber } from '@/i18n/format';
 import { isRtl } from '@/i18n/language';
 import { TARGET, useTheme } from './theme';
@@ -34,15 +34,19 @@ type Extras = Pick<
   onNext?: () => void;
 };
 
+// The number pad of iOS has no return key. Asked for one, React Native adds a bar with an English
+// word on it, so there the screen's own Next button serves.
+const nextKey = Platform.OS === 'ios' ? undefined : 'next';
+
 export function Input({ label, value, onChange, onNext, ...extras }: InputProps<string> & Extras) {
   return (
     <TextInput
       {...extras}
-      {...(onNext && { onSubmitEditing: onNext, enterKeyHint: 'next', blurOnSubmit: false })}
+      {...(onNext && { onSubmitEditing: onNext, enterKeyHint: nextKey, blurOnSubmit: false })}
       aria-label={label}
       value={value ?? ''}
       onChangeText={onChange}
-      style={useInputStyle()}
+      style={[useInputStyle(), extras.multiline && { verticalAlign: 'top' }]}
       placeholderTextColor={useTheme().muted}
     />
   );

@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useRef, useState, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton, Touchable } from './button';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
 import { Text } from './text';
 import { RADIUS, TARGET, useTheme, type Tone } from './theme';
+import { Layer } from './window-frame';
 
 export interface MenuItem {
   label: string;
@@ -25,7 +26,6 @@ interface MenuProps {
 /** The rarer actions of a screen, in a sheet within the thumb's reach. */
 export function Menu({ title, items, opener }: MenuProps) {
   const theme = useTheme();
-  const insets = useSafeAreaInsets();
   const [visible, setVisible] = useState(false);
   const chosen = useRef<MenuItem | null>(null);
   const [open, close] = [() => setVisible(true), () => setVisible(false)];
@@ -42,21 +42,10 @@ export function Menu({ title, items, opener }: MenuProps) {
   return (
     <>
       {opener?.(open) ?? <IconButton icon="menu" label={t`More actions`} onPress={open} />}
-      <Modal
-        transparent
-        aria-label={title}
-        visible={visible}
-        onRequestClose={close}
-        onDismiss={runChosen}
-      >
-        <View style={[styles.scrim, { paddingTop: insets.top }]}>
+      <Layer label={title} visible={visible} onClose={close} onDismiss={runChosen}>
+        <SafeAreaView edges={['top']} style={{ flex: 1 }}>
           <Pressable accessible={false} tabIndex={-1} style={styles.outside} onPress={close} />
-          <View
-            style={[
-              styles.sheet,
-              { backgroundColor: theme.card, paddingBottom: insets.bottom + 12 },
-            ]}
-          >
+          <SafeAreaView edges={['bottom']} style={[styles.sheet, { backgroundColor: theme.card }]}>
             <Text variant="heading" style={{ padding: 8 }}>
               {title}
             </Text>
@@ -71,15 +60,14 @@ export function Menu({ title, items, opener }: MenuProps) {
             <View>
               <Button tone="neutral" label={t`Cancel`} onPress={close} />
             </View>
-          </View>
-        </View>
-      </Modal>
+          </SafeAreaView>
+        </SafeAreaView>
+      </Layer>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: '#0008' },
   outside: { flexGrow: 1, minHeight: TARGET },
   sheet: {
     flexShrink: 1,

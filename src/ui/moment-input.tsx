@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
@@ -21,12 +22,16 @@ export function MomentInput({
     : new Date();
   const choose = (chosen: Date) => onChange(wallTimeOf(chosen)[isDate ? 'day' : 'time']);
   const picker = { mode, value: date, onValueChange: (_: unknown, chosen: Date) => choose(chosen) };
+  // Android's dialog names its months in the phone's language; only its buttons can be worded.
+  const buttons = { positiveButton: { label: t`Done` }, negativeButton: { label: t`Cancel` } };
   const open = () =>
-    Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : choose(date);
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open({ ...picker, ...buttons })
+      : choose(date);
   return (
     <Inline>
       {Platform.OS === 'ios' && value ? (
-        <DateTimePicker {...picker} accessibilityLabel={label} />
+        <DateTimePicker {...picker} locale={i18n.locales?.[0]} accessibilityLabel={label} />
       ) : (
         <Button
           label={value ? (isDate ? formatDay : formatTime)(value) : t`Choose`}

@@ -1,11 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { AccessibilityInfo, Alert, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
+import { Dialog } from './dialog';
 import { Card, Inline } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
+import { Layer } from './window-frame';
 
 interface Question {
   text: string;
@@ -22,11 +24,25 @@ const host = {
   toast: (notice: Toast): void => void notice,
 };
 
+/** iOS silently drops a modal that opens over another, or as one closes. Its own alert always shows. */
+const askInAlert = ({ text, answers, settle }: Question) =>
+  Alert.alert('', text, [
+    ...answers.map((label, index) => ({ text: label, onPress: () => settle(index) })),
+    { text: t`Cancel`, style: 'cancel', onPress: () => settle(null) },
+  ]);
+
 /** The index of the chosen answer, or null for Cancel. */
 export const choose = (text: string, answers: string[]) =>
-  new Promise<number | null>((settle) => host.ask({ text, answers, settle }));
+  new Promise<number | null>((settle) =>
+    (Platform.OS === 'ios' ? askInAlert : host.ask)({ text, answers, settle }),
+  );
 export const confirm = async (text: string, answer: string) => (await choose(text, [answer])) === 0;
-export const toast = (text: string, undo?: () => void) => host.toast({ text, undo });
+
+export function toast(text: string, undo?: () => void) {
+  // A phone's screen reader takes no notice of the role `status`.
+  AccessibilityInfo.announceForAccessibility(text);
+  host.toast({ text, undo });
+}
 
 export function Sheet({
   label = t`Choose`,
@@ -38,21 +54,23 @@ export function Sheet({
   children: ReactNode;
 }) {
   return (
-    <Modal aria-label={label} onRequestClose={onClose}>
-      <SafeAreaView style={{ flex: 1, paddingVertical: 16, backgroundColor: useTheme().paper }}>
+    <Layer label={label} onClose={onClose} color={useTheme().paper}>
+      <SafeAreaView edges={['top', 'bottom']} style={{ flex: 1, paddingVertical: 16 }}>
         {children}
         <View style={{ paddingHorizontal: 16 }}>
           <Button tone="neutral" label={t`Cancel`} onPress={onClose} />
         </View>
       </SafeAreaView>
-    </Modal>
+    </Layer>
   );
 }
 
 const TOAST_MS = 6000;
+const ABOVE_FAB = 140;
 
 /** Stands once, in the root layout. */
 export function Overlays() {
+  const bottom = useSafeAreaInsets().bottom + ABOVE_FAB;
   const [question, ask] = useState<Question | null>(null);
   const [notice, show] = useState<Toast | null>(null);
   useEffect(() => void Object.assign(host, { ask, toast: show }), []);
@@ -67,7 +85,7 @@ export function Overlays() {
   return (
     <>
       {notice && (
-        <View role="status" style={styles.toast}>
+        <View role="status" style={[styles.toast, { bottom }]}>
           <Card>
             <Inline>
               <Text style={{ flexGrow: 4 }}>{notice.text}</Text>
@@ -86,22 +104,13 @@ export function Overlays() {
         </View>
       )}
       {question && (
-        <Modal transparent aria-label={question.text} onRequestClose={() => answer(null)}>
-          <View style={styles.scrim}>
-            <Card>
-              <Text style={{ padding: 8, maxWidth: 420 }}>{question.text}</Text>
-              {question.answers.map((label, index) => (
-                <Button
-                  key={label}
-                  primary={index === 0}
-                  label={label}
-                  onPress={() => answer(index)}
-                />
-              ))}
-              <Button tone="neutral" label={t`Cancel`} onPress={() => answer(null)} />
-            </Card>
-          </View>
-        </Modal>
+        <Dialog label={question.text} onClose={() => answer(null)}>
+          <Text style={{ padding: 8 }}>{question.text}</Text>
+          {question.answers.map((label, index) => (
+            <Button key={label} primary={index === 0} label={label} onPress={() => answer(index)} />
+          ))}
+          <Button tone="neutral" label={t`Cancel`} onPress={() => answer(null)} />
+        </Dialog>
       )}
     </>
   );
@@ -110,17 +119,9 @@ export function Overlays() {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    bottom: 140,
     start: 16,
     end: 16,
     borderRadius: 16,
     boxShadow: '0 4px 16px #0005',
-  },
-  scrim: {
-    flex: 1,
-    justifyContent: 'center',
-    alignItems: 'center',
-    padding: 24,
-    backgroundColor: '#0008',
   },
 });

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Fab, FAB_ROOM, type FabProps } from './fab';
@@ -37,7 +37,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: useTheme().paper }}>
+    <View style={{ flex: 1, backgroundColor: useTheme().paper }}>
       <View
         role="main"
         style={[styles.column, { paddingTop: insets.top, paddingBottom: root ? 0 : insets.bottom }]}
@@ -69,7 +69,7 @@ export function Screen({
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

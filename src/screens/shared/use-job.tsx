@@ -1,12 +1,13 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { isDiskFull } from '@/core/failures';
 import { Refusal } from '@/core/refusal';
 import { Cancelled, startJob, type Job } from '@/engine/job';
 import { Button } from '@/ui/button';
-import { Card, ErrorText, Stack } from '@/ui/layout';
+import { Dialog } from '@/ui/dialog';
+import { ErrorText, Stack } from '@/ui/layout';
 import { Progress } from '@/ui/progress';
 import { Text } from '@/ui/text';
 import { diskFull } from './use-action';
@@ -63,32 +64,21 @@ export function useJob(): JobRunner {
 
   const close = () => (running.current ? shown?.cancellable && cancel() : show(null));
   const dialog = shown && (
-    <Modal transparent aria-label={shown.title} onRequestClose={close}>
-      <View style={styles.scrim}>
-        <View style={styles.box}>
-          <Card>
-            <View style={{ padding: 8 }}>
-              <Stack>
-                <Text variant="heading">{shown.title}</Text>
-                {shown.failure ? (
-                  <ErrorText>{shown.failure}</ErrorText>
-                ) : (
-                  <Progress percent={percent} label={shown.title} />
-                )}
-              </Stack>
-            </View>
-            {(shown.failure || shown.cancellable) && (
-              <Button tone="neutral" label={shown.failure ? t`Close` : t`Cancel`} onPress={close} />
-            )}
-          </Card>
-        </View>
+    <Dialog label={shown.title} onClose={close}>
+      <View style={{ padding: 8 }}>
+        <Stack>
+          <Text variant="heading">{shown.title}</Text>
+          {shown.failure ? (
+            <ErrorText>{shown.failure}</ErrorText>
+          ) : (
+            <Progress percent={percent} label={shown.title} />
+          )}
+        </Stack>
       </View>
-    </Modal>
+      {(shown.failure || shown.cancellable) && (
+        <Button tone="neutral" label={shown.failure ? t`Close` : t`Cancel`} onPress={close} />
+      )}
+    </Dialog>
   );
   return { run, dialog };
 }
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'center', padding: 24, backgroundColor: '#0008' },
-  box: { width: '100%', maxWidth: 420, alignSelf: 'center' },
-});

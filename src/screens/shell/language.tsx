@@ -1,7 +1,7 @@
 import { router, useIsFocused, usePathname } from 'expo-router';
 import { LocaleDirContext } from 'expo-router/react-navigation';
 import { Fragment, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import * as v from 'valibot';
 import { directionOf, type Language } from '@/core/languages';
 import { applyDirection } from '@/device/direction';
@@ -51,8 +51,9 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   const dir = directionOf(language);
   if (!isReady) return null;
   return (
-    // react-native-web turns start and end by the nearest `dir`. Phones ignore it.
-    <View {...{ dir }} style={{ flex: 1 }}>
+    // react-native-web turns start and end by the nearest `dir`. Phones go by the style, which
+    // holds even where the system keeps the old direction until the app is next opened.
+    <View {...{ dir }} style={[{ flex: 1 }, Platform.OS !== 'web' && { direction: dir }]}>
       <LocaleDirContext value={dir}>{children}</LocaleDirContext>
       <Turning language={language} />
     </View>

@@ -7,6 +7,7 @@ import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useAndroidBack } from '@/ui/use-android-back';
 import { useEngine } from '../shared/engine-context';
 import { LanguageChoice } from '../shared/language-choice';
 import { LocationChoice, UnitsChoice } from '../shared/preferences';
@@ -25,6 +26,8 @@ export function Onboarding() {
   );
   const finish = () => saveSettings(engine, { language, units, onboarded: true });
   const allow = () => engine.device.notifications.askPermission().then(finish);
+  useAndroidBack(isLastStep, () => setLastStep(false));
+  useAndroidBack(isRestoring, () => setRestoring(false));
 
   if (isRestoring) {
     return (

@@ -5,6 +5,7 @@ import { device } from '@/device';
 import type { Engine } from '@/engine/engine';
 import { Overlays } from '@/ui/overlays';
 import { useTheme } from '@/ui/theme';
+import { WindowFrame } from '@/ui/window-frame';
 import { EngineProvider, useSettings } from '../shared/engine-context';
 import { FormRecovery } from '../shared/recovered-form';
 import { OpenSample } from '../shared/sample-context';
@@ -21,7 +22,10 @@ function Routes() {
   const { paper } = useTheme();
   usePreloadedScreens();
   return useSettings().onboarded ? (
-    <Stack screenLayout={screenLayout} screenOptions={{ headerShown: false }} />
+    <Stack
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: paper } }}
+    />
   ) : (
     <SafeAreaView edges={['bottom']} style={{ flex: 1, backgroundColor: paper }}>
       <Onboarding />
@@ -34,7 +38,6 @@ function Farm({ own }: { own: Engine }) {
   const engine = sample ?? own;
   return (
     <EngineProvider key={engine.farm} engine={engine}>
-      <StatusBar style="auto" />
       <LanguageProvider>
         <OpenSample value={open}>
           {sample ? (
@@ -56,9 +59,14 @@ function Farm({ own }: { own: Engine }) {
 
 export function RootLayout() {
   const { engine, trouble, reopen } = useFarm(device);
-  return engine ? (
-    <Farm own={engine} />
-  ) : (
-    <Shut device={device} trouble={trouble} onReopen={reopen} />
+  return (
+    <WindowFrame color={useTheme().paper}>
+      <StatusBar style="auto" />
+      {engine ? (
+        <Farm own={engine} />
+      ) : (
+        <Shut device={device} trouble={trouble} onReopen={reopen} />
+      )}
+    </WindowFrame>
   );
 }

@@ -5,6 +5,7 @@ import { Icon } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
 import { Text } from '@/ui/text';
 import { TARGET, useTheme } from '@/ui/theme';
+import { useKeyboardShown } from '@/ui/use-keyboard-shown';
 
 export interface Tab {
   name: string;
@@ -21,6 +22,8 @@ export function TabBar({
   insets,
 }: BottomTabBarProps & { tabs: Tab[]; rail: boolean }) {
   const { card, line, leaf, muted } = useTheme();
+  // It would ride on the keyboard and take the room of what is being searched.
+  if (useKeyboardShown() && !rail) return <View style={{ height: insets.bottom }} />;
   const room = { paddingBottom: insets.bottom + 4, paddingTop: rail ? insets.top + 16 : 6 };
   return (
     <View
