@@ -5,6 +5,10 @@ const config = getDefaultConfig(__dirname);
 
 config.transformer.babelTransformerPath =
   require.resolve('./scripts/toolchain/metro-transformer.cjs');
+// A module runs when it is first used, so the start pays only for what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.sourceExts.push('po', 'content');
 config.cacheStores = config.cacheStores.map(withoutContent);
 config.resolver.assetExts.push('wasm');
