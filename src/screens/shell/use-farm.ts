@@ -18,6 +18,20 @@ function troubleOf(error: unknown): Trouble {
   return isDiskFull(error) ? 'diskFull' : 'failed';
 }
 
+function open(device: Device) {
+  let onWait = () => {};
+  const waiting = new Promise<void>((resolve) => (onWait = resolve));
+  return { waiting, opening: device.sqlite.acquire(onWait).then(() => holdEngine(device)) };
+}
+
+let early: ReturnType<typeof open> | undefined;
+
+/** Lets SQLite start while React still loads. The first `useFarm` takes it over, failure included. */
+export function openEarly(device: Device): void {
+  early = open(device);
+  early.opening.catch(() => {});
+}
+
 /** The open farm, or what keeps it shut. Neither, while it opens. */
 export function useFarm(device: Device) {
   const [state, setState] = useState<{ engine?: Engine; trouble?: Trouble }>({});
@@ -26,24 +40,23 @@ export function useFarm(device: Device) {
     let isWaiting = true;
     // With no settings to read, it speaks the device's language.
     const inDeviceLanguage = () => activateLanguage(null).catch(console.warn);
-    const opening = device.sqlite
-      .acquire(() => inDeviceLanguage().then(() => isWaiting && setState({ trouble: 'otherTab' })))
-      .then(() => {
-        isWaiting = false;
-        return holdEngine(device);
-      });
-    opening.then(
-      (engine) => {
-        setState({ engine });
-        void sweepPhotos(engine);
-        engine.subscribe((event) => {
-          if (event !== 'damage') return;
-          setState({ trouble: 'damaged' });
-          engine.close().catch(console.warn);
-        });
-      },
-      (error) => inDeviceLanguage().then(() => setState({ trouble: troubleOf(error) })),
-    );
+    const { opening, waiting } = early ?? open(device);
+    early = undefined;
+    void waiting.then(inDeviceLanguage).then(() => isWaiting && setState({ trouble: 'otherTab' }));
+    opening
+      .finally(() => (isWaiting = false))
+      .then(
+        (engine) => {
+          setState({ engine });
+          void sweepPhotos(engine);
+          engine.subscribe((event) => {
+            if (event !== 'damage') return;
+            setState({ trouble: 'damaged' });
+            engine.close().catch(console.warn);
+          });
+        },
+        (error) => inDeviceLanguage().then(() => setState({ trouble: troubleOf(error) })),
+      );
     return () =>
       void opening.then(
         (engine) => engine.close(),
