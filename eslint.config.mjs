@@ -2,14 +2,44 @@ import lingui from 'eslint-plugin-lingui';
 import hooks from 'eslint-plugin-react-hooks';
 import typescript from 'typescript-eslint';
 
-const hermesLacks = ['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property }));
-// What Hermes' Intl lacks, or has on one of the two phones only.
-const intlLacks = ['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map(
-  (property) => ({ object: 'Intl', property }),
-);
+const hermes = 'Hermes lacks this on one phone or on both.';
+const lacking = (object, ...properties) =>
+  properties.map((property) => ({ ...(object && { object }), property, message: hermes }));
+const hermesLacks = [
+  ...lacking(null, 'toSorted', 'toReversed', 'toSpliced', 'throwIfAborted'),
+  ...lacking(null, 'formatToParts', 'formatRange', 'getWeekInfo', 'weekInfo'),
+  ...lacking('Intl', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'),
+  ...lacking('Intl', 'DurationFormat', 'supportedValuesOf'),
+  ...lacking('Map', 'groupBy'),
+  ...lacking('Object', 'groupBy'),
+  ...lacking('Array', 'fromAsync'),
+  { property: 'localeCompare', message: 'It is slow on Hermes. Use compareKeys or one Collator.' },
+];
+const hermesIgnores = [
+  'Property[key.name=/^(signDisplay|notation|compactDisplay|numberingSystem|dayPeriod|roundingMode)$/]',
+  "Property[key.name='style'][value.value='unit']",
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: hermes }));
+// The compiler knows these from the DOM's and Node's types. A phone lacks them, or has half of one.
+const notOnPhones = [
+  ...['window', 'document', 'navigator', 'location', 'history', 'localStorage', 'indexedDB'],
+  ...['alert', 'confirm', 'crypto', 'Blob', 'File', 'Worker', 'Buffer', 'TextDecoder'],
+  ...['CompressionStream', 'DecompressionStream', 'BroadcastChannel', 'EventTarget'],
+].map((name) => ({ name, message: 'Phones lack this. Use it only in a .web file.' }));
 
 export default [
-  { ignores: ['dist', 'bin', 'android', 'ios', '.expo', 'test-results', 'bench/out', 'bench/bare/dist'] },
+  {
+    ignores: [
+      'dist',
+      'bin',
+      'android',
+      'ios',
+      '.expo',
+      'test-results',
+      'bench/out',
+      'bench/bare/dist',
+    ],
+  },
   ...typescript.configs.recommended,
   { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
@@ -19,18 +49,33 @@ export default [
     rules: {
       'hooks/rules-of-hooks': 'error',
       'hooks/exhaustive-deps': 'error',
-      'no-restricted-properties': [
-        'error',
-        ...hermesLacks,
-        ...intlLacks,
-        { object: 'Map', property: 'groupBy' },
-        { object: 'Object', property: 'groupBy' },
-      ],
+      'no-restricted-properties': ['error', ...hermesLacks],
       'no-restricted-syntax': [
         'error',
+        ...hermesIgnores,
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$|^Heading$/] > JSXExpressionContainer > Literal[value=/^ +$/]',
+          message: 'Text outside a Text throws on a phone.',
+        },
         {
           selector: 'Property[key.name=/^(left|right|(margin|padding|border)(Left|Right).*)$/]',
           message: 'Lay out with start and end.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.{web,test}.*', '**/fake.ts', 'src/ui/window-frame.tsx'],
+    rules: {
+      'no-restricted-globals': ['error', ...notOnPhones],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal', 'KeyboardAvoidingView'],
+          message: 'Use Layer, Dialog or Sheet, which know the keyboard and the safe areas.',
         },
       ],
     },

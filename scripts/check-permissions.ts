@@ -30,7 +30,10 @@ assert.deepEqual([...android].sort(), [
   'RECEIVE_BOOT_COMPLETED',
   'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
 ]);
+// For the camera on Android 9 and older only.
+assert.match(appManifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28" tools:replace/);
 assert.match(appManifest, /android:allowBackup="false"/);
 
 const plist = read('ios/FarmGarden/Info.plist');

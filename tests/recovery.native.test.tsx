@@ -1,7 +1,7 @@
 import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { device } from '@/device';
 import { openEngine } from '@/engine/engine';
-import { pickPhoto } from '@/engine/photo-recovery';
+import { pickPhoto, recoverForm } from '@/engine/photo-recovery';
 import { saveSettings } from '@/engine/records';
 
 jest.mock('@/device', () => ({ device: jest.requireActual('@/device/fake').fakeDevice() }));
@@ -25,6 +25,23 @@ test('a photo taken while Android ended the app comes back in its form, with wha
   const saved = () => engine.db.selectFrom('plant').selectAll().executeTakeFirstOrThrow();
   const { name, photo } = await waitFor(saved);
   expect([name, ...(await engine.photos.read(photo))]).toEqual(['Basil', 9]);
+});
+
+test('what was typed comes back also if the camera was then left without a photo', async () => {
+  const engine = await openEngine(device);
+  device.photos.takePending = async () => 'cancelled';
+  const cameraOpens = new Promise((opens) => (device.photos.pick = () => new Promise(opens)));
+  void pickPhoto(engine, 'camera', {
+    pathname: '/plants/new',
+    params: {},
+    values: { name: 'Dill' },
+  });
+  await cameraOpens;
+
+  renderRouter('src/app');
+  expect(await screen.findByDisplayValue('Dill', {}, { timeout: 30_000 })).toBeTruthy();
+  expect(screen.queryByText(/Your photo is back/)).toBeNull();
+  expect(await recoverForm(engine)).toBeNull();
 });
 
 test('a lost database leads to the recovery screen, and from there to a fresh start', async () => {

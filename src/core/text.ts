@@ -41,3 +41,6 @@ export function searchNeedles(query: string): [whole: string, start: string, par
   const folded = fold(query);
   return [`\n${folded}\n`, `\n${folded}`, folded];
 }
+
+/** For days, times and sort keys. On a phone, each `localeCompare` is a call into the system. */
+export const compareKeys = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

@@ -24,13 +24,14 @@ export async function pickPhoto(engine: Engine, source: 'camera' | 'library', fo
   }
 }
 
-/** The form that the app was ended in, with the photo that was taken for it. */
-export async function recoverForm(engine: Engine): Promise<OpenForm | null> {
+/** At the start, the form that the app was ended in, with the photo if one was taken for it. */
+export async function recoverForm(engine: Engine) {
   const { takePending } = engine.device.photos;
   const form = takePending && (await waitingForm.read(engine.db));
-  const picked = form && (await takePending());
-  if (!picked || typeof picked === 'string') return null;
-  const photo = await addPhoto(engine, picked.jpeg);
+  if (!form) return null;
+  // What was typed comes back even if the photo cannot be read.
+  const picked = await takePending().catch(console.warn);
+  const photo = typeof picked === 'object' ? await addPhoto(engine, picked.jpeg) : null;
   await waitingForm.write(engine.db, null);
-  return { ...form, values: { ...form.values, photo } };
+  return { ...form, values: { ...form.values, ...(photo && { photo }) }, hasPhoto: photo !== null };
 }

@@ -31,6 +31,15 @@ export function formatDue(day: Day, today: Day): string {
 export const formatNumber = (value: number): string =>
   i18n.number(value, { maximumFractionDigits: 3 });
 
+/** With its sign, unless it rounds to zero. Hermes on iOS ignores `signDisplay`. */
+export function formatSigned(value: number, options?: Intl.NumberFormatOptions): string {
+  const size = i18n.number(Math.abs(value), options);
+  if (size === i18n.number(0, options)) return size;
+  // The minus shows where this language puts a sign.
+  const negative = i18n.number(-Math.abs(value), options);
+  return value < 0 ? negative : negative.replace(/[-−]/, '+');
+}
+
 export function formatQuantity(quantity: number, unit: Unit): string {
   if (unit === 'bunch') return i18n._(bunches(quantity));
   return unit === 'count'

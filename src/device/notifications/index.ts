@@ -39,7 +39,8 @@ export const notifications: Notifications = {
   async permission() {
     const { granted, canAskAgain, status } = await Expo.getPermissionsAsync();
     if (granted && status === Expo.PermissionStatus.GRANTED) return 'granted';
-    return canAskAgain && status === Expo.PermissionStatus.UNDETERMINED ? 'askable' : 'denied';
+    // Android 13 says 'denied' even before it has asked.
+    return canAskAgain && !granted ? 'askable' : 'denied';
   },
 
   async askPermission() {

@@ -129,6 +129,8 @@ test.each([
   [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
   [{ status: 'undetermined', granted: false, canAskAgain: true }, 'askable'],
   [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  // Android 13, before it has asked.
+  [{ status: 'denied', granted: false, canAskAgain: true }, 'askable'],
   // Android 13, with the permission held but notifications switched off.
   [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
 ])('%j reads as %s', async (answer, permission) => {

@@ -49,7 +49,11 @@ export async function pick(
     return shrink(await ImagePicker.launchImageLibraryAsync(options), temporary);
   }
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
-  return shrink(await ImagePicker.launchCameraAsync(options), temporary);
+  const taken = await ImagePicker.launchCameraAsync(options).catch((error: { code?: string }) => {
+    // Up to Android 9, opening the camera asks for storage too.
+    if (error.code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
+  });
+  return taken ? shrink(taken, temporary) : 'denied';
 }
 
 export async function takePending(temporary: Temporary): Promise<PickedPhoto> {

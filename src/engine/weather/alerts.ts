@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
+import { compareKeys, sortKey } from '@/core/text';
 import {
   findAlerts,
   findGroundFrost,
@@ -24,7 +25,7 @@ async function withTender<Spell extends Warning>(db: Db, spell: Spell, today: Da
   const species = facts ? [...facts.plants.values()].filter((it) => harmed.includes(it.frost)) : [];
   const ids = species.map((it) => it.id);
   const tender = ids.length > 0 ? await listOutside(db, ids, today) : [];
-  return { ...spell, tender: tender.sort((a, b) => a.name.localeCompare(b.name)) };
+  return { ...spell, tender: tender.sort((a, b) => compareKeys(sortKey(a.name), sortKey(b.name))) };
 }
 
 /** The cached weather with its alerts, and the hint of ground frost where it threatens a plant. */

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { Toggle } from '@/core/settings';
 import type { Engine } from '@/engine/engine';
+import { compareKeys } from '@/core/text';
 import { formatDay, formatTime } from '@/i18n/format';
 import { Tile } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
@@ -35,7 +36,7 @@ async function readPending(engine: Engine) {
     ...notice,
     ...('at' in when ? clock.local(when.at) : { day: '', time: when.dailyAt }),
   }));
-  rows.sort((a, b) => a.day.localeCompare(b.day) || a.time.localeCompare(b.time));
+  rows.sort((a, b) => compareKeys(a.day + a.time, b.day + b.time));
   return { rows, hasFailed };
 }
 

@@ -12,7 +12,7 @@ import {
 } from '@/core/production-chart';
 import { productionLabels, type ProductionType } from '@/core/records/production';
 import type { UnitSystem } from '@/core/settings';
-import { formatDay, formatQuantity, joinFacts } from '@/i18n/format';
+import { formatDay, formatQuantity, formatSigned, joinFacts } from '@/i18n/format';
 import { isRtl } from '@/i18n/language';
 import type { Db } from '@/store/connection';
 import { sumBars, sumYield, type Source } from '@/store/totals/queries';
@@ -48,7 +48,7 @@ async function readCharts(db: Db, { type, range, source }: Choice, today: Day, u
 }
 
 function changeText(total: number, before: number, against: Range) {
-  const change = i18n.number(total / before - 1, { style: 'percent', signDisplay: 'exceptZero' });
+  const change = formatSigned(total / before - 1, { style: 'percent' });
   if (against === 'year') return t`${change} on the year before`;
   return against === 'week' ? t`${change} on the week before` : t`${change} on the 30 days before`;
 }

@@ -23,11 +23,9 @@ export function FormRecovery(): null {
       if (!form) return;
       waiting = form.values;
       router.push({ pathname: form.pathname, params: form.params });
-      toast(t`Your photo is back in the form. Save to keep it.`);
+      if (form.hasPhoto) toast(t`Your photo is back in the form. Save to keep it.`);
     }
-    const start = () => void recover().catch(console.warn);
-    start();
-    return engine.subscribe((event) => event === 'foreground' && start());
+    recover().catch(console.warn);
   }, [engine]);
   return null;
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { addDays } from '@/core/days';
 import { taskKey, type Task } from '@/core/tasks/task';
+import { compareKeys } from '@/core/text';
 import { formatDay } from '@/i18n/format';
 import { listFeedingTasks } from '@/store/tasks/feeding-queries';
 import { listTasks } from '@/store/tasks/queries';
@@ -35,7 +36,7 @@ export function TodayScreen() {
   const tasks =
     dated.data &&
     feeding.data &&
-    [...dated.data, ...feeding.data].sort((a, b) => a.showOn.localeCompare(b.showOn));
+    [...dated.data, ...feeding.data].sort((a, b) => compareKeys(a.showOn, b.showOn));
   const section = ({ showOn }: Task) =>
     showOn < today ? t`Overdue` : showOn === today ? t`Due` : t`Upcoming`;
   const retry = () => {

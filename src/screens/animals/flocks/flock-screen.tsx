@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { flockReasonLabels, signedHead } from '@/core/animals/flock';
 import { animalLabel, type Animal } from '@/core/records/animal';
-import { formatDay, joinFacts } from '@/i18n/format';
+import { formatDay, formatSigned, joinFacts } from '@/i18n/format';
 import { readFlock } from '@/store/livestock/flocks';
 import { listFlockChanges } from '@/store/logs';
 import { List } from '@/ui/list';
@@ -40,7 +40,7 @@ function Flock({ animal }: { animal: Animal }) {
             onPress={() => router.push(`/flock-changes/${it.id}`)}
           >
             <Text variant="strong" tone={signedHead(it) < 0 ? 'alarm' : 'leaf'}>
-              {i18n.number(signedHead(it), { signDisplay: 'always' })}
+              {formatSigned(signedHead(it))}
             </Text>
           </Row>
         )}

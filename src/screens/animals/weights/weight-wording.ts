@@ -1,16 +1,14 @@
-import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { isUnlikelyWeight, type Weight } from '@/core/animals/growth';
 import type { UnitSystem } from '@/core/settings';
 import { convert } from '@/core/units';
-import { formatDay, formatQuantity } from '@/i18n/format';
+import { formatDay, formatQuantity, formatSigned } from '@/i18n/format';
 import type { Db } from '@/store/connection';
 import { lastWeightUnit, weightBefore } from '@/store/livestock/weights';
 
 export function formatGain(gainKg: number, system: UnitSystem): string {
   const isMetric = system === 'metric';
-  const gain = i18n.number(convert(gainKg, 'kg', isMetric ? 'g' : 'lb'), {
-    signDisplay: 'exceptZero',
+  const gain = formatSigned(convert(gainKg, 'kg', isMetric ? 'g' : 'lb'), {
     maximumFractionDigits: isMetric ? 0 : 2,
   });
   return isMetric ? t`${gain} g a day` : t`${gain} lb a day`;
