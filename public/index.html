@@ -21,6 +21,23 @@
       }
       :root {
         color-scheme: light dark;
+        --focus: #1c5f8c;
+        background: #f7f4eb;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root {
+          --focus: #93c9ee;
+          background: #131711;
+        }
+      }
+      :focus-visible {
+        outline: 3px solid var(--focus);
+        outline-offset: 1px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-width: 2px;
+        outline-offset: -1px;
       }
     </style>
     <script src="/install.js" defer></script>

@@ -39,7 +39,7 @@ export function BarChart({ bars, tone = 'water' }: { bars: Bar[]; tone?: Tone })
         {bars.map((bar, index) => (
           <View key={index} accessible role="img" aria-label={bar.description} style={{ flex: 1 }}>
             {roomy && (
-              <Text variant="tiny" maxFontSizeMultiplier={1.2} style={{ textAlign: 'center' }}>
+              <Text variant="tiny" maxFontSizeMultiplier={1.2} align="center">
                 {bar.valueText}
               </Text>
             )}
@@ -64,9 +64,10 @@ export function BarChart({ bars, tone = 'water' }: { bars: Bar[]; tone?: Tone })
         {labelled.map((bar, index) => (
           <Text
             key={index}
-            variant="detail"
+            variant="small"
+            align="center"
             maxFontSizeMultiplier={1.2}
-            style={roomy && { flex: 1, textAlign: 'center', fontSize: 12 }}
+            style={roomy && { flex: 1 }}
           >
             {bar?.label}
           </Text>

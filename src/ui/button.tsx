@@ -1,6 +1,8 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -10,11 +12,29 @@ import type { IconName } from './icon-paths';
 import { Text } from './text';
 import { RADIUS, TARGET, useTheme, type Tone } from './theme';
 
-export const Touchable = ({
-  style,
-  ...props
-}: PressableProps & { style?: StyleProp<ViewStyle> }) => (
-  <Pressable role="button" {...props} style={({ pressed }) => [style, pressed && styles.pressed]} />
+type TouchableProps = PressableProps & {
+  style?: StyleProp<ViewStyle>;
+  'aria-haspopup'?: 'dialog';
+};
+
+/** A browser lets Space press only buttons. Radios, switches and tabs must answer it too. */
+const pressBySpace = ({ onPress, role }: TouchableProps) =>
+  Platform.OS === 'web' &&
+  role && {
+    onKeyDown(event: GestureResponderEvent & { key: string; repeat: boolean }) {
+      if (event.key !== ' ' || role === 'button') return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
+
+export const Touchable = ({ style, ...props }: TouchableProps) => (
+  <Pressable
+    role="button"
+    {...props}
+    {...pressBySpace(props)}
+    style={({ pressed }) => [style, pressed && styles.pressed]}
+  />
 );
 
 interface ButtonProps {
@@ -23,20 +43,26 @@ interface ButtonProps {
   icon?: IconName;
   tone?: Tone;
   primary?: boolean;
+  /** Words alone, for a rare action. */
+  quiet?: boolean;
+  'aria-expanded'?: boolean;
   testID?: string;
 }
 
-export function Button({ label, icon, tone = 'leaf', primary, ...props }: ButtonProps) {
+export function Button({ label, icon, tone = 'leaf', primary, quiet, ...props }: ButtonProps) {
   const theme = useTheme();
   const { ink } = theme[tone];
   const [color, backgroundColor] = primary ? [theme.card, ink] : [ink, theme.card];
   return (
     <Touchable
       {...props}
-      style={[styles.button, { backgroundColor, borderColor: primary ? ink : theme.line }]}
+      style={[
+        styles.button,
+        !quiet && { backgroundColor, borderColor: primary ? ink : theme.line },
+      ]}
     >
-      {icon && <Icon name={icon} color={color} />}
-      <Text variant="strong" style={{ color }}>
+      {icon && <Icon name={icon} color={color} size={22} />}
+      <Text variant="strong" align="center" style={{ color }}>
         {label}
       </Text>
     </Touchable>
@@ -75,9 +101,12 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: 6,
     minHeight: TARGET,
+    maxWidth: '100%',
     paddingHorizontal: 12,
+    paddingVertical: 6,
     borderRadius: RADIUS,
     borderWidth: 1,
+    borderColor: 'transparent',
   },
   round: { ...centred, width: TARGET, height: TARGET, borderRadius: TARGET / 2 },
 });

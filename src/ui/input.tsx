@@ -1,7 +1,8 @@
-import { useState, type Ref } from 'react';
+import { createContext, use, useState, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { readNumber, writeNumber } from '@/i18n/format';
 import { isRtl } from '@/i18n/language';
+import { textSize } from './text-size';
 import { TARGET, useTheme } from './theme';
 
 export interface InputProps<Value> {
@@ -10,20 +11,28 @@ export interface InputProps<Value> {
   onChange: (value: Value | null) => void;
 }
 
-export function useInputStyle() {
-  const { card, ink, line } = useTheme();
+/** What Enter does in a one-line field in a browser. A phone's return key only closes its keyboard. */
+export const OnEnter = createContext<(() => void) | undefined>(undefined);
+
+export function useFieldBox() {
+  const { card, edge } = useTheme();
   return {
     minHeight: TARGET,
-    fontSize: 16,
-    color: ink,
     backgroundColor: card,
-    borderColor: line,
+    borderColor: edge,
     borderWidth: 1,
     borderRadius: 12,
     padding: 12,
-    textAlign: isRtl() ? 'right' : 'left',
   } as const;
 }
+
+export const useInputStyle = () =>
+  ({
+    ...useFieldBox(),
+    fontSize: textSize(16),
+    color: useTheme().ink,
+    textAlign: isRtl() ? 'right' : 'left',
+  }) as const;
 
 type Extras = Pick<
   TextInputProps,
@@ -39,14 +48,17 @@ type Extras = Pick<
 const nextKey = Platform.OS === 'ios' ? undefined : 'next';
 
 export function Input({ label, value, onChange, onNext, ...extras }: InputProps<string> & Extras) {
+  const onEnter = use(OnEnter);
+  const submits = Platform.OS === 'web' && onEnter && !extras.multiline;
   return (
     <TextInput
       {...extras}
+      {...(submits && { onSubmitEditing: onEnter, blurOnSubmit: false })}
       {...(onNext && { onSubmitEditing: onNext, enterKeyHint: nextKey, blurOnSubmit: false })}
       aria-label={label}
       value={value ?? ''}
       onChangeText={onChange}
-      style={[useInputStyle(), extras.multiline && { verticalAlign: 'top' }]}
+      style={[useInputStyle(), extras.multiline && { minHeight: 88, verticalAlign: 'top' }]}
       placeholderTextColor={useTheme().muted}
     />
   );

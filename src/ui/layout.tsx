@@ -1,21 +1,22 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
+import { useTextScale } from './text-size';
 import { RADIUS, useTheme } from './theme';
 
-type Children = { children?: ReactNode };
+type Parent = { children?: ReactNode };
 
-export const Stack = ({ children, gap = 12 }: Children & { gap?: number }) => (
+export const Stack = ({ children, gap = 12 }: Parent & { gap?: number }) => (
   <View style={{ gap }}>{children}</View>
 );
 
-export const Inline = ({ children }: Children) => (
+export const Inline = ({ children }: Parent) => (
   <View style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 }}>
     {children}
   </View>
 );
 
-export function Card({ children }: Children) {
+export function Card({ children }: Parent) {
   const { card, line } = useTheme();
   return (
     <View
@@ -33,18 +34,38 @@ export function Card({ children }: Children) {
   );
 }
 
-export const Heading = ({ children }: Children) => (
+/** Fields side by side, or one above the other where the text is large. */
+export function Columns({ children }: Parent) {
+  const column = { flexGrow: 1, flexShrink: 1, flexBasis: 120 * useTextScale() };
+  return (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 12 }}>
+      {Children.map(children, (child) => child && <View style={column}>{child}</View>)}
+    </View>
+  );
+}
+
+/** A control under its label. */
+export const Labelled = ({ label, children }: Parent & { label: string }) => (
+  <Stack gap={6}>
+    <Text variant="detail" style={{ fontWeight: '600', paddingHorizontal: 2 }}>
+      {label}
+    </Text>
+    {children}
+  </Stack>
+);
+
+export const Heading = ({ children }: Parent) => (
   <Text
     variant="heading"
     role="heading"
     aria-level={2}
-    style={{ paddingTop: 12, paddingBottom: 8 }}
+    style={{ paddingTop: 12, paddingBottom: 8, paddingHorizontal: 2 }}
   >
     {children}
   </Text>
 );
 
-export const ErrorText = ({ children }: Children) =>
+export const ErrorText = ({ children }: Parent) =>
   children ? (
     <Text role="alert" tone="alarm">
       {children}

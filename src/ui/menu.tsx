@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useRef, useState, type ReactNode } from 'react';
-import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton, Touchable } from './button';
 import { Icon } from './icon';
@@ -44,7 +44,11 @@ export function Menu({ title, items, opener }: MenuProps) {
       {opener?.(open) ?? <IconButton icon="menu" label={t`More actions`} onPress={open} />}
       <Layer label={title} visible={visible} onClose={close} onDismiss={runChosen}>
         <SafeAreaView edges={['top']} style={{ flex: 1 }}>
-          <Pressable accessible={false} tabIndex={-1} style={styles.outside} onPress={close} />
+          <View
+            style={styles.outside}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={close}
+          />
           <SafeAreaView edges={['bottom']} style={[styles.sheet, { backgroundColor: theme.card }]}>
             <Text variant="heading" style={{ padding: 8 }}>
               {title}
@@ -58,7 +62,7 @@ export function Menu({ title, items, opener }: MenuProps) {
               ))}
             </ScrollView>
             <View>
-              <Button tone="neutral" label={t`Cancel`} onPress={close} />
+              <Button quiet tone="neutral" label={t`Cancel`} onPress={close} />
             </View>
           </SafeAreaView>
         </SafeAreaView>

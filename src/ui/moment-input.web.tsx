@@ -1,4 +1,5 @@
-import { useInputStyle, type InputProps } from './input';
+import { use } from 'react';
+import { OnEnter, useInputStyle, type InputProps } from './input';
 
 export function MomentInput({
   mode,
@@ -7,12 +8,15 @@ export function MomentInput({
   onChange,
   required,
 }: InputProps<string> & { mode: 'date' | 'time'; required?: boolean }) {
+  const onEnter = use(OnEnter);
   const style = {
     ...useInputStyle(),
     borderStyle: 'solid',
     boxSizing: 'border-box',
     fontFamily: 'system-ui',
     width: '100%',
+    minWidth: 0,
+    paddingBlock: 8,
   } as const;
   return (
     <input
@@ -21,6 +25,7 @@ export function MomentInput({
       aria-label={label}
       value={value ?? ''}
       style={style}
+      onKeyDown={(event) => event.key === 'Enter' && onEnter?.()}
       onChange={(event) => onChange(event.target.value || null)}
     />
   );

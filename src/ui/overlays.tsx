@@ -1,13 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Alert, Platform, StyleSheet, View } from 'react-native';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from './button';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Touchable } from './button';
 import { Dialog } from './dialog';
-import { Card, Inline } from './layout';
 import { Text } from './text';
-import { useTheme } from './theme';
-import { Layer } from './window-frame';
+import { RADIUS, TARGET, useTheme } from './theme';
 
 interface Question {
   text: string;
@@ -44,32 +42,12 @@ export function toast(text: string, undo?: () => void) {
   host.toast({ text, undo });
 }
 
-export function Sheet({
-  label = t`Choose`,
-  onClose,
-  children,
-}: {
-  label?: string;
-  onClose: () => void;
-  children: ReactNode;
-}) {
-  return (
-    <Layer label={label} onClose={onClose} color={useTheme().paper}>
-      <SafeAreaView edges={['top', 'bottom']} style={{ flex: 1, paddingVertical: 16 }}>
-        {children}
-        <View style={{ paddingHorizontal: 16 }}>
-          <Button tone="neutral" label={t`Cancel`} onPress={onClose} />
-        </View>
-      </SafeAreaView>
-    </Layer>
-  );
-}
-
 const TOAST_MS = 6000;
 const ABOVE_FAB = 140;
 
 /** Stands once, in the root layout. */
 export function Overlays() {
+  const { ink, paper, leaf } = useTheme();
   const bottom = useSafeAreaInsets().bottom + ABOVE_FAB;
   const [question, ask] = useState<Question | null>(null);
   const [notice, show] = useState<Toast | null>(null);
@@ -84,32 +62,34 @@ export function Overlays() {
   };
   return (
     <>
-      {notice && (
-        <View role="status" style={[styles.toast, { bottom }]}>
-          <Card>
-            <Inline>
-              <Text style={{ flexGrow: 4 }}>{notice.text}</Text>
-              {notice.undo && (
-                <Button
-                  primary
-                  label={t`Undo`}
-                  onPress={() => {
-                    show(null);
-                    notice.undo?.();
-                  }}
-                />
-              )}
-            </Inline>
-          </Card>
-        </View>
-      )}
+      {/* A screen reader announces only what comes into a region that was there before. */}
+      <View role="status" aria-live="polite" style={[styles.place, { bottom }]}>
+        {notice && (
+          <View style={[styles.toast, { backgroundColor: ink }]}>
+            <Text style={[styles.words, { color: paper }]}>{notice.text}</Text>
+            {notice.undo && (
+              <Touchable
+                style={styles.undo}
+                onPress={() => {
+                  show(null);
+                  notice.undo?.();
+                }}
+              >
+                <Text variant="strong" style={{ color: leaf.tint }}>{t`Undo`}</Text>
+              </Touchable>
+            )}
+          </View>
+        )}
+      </View>
       {question && (
         <Dialog label={question.text} onClose={() => answer(null)}>
-          <Text style={{ padding: 8 }}>{question.text}</Text>
+          <Text variant="prose" style={{ paddingBottom: 8 }}>
+            {question.text}
+          </Text>
           {question.answers.map((label, index) => (
             <Button key={label} primary={index === 0} label={label} onPress={() => answer(index)} />
           ))}
-          <Button tone="neutral" label={t`Cancel`} onPress={() => answer(null)} />
+          <Button quiet tone="neutral" label={t`Cancel`} onPress={() => answer(null)} />
         </Dialog>
       )}
     </>
@@ -117,11 +97,23 @@ export function Overlays() {
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  place: {
     position: 'absolute',
     start: 16,
     end: 16,
-    borderRadius: 16,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    width: '100%',
+    maxWidth: 480,
+    borderRadius: RADIUS,
     boxShadow: '0 4px 16px #0005',
   },
+  words: { flexGrow: 1, flexBasis: '55%', padding: 16 },
+  undo: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: 16 },
 });

@@ -1,8 +1,10 @@
-import { createContext, use, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from './button';
 import { Icon } from './icon';
+import { Heading } from './layout';
 import { Text } from './text';
+import { useTextScale } from './text-size';
 import { RADIUS, useTheme, type Tone } from './theme';
 
 export function Badge({ label, tone, small }: { label: string; tone: Tone; small?: boolean }) {
@@ -11,12 +13,13 @@ export function Badge({ label, tone, small }: { label: string; tone: Tone; small
     <View
       style={{
         backgroundColor,
+        maxWidth: '100%',
         borderRadius: 12,
         paddingHorizontal: small ? 3 : 10,
         paddingVertical: small ? 1 : 4,
       }}
     >
-      <Text variant={small ? 'tiny' : 'detail'} tone={tone}>
+      <Text variant={small ? 'tiny' : 'small'} tone={tone} style={styles.badge}>
         {label}
       </Text>
     </View>
@@ -25,6 +28,23 @@ export function Badge({ label, tone, small }: { label: string; tone: Tone; small
 
 /** A run of rows shares one card. A list says where each row stands in its run. */
 export const RowPlace = createContext({ first: true, last: true });
+
+/** Joins a few rows into one card. What can grow goes in a `List`. */
+export function Rows({ title, children }: { title?: string; children: ReactNode }) {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
+  return (
+    <View>
+      {title ? <Heading>{title}</Heading> : null}
+      {Children.map(rows, (row, index) => (
+        <RowPlace value={{ first: index === 0, last: index === rows.length - 1 }}>{row}</RowPlace>
+      ))}
+    </View>
+  );
+}
+
+/** What a row's words need. Where badges and buttons would leave less, they move below. */
+const ROOM_FOR_WORDS = 104;
 
 interface RowProps {
   title: string;
@@ -40,6 +60,8 @@ interface RowProps {
   below?: ReactNode;
   /** The row that the screen's field is for. */
   current?: boolean;
+  /** An arrow says that the row leads to another screen. */
+  leads?: boolean;
 }
 
 export function Row({
@@ -53,9 +75,11 @@ export function Row({
   onLongPress,
   below,
   current,
+  leads,
 }: RowProps) {
   const { card, line, leaf, muted } = useTheme();
   const { first, last } = use(RowPlace);
+  const flexBasis = ROOM_FOR_WORDS * useTextScale() + (leading ? 72 : 24);
   const Main = onPress ? Touchable : View;
   return (
     <View
@@ -69,7 +93,7 @@ export function Row({
       <Main
         {...(onPress && { onPress, onLongPress })}
         {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
-        style={styles.main}
+        style={[styles.main, { flexBasis }]}
       >
         {checked !== undefined && (
           <Icon name={checked ? 'checked' : 'unchecked'} color={checked ? leaf.ink : muted} />
@@ -84,8 +108,9 @@ export function Row({
           ) : null}
           {below ? <View style={{ alignItems: 'flex-start', paddingTop: 4 }}>{below}</View> : null}
         </View>
+        {leads && <Icon name="next" color={muted} />}
       </Main>
-      {children}
+      {children ? <View style={styles.end}>{children}</View> : null}
     </View>
   );
 }
@@ -93,20 +118,31 @@ export function Row({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    paddingEnd: 12,
     borderWidth: 1,
     borderRadius: RADIUS,
     marginBottom: 6,
   },
   joinedAbove: { borderTopWidth: 0, borderTopStartRadius: 0, borderTopEndRadius: 0 },
   joinedBelow: { marginBottom: 0, borderBottomStartRadius: 0, borderBottomEndRadius: 0 },
+  badge: { fontWeight: '600' },
+  end: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    paddingEnd: 12,
+    paddingVertical: 6,
+  },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     padding: 12,
     minHeight: 56,
+    borderRadius: RADIUS,
   },
 });

@@ -4,11 +4,29 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { useDocumentTitle } from './document-title';
 import { Fab, FAB_ROOM, type FabProps } from './fab';
+import { OnEnter } from './input';
 import { Text } from './text';
-import { useTheme } from './theme';
+import { PAGE_WIDTH, useTheme } from './theme';
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** A screen's name, also in the browser's tab. A screen with an empty `title` shows its own. */
+export function PageTitle({
+  variant = 'title',
+  children,
+}: {
+  variant?: 'title' | 'subtitle';
+  children: string;
+}) {
+  useDocumentTitle(children);
+  return (
+    <Text role="heading" aria-level={1} variant={variant}>
+      {children}
+    </Text>
+  );
+}
 
 interface ScreenProps {
   title: string;
@@ -22,6 +40,8 @@ interface ScreenProps {
   /** The floating button that adds a record. */
   add?: FabProps;
   footer?: ReactNode;
+  /** A form's main action, which Enter in a field also runs. */
+  onSubmit?: () => void;
   children?: ReactNode;
 }
 
@@ -33,6 +53,7 @@ export function Screen({
   action,
   add,
   footer,
+  onSubmit,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -44,13 +65,13 @@ export function Screen({
       >
         <View style={[styles.header, root && { paddingStart: 16 }]}>
           {!root && <IconButton icon="back" label={t`Back`} onPress={goBack} />}
-          <View style={{ flex: 1 }}>
-            {overline ? <Text variant="detail">{overline}</Text> : null}
-            {title ? (
-              <Text role="heading" aria-level={1} variant="title" style={!root && { fontSize: 22 }}>
-                {title}
+          <View style={{ flex: 1, paddingVertical: 6 }}>
+            {overline ? (
+              <Text variant="detail" maxFontSizeMultiplier={1.4}>
+                {overline}
               </Text>
             ) : null}
+            {title ? <PageTitle variant={root ? 'title' : 'subtitle'}>{title}</PageTitle> : null}
           </View>
           {action}
         </View>
@@ -62,7 +83,7 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, add && { paddingBottom: FAB_ROOM }]}
             >
-              {children}
+              <OnEnter value={onSubmit}>{children}</OnEnter>
             </ScrollView>
           )}
           {add && <Fab {...add} />}
@@ -74,7 +95,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,6 +103,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     gap: 4,
   },
-  content: { padding: 16, paddingTop: 0, gap: 14 },
+  content: { padding: 16, paddingTop: 4, gap: 14 },
   footer: { paddingHorizontal: 16, paddingVertical: 8, gap: 8 },
 });

@@ -8,6 +8,10 @@ const light = {
   ink: '#1E261D',
   muted: '#565E53',
   line: '#E2DECF',
+  /** The outline of a field or a chip. */
+  edge: '#C9C5B3',
+  /** The chosen part of a bar. */
+  raised: '#FFFFFF',
   leaf: tone('#2B6436', '#E1EEDD'),
   water: tone('#1C5F8C', '#DDECF6'),
   harvest: tone('#85550A', '#FBEBC8'),
@@ -22,6 +26,8 @@ const dark: typeof light = {
   ink: '#ECEFE6',
   muted: '#AAB3A5',
   line: '#343C31',
+  edge: '#505A4C',
+  raised: '#46513F',
   leaf: tone('#97D3A0', '#213A26'),
   water: tone('#93C9EE', '#1A3446'),
   harvest: tone('#F0C674', '#3F3012'),
@@ -35,6 +41,7 @@ export const night = { sky: '#232B42', text: '#FFFFFF', lit: '#F5E3A8', shade: '
 
 export const TARGET = 48;
 export const RADIUS = 16;
+export const PAGE_WIDTH = 720;
 
 export type Tone = 'leaf' | 'water' | 'harvest' | 'alarm' | 'plum' | 'neutral';
 

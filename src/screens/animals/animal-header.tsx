@@ -8,6 +8,7 @@ import { formatDay, joinFacts } from '@/i18n/format';
 import { getRecord } from '@/store/records';
 import { Inline } from '@/ui/layout';
 import { Badge } from '@/ui/row';
+import { PageTitle } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { animalPicture } from '../shared/animal-picture';
 import { useToday } from '../shared/engine-context';
@@ -25,9 +26,7 @@ export function AnimalHeader({ animal }: { animal: Animal }) {
     <View style={{ flexDirection: 'row', alignItems: 'center', gap: 12 }}>
       <PhotoTile photo={animal.photo} icon={animalPicture(species)} tone="harvest" size={76} />
       <View style={{ flex: 1, gap: 2 }}>
-        <Text role="heading" aria-level={1} variant="title">
-          {animalLabel(animal)}
-        </Text>
+        <PageTitle>{animalLabel(animal)}</PageTitle>
         <Text variant="detail">
           {joinFacts(
             i18n._(speciesLabels[species]),

@@ -9,11 +9,11 @@ import { joinFacts } from '@/i18n/format';
 import { formatInbreeding } from '@/i18n/medicine';
 import { labelOf } from '@/store/named';
 import { Banner } from '@/ui/banner';
-import { Touchable } from '@/ui/button';
-import { Input, useInputStyle, type InputProps } from '@/ui/input';
+import { type InputProps } from '@/ui/input';
 import { List } from '@/ui/list';
-import { Sheet } from '@/ui/overlays';
+import { PickerInput } from '@/ui/picker-input';
 import { Badge, Row } from '@/ui/row';
+import { SearchInput } from '@/ui/search-input';
 import { Text } from '@/ui/text';
 import { Field, TextField } from '../shared/fields';
 import { useLive, type Live } from '../shared/use-live';
@@ -44,7 +44,7 @@ function Ranking({ ranking, several, onChoose }: RankingProps) {
       empty={t`No male found. Search also finds those that were sold or died.`}
       header={
         <>
-          <Input label={t`Search`} placeholder={t`Search`} value={query} onChange={setQuery} />
+          <SearchInput label={t`Search`} value={query} onChange={setQuery} />
           <Text variant="detail">
             {several
               ? t`Least related first, with the highest inbreeding that any of the young would have.`
@@ -98,34 +98,26 @@ interface Dams {
 }
 
 function SireInput({ species, damIds, label, value, onChange }: InputProps<string> & Dams) {
-  const [open, setOpen] = useState(false);
   const ranking = useLive(rankSires, species, damIds);
-  const chosen = useLive(labelOf, 'animal', value ?? '').data ?? t`None`;
+  const chosen = useLive(labelOf, 'animal', value ?? '').data;
   const sire = ranking.isLoading ? undefined : ranking.data?.find((it) => it.id === value);
   const several = damIds.length > 1;
   return (
     <>
-      <Touchable
-        aria-label={`${label}: ${chosen}`}
-        style={useInputStyle()}
-        onPress={() => setOpen(true)}
-      >
-        <Text>{chosen}</Text>
-      </Touchable>
-      {sire && <Outlook key={`${sire.id} ${sire.damId}`} sire={sire} several={several} />}
-      {!value && <TextField name="sireName" label={t`Or a sire from elsewhere`} />}
-      {open && (
-        <Sheet onClose={() => setOpen(false)}>
+      <PickerInput label={label} chosen={chosen}>
+        {(close) => (
           <Ranking
             ranking={ranking}
             several={several}
             onChoose={(id) => {
-              setOpen(false);
+              close();
               onChange(id);
             }}
           />
-        </Sheet>
-      )}
+        )}
+      </PickerInput>
+      {sire && <Outlook key={`${sire.id} ${sire.damId}`} sire={sire} several={several} />}
+      {!value && <TextField name="sireName" label={t`Or a sire from elsewhere`} />}
     </>
   );
 }

@@ -44,12 +44,27 @@ interface EntryPageProps {
   children: ReactNode;
 }
 
-export function EntryPage({ name, synonyms, latin, family, look, formPath, children }: EntryPageProps) {
+export function EntryPage({
+  name,
+  synonyms,
+  latin,
+  family,
+  look,
+  formPath,
+  children,
+}: EntryPageProps) {
   const names = joinFacts(...synonyms);
   return (
     <Screen
       title={t`Encyclopedia`}
-      footer={<Button primary icon="add" label={t`Create from this`} onPress={() => router.push(formPath)} />}
+      footer={
+        <Button
+          primary
+          icon="add"
+          label={t`Create from this`}
+          onPress={() => router.push(formPath)}
+        />
+      }
     >
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: 14 }}>
         <Tile {...look} size={68} />
@@ -65,18 +80,30 @@ export function EntryPage({ name, synonyms, latin, family, look, formPath, child
       {names ? <Text variant="detail">{t`Other names: ${names}`}</Text> : null}
       {children}
       <Text variant="detail">{t`The text and its translations are model-written, and may hold mistakes.`}</Text>
-      <Button tone="neutral" label={t`Sources`} onPress={() => router.push('/encyclopedia/sources')} />
+      <Button
+        tone="neutral"
+        label={t`Sources`}
+        onPress={() => router.push('/encyclopedia/sources')}
+      />
     </Screen>
   );
 }
 
 export const Prose = ({ children }: { children: string }) => (
-  <Text selectable style={{ lineHeight: 24 }}>
+  <Text selectable variant="prose">
     {children}
   </Text>
 );
 
-export function Section({ title, icon, children }: { title: string; icon: IconName; children: ReactNode }) {
+export function Section({
+  title,
+  icon,
+  children,
+}: {
+  title: string;
+  icon: IconName;
+  children: ReactNode;
+}) {
   const { leaf } = useTheme();
   return (
     <View style={{ gap: 6, paddingTop: 6 }}>
@@ -105,7 +132,11 @@ export function Ailment({ name, kind, signs, response }: AilmentProps) {
   const theme = useTheme();
   return (
     <Card>
-      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={{ minHeight: TARGET, gap: 4 }}>
+      <Touchable
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={{ minHeight: TARGET, gap: 4 }}
+      >
         <View style={{ flexDirection: 'row', alignItems: 'center', gap: 8 }}>
           <View style={{ flex: 1 }}>
             <Text variant="strong">{name}</Text>
@@ -113,7 +144,7 @@ export function Ailment({ name, kind, signs, response }: AilmentProps) {
           </View>
           <Icon name={open ? 'collapse' : 'expand'} color={theme.muted} />
         </View>
-        <Text style={{ lineHeight: 24 }}>{signs}</Text>
+        <Text variant="prose">{signs}</Text>
       </Touchable>
       {open && (
         <View style={{ backgroundColor: theme[response.tone].tint, borderRadius: 12, padding: 12 }}>

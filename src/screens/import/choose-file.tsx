@@ -11,9 +11,9 @@ import { listRuns } from '@/store/import/history';
 import { Button } from '@/ui/button';
 import { Tile } from '@/ui/icon';
 import { Input } from '@/ui/input';
-import { Card, Heading, Stack } from '@/ui/layout';
+import { Card, Stack } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
-import { Row } from '@/ui/row';
+import { Row, Rows } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine } from '../shared/engine-context';
@@ -70,8 +70,7 @@ export function ChooseFile({ onFile, onRun }: ChooseFileProps) {
       <Text variant="detail">{i18n._(limitsMessage)}</Text>
       {runs.error && <LoadFailure retry={runs.retry} />}
       {runs.data?.length ? (
-        <Stack gap={0}>
-          <Heading>{t`Earlier imports`}</Heading>
+        <Rows title={t`Earlier imports`}>
           {runs.data.map((it) => (
             <Row
               key={it.id}
@@ -81,7 +80,7 @@ export function ChooseFile({ onFile, onRun }: ChooseFileProps) {
               onPress={() => onRun(it.id)}
             />
           ))}
-        </Stack>
+        </Rows>
       ) : null}
       {dialog}
     </Screen>

@@ -11,8 +11,8 @@ import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Tile } from '@/ui/icon';
 import { Heading, Stack } from '@/ui/layout';
-import { Sheet } from '@/ui/overlays';
-import { Row, RowPlace } from '@/ui/row';
+import { Sheet } from '@/ui/dialog';
+import { Row, Rows } from '@/ui/row';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { optionsOf } from '../shared/fields';
@@ -49,20 +49,20 @@ export function Columns({ plan, head, onAnswer }: ColumnsProps) {
 
   return (
     <Stack gap={0}>
-      <Heading>{t`Columns`}</Heading>
-      {shown.map((column, index) => {
-        const role = roles[column];
-        return (
-          <RowPlace key={column} value={{ first: index === 0, last: index === shown.length - 1 }}>
+      <Rows title={t`Columns`}>
+        {shown.map((column) => {
+          const role = roles[column];
+          return (
             <Row
+              key={column}
               title={role ? i18n._(roleLabels[role]) : leftOut}
               detail={joinFacts(titleOf(column), examples[column]?.slice(0, 60))}
               leading={<Tile icon={role ? 'check' : 'close'} tone={role ? 'leaf' : 'neutral'} />}
               onPress={() => setChanging(column)}
             />
-          </RowPlace>
-        );
-      })}
+          );
+        })}
+      </Rows>
       {shown.length < columns.length && (
         <Button label={t`Show all columns`} onPress={() => setShowsAll(true)} />
       )}

@@ -1,6 +1,6 @@
 import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
-import { useState, type ReactElement } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { MustAsk, type Answers, type Question } from '@/core/import/questions';
 import { importKinds } from '@/core/import/roles';
@@ -11,8 +11,8 @@ import { surveyFile } from '@/engine/import/survey';
 import { addedCount } from '@/engine/import/undo';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
-import { Card, ErrorText, Heading, Inline, Stack } from '@/ui/layout';
-import { RowPlace } from '@/ui/row';
+import { Card, ErrorText, Inline } from '@/ui/layout';
+import { Rows } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
@@ -29,18 +29,6 @@ const NOTES_SHOWN = 10;
 /** The encoding comes before all else, and once chosen it makes room for the rest. */
 const isSettled = ({ topic, isOpen }: Question) => topic === 'encoding' && !isOpen;
 
-const Rows = ({ title, rows }: { title: string; rows: ReactElement[] }) =>
-  rows.length > 0 ? (
-    <Stack gap={0}>
-      <Heading>{title}</Heading>
-      {rows.map((row, index) => (
-        <RowPlace key={index} value={{ first: index === 0, last: index === rows.length - 1 }}>
-          {row}
-        </RowPlace>
-      ))}
-    </Stack>
-  ) : null;
-
 function Outcome({ preview: { run, isWhole, examples } }: { preview: Preview }) {
   const count = PREVIEW_ROWS;
   return (
@@ -54,12 +42,11 @@ function Outcome({ preview: { run, isWhole, examples } }: { preview: Preview }) 
           })}
         </Text>
       )}
-      <Rows
-        title={t`Preview`}
-        rows={examples.map((it) => (
+      <Rows title={t`Preview`}>
+        {examples.map((it) => (
           <ExampleRow key={it.entry.id} example={it} />
         ))}
-      />
+      </Rows>
     </>
   );
 }
@@ -162,12 +149,11 @@ export function ImportPreview({ file, onDone, onClose }: ImportPreviewProps) {
       )}
       {preview && <Outcome preview={preview} />}
       {part && plan && <Columns plan={plan} head={part.head} onAnswer={answer} />}
-      <Rows
-        title={t`Rows to check`}
-        rows={(preview?.notes ?? []).slice(0, NOTES_SHOWN).map((it) => (
+      <Rows title={t`Rows to check`}>
+        {(preview?.notes ?? []).slice(0, NOTES_SHOWN).map((it) => (
           <NoteRow key={it.id} note={it} />
         ))}
-      />
+      </Rows>
       {questions.filter(isSettled).map(cardOf)}
       {dialog}
     </Screen>

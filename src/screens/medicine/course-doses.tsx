@@ -7,7 +7,7 @@ import { dosesOf } from '@/store/medicine/events';
 import { Button } from '@/ui/button';
 import { Inline, Stack } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
-import { Row, RowPlace } from '@/ui/row';
+import { Row, Rows } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useLive } from '../shared/use-live';
 import type { HealthValues } from './product-field';
@@ -24,20 +24,19 @@ export function CourseDoses({ eventId }: { eventId: string }) {
   return (
     <Stack gap={6}>
       <Text variant="strong">{heading}</Text>
-      <Stack gap={0}>
+      <Rows>
         {doses.map(({ id, date }, index) => {
           const number = index + 2;
           return (
-            <RowPlace key={id} value={{ first: index === 0, last: number === given }}>
-              <Row
-                title={t`Dose ${number}`}
-                detail={formatDay(date)}
-                onPress={() => router.push(`/doses/${id}`)}
-              />
-            </RowPlace>
+            <Row
+              key={id}
+              title={t`Dose ${number}`}
+              detail={formatDay(date)}
+              onPress={() => router.push(`/doses/${id}`)}
+            />
           );
         })}
-      </Stack>
+      </Rows>
       {given < doseCount && (
         <Inline>
           <Button

@@ -10,9 +10,9 @@ import { moonAdvice, moonOn, type Moon } from '@/core/moon';
 import { formatDay, formatTime, joinFacts } from '@/i18n/format';
 import { IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
-import { Card, Heading } from '@/ui/layout';
+import { Card } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
-import { Row, RowPlace } from '@/ui/row';
+import { Row, Rows } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine, useToday } from '../shared/engine-context';
@@ -45,19 +45,17 @@ function Quarters({
     [almanac, first],
   );
   return (
-    <View>
-      <Heading>{t`Phases this month`}</Heading>
-      {quarters.map(({ quarter, day, time }, index) => (
-        <RowPlace key={day} value={{ first: index === 0, last: index === quarters.length - 1 }}>
-          <Row
-            title={i18n._(quarterLabels[quarter])}
-            detail={joinFacts(formatDay(day, 'long'), formatTime(time))}
-            leading={<MoonIcon cycle={cycles[quarter]} size={32} />}
-            onPress={() => onChoose(day)}
-          />
-        </RowPlace>
+    <Rows title={t`Phases this month`}>
+      {quarters.map(({ quarter, day, time }) => (
+        <Row
+          key={day}
+          title={i18n._(quarterLabels[quarter])}
+          detail={joinFacts(formatDay(day, 'long'), formatTime(time))}
+          leading={<MoonIcon cycle={cycles[quarter]} size={32} />}
+          onPress={() => onChoose(day)}
+        />
       ))}
-    </View>
+    </Rows>
   );
 }
 

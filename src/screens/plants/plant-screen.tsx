@@ -8,9 +8,8 @@ import { Button, IconButton } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { Menu, type MenuItem } from '@/ui/menu';
 import { choose } from '@/ui/overlays';
-import { goBack, Screen } from '@/ui/screen';
+import { goBack, PageTitle, Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
-import { Text } from '@/ui/text';
 import { useEngine, useToday } from '../shared/engine-context';
 import { EntryLink } from '../shared/entry-link';
 import { addNote, Journal } from '../shared/journal/journal';
@@ -123,9 +122,7 @@ function PlantPage({ plant }: { plant: PlantDetail }) {
             <View style={{ flexDirection: 'row', alignItems: 'center', gap: 14 }}>
               <PlantTile plant={plant} size={plant.photo ? 112 : 64} />
               <View style={{ flex: 1 }}>
-                <Text variant="title" role="heading" aria-level={1}>
-                  {name}
-                </Text>
+                <PageTitle>{name}</PageTitle>
                 {location ? (
                   <SectionHeader title={location} onPress={() => router.push(`/beds/${bedId}`)} />
                 ) : null}

@@ -12,7 +12,7 @@ import {
 } from '@/core/garden/planting';
 import type { PlantValues } from '@/engine/plants/actions';
 import { formatDay } from '@/i18n/format';
-import { ToggleChips } from '@/ui/toggle-chips';
+import { ToggleChips } from '@/ui/chips';
 import { useSettings } from '../shared/engine-context';
 import { Field } from '../shared/fields';
 import { SpeciesField } from '../shared/species-field';

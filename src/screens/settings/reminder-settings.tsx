@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { isTime } from '@/core/days';
 import { channels } from '@/core/reminders/reminder';
 import type { Toggle } from '@/core/settings';
@@ -9,9 +10,11 @@ import type { Engine } from '@/engine/engine';
 import { saveSettings } from '@/engine/records';
 import { readSettings } from '@/store/settings';
 import { Button } from '@/ui/button';
-import { Card, Heading, Inline, Stack } from '@/ui/layout';
+import { Tile } from '@/ui/icon';
+import { Card, Heading, Labelled, Stack } from '@/ui/layout';
 import { MomentInput } from '@/ui/moment-input';
 import { toast } from '@/ui/overlays';
+import { Row, Rows } from '@/ui/row';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings } from '../shared/engine-context';
@@ -57,8 +60,7 @@ function ReminderTime() {
       .finally(() => setTyped((it) => (it?.time === time ? undefined : it)));
   }
   return (
-    <>
-      <Text variant="strong">{t`Daily reminder time`}</Text>
+    <Labelled label={t`Daily reminder time`}>
       <MomentInput
         required
         mode="time"
@@ -66,7 +68,7 @@ function ReminderTime() {
         value={typed?.over === reminderTime ? typed.time : reminderTime}
         onChange={change}
       />
-    </>
+    </Labelled>
   );
 }
 
@@ -76,36 +78,47 @@ export function ReminderSettings() {
   const { toggles } = useSettings();
   const { needsOpenApp, exactAlarms } = engine.device.notifications;
   return (
-    <Stack gap={8}>
+    <View>
       <Heading>{t`Reminders`}</Heading>
-      <PermissionBanner permission={usePermission()} />
-      {needsOpenApp && <Text variant="detail">{browserLimit()}</Text>}
-      <Card>
-        <Stack gap={0}>
-          {channels.map((toggle) => (
-            <SwitchRow
-              key={toggle}
-              label={channelNames()[toggle]}
-              value={toggles[toggle]}
-              onChange={(isOn) => setToggle(engine, toggle, isOn).catch(reportFailedSave)}
+      <Stack>
+        <PermissionBanner permission={usePermission()} />
+        {needsOpenApp && <Text variant="detail">{browserLimit()}</Text>}
+        <Card>
+          <Stack gap={0}>
+            {channels.map((toggle) => (
+              <SwitchRow
+                key={toggle}
+                label={channelNames()[toggle]}
+                value={toggles[toggle]}
+                onChange={(isOn) => setToggle(engine, toggle, isOn).catch(reportFailedSave)}
+              />
+            ))}
+          </Stack>
+          <ReminderTime />
+        </Card>
+        {exactAlarms && (
+          <>
+            <Text variant="detail">{t`Android can deliver reminders up to an hour late.`}</Text>
+            <Button
+              label={t`Allow exact times`}
+              onPress={() => run(() => allowExactAlarms(engine))}
             />
-          ))}
-        </Stack>
-      </Card>
-      <ReminderTime />
-      {exactAlarms && (
-        <>
-          <Text variant="detail">{t`Android can deliver reminders up to an hour late.`}</Text>
-          <Button
-            label={t`Allow exact times`}
-            onPress={() => run(() => allowExactAlarms(engine))}
+          </>
+        )}
+        <Rows>
+          <Row
+            leads
+            title={t`Scheduled reminders`}
+            leading={<Tile icon="calendar" tone="plum" />}
+            onPress={() => router.push('/reminders')}
           />
-        </>
-      )}
-      <Inline>
-        <Button label={t`Scheduled reminders`} onPress={() => router.push('/reminders')} />
-        <Button label={t`Send a test notification`} onPress={() => run(() => sendTest(engine))} />
-      </Inline>
-    </Stack>
+          <Row
+            title={t`Send a test notification`}
+            leading={<Tile icon="bell" tone="plum" />}
+            onPress={() => run(() => sendTest(engine))}
+          />
+        </Rows>
+      </Stack>
+    </View>
   );
 }

@@ -1,8 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { Tile } from '@/ui/icon';
-import { Heading, Stack } from '@/ui/layout';
-import { Row, RowPlace } from '@/ui/row';
+import { Row, Rows } from '@/ui/row';
 import { useEngine } from '../shared/engine-context';
 import { useLastBackup } from '../shared/last-backup';
 import { useJob } from '../shared/use-job';
@@ -13,20 +12,19 @@ export function YourData() {
   const start = (what: 'exportAll' | 'exportCalendar') =>
     run(t`Exporting`, async (job) => (await import('@/engine/export'))[what](engine, job));
   return (
-    <Stack gap={0}>
-      <Heading>{t`Your data`}</Heading>
-      <RowPlace value={{ first: true, last: false }}>
+    <>
+      <Rows title={t`Your data`}>
         <Row
           title={t`Backup and restore`}
           detail={useLastBackup()}
           leading={<Tile icon="backup" tone="leaf" />}
+          leads
           onPress={() => router.push('/backup')}
         />
-      </RowPlace>
-      <RowPlace value={{ first: false, last: false }}>
         <Row
           title={t`Import`}
           leading={<Tile icon="folder" tone="water" />}
+          leads
           onPress={() => router.push('/import')}
         />
         <Row
@@ -39,15 +37,14 @@ export function YourData() {
           leading={<Tile icon="calendar" tone="water" />}
           onPress={() => start('exportCalendar')}
         />
-      </RowPlace>
-      <RowPlace value={{ first: false, last: true }}>
         <Row
           title={t`Delete all data`}
           leading={<Tile icon="delete" tone="alarm" />}
+          leads
           onPress={() => router.push('/erase')}
         />
-      </RowPlace>
+      </Rows>
       {dialog}
-    </Stack>
+    </>
   );
 }

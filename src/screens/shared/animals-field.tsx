@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { describeAnimals } from '@/store/herd';
 import { listNamed } from '@/store/named';
-import { Button, Touchable } from '@/ui/button';
-import { useInputStyle, type InputProps } from '@/ui/input';
+import { Button } from '@/ui/button';
+import { type InputProps } from '@/ui/input';
 import { List } from '@/ui/list';
-import { Sheet } from '@/ui/overlays';
+import { PickerInput } from '@/ui/picker-input';
 import { Row } from '@/ui/row';
 import { SearchInput } from '@/ui/search-input';
-import { Text } from '@/ui/text';
 import { Field } from './fields';
 import { useLive, usePaged } from './use-live';
 
@@ -54,31 +53,21 @@ function Choices({ ids, onDone }: { ids: string[]; onDone: (ids: string[]) => vo
 }
 
 function AnimalsInput({ label, value, onChange }: InputProps<string[]>) {
-  const [open, setOpen] = useState(false);
   const ids = value ?? [];
   const only = useLive(describeAnimals, ids.length === 1 ? ids : []).data?.label;
-  const chosen = ids.length === 0 ? t`None` : (only ?? countAnimals(ids.length));
+  const chosen = ids.length === 0 ? null : (only ?? countAnimals(ids.length));
   return (
-    <>
-      <Touchable
-        aria-label={`${label}: ${chosen}`}
-        style={useInputStyle()}
-        onPress={() => setOpen(true)}
-      >
-        <Text>{chosen}</Text>
-      </Touchable>
-      {open && (
-        <Sheet label={t`Select animals`} onClose={() => setOpen(false)}>
-          <Choices
-            ids={ids}
-            onDone={(ticked) => {
-              setOpen(false);
-              onChange(ticked);
-            }}
-          />
-        </Sheet>
+    <PickerInput label={label} chosen={chosen}>
+      {(close) => (
+        <Choices
+          ids={ids}
+          onDone={(ticked) => {
+            close();
+            onChange(ticked);
+          }}
+        />
       )}
-    </>
+    </PickerInput>
   );
 }
 

@@ -5,9 +5,8 @@ import { useController } from 'react-hook-form';
 import { addDays } from '@/core/days';
 import { Chips, type ChipsProps } from '@/ui/chips';
 import { Input, NumberInput, type InputProps } from '@/ui/input';
-import { ErrorText, Stack } from '@/ui/layout';
+import { ErrorText, Labelled } from '@/ui/layout';
 import { MomentInput } from '@/ui/moment-input';
-import { Text } from '@/ui/text';
 import { useToday } from './engine-context';
 
 export interface Named {
@@ -23,11 +22,10 @@ export function Field<Value>({
 }: Named & { children: (input: InputProps<Value>) => ReactNode }) {
   const { field, fieldState } = useController({ name });
   return (
-    <Stack gap={6}>
-      <Text variant="strong">{label}</Text>
+    <Labelled label={label}>
       {children({ label, value: field.value as Value | null, onChange: field.onChange })}
       <ErrorText>{fieldState.error?.message}</ErrorText>
-    </Stack>
+    </Labelled>
   );
 }
 

@@ -91,6 +91,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
   return (
     <Screen
       title={title}
+      onSubmit={() => run(submit)}
       footer={
         <>
           <ErrorText>{failure}</ErrorText>
@@ -102,7 +103,14 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
         <FormProvider {...form}>{children}</FormProvider>
       </RefusedContext>
       {deletable && initial.id ? (
-        <Button tone="alarm" label={t`Delete`} onPress={() => run(remove)} />
+        <Button
+          quiet
+          testID="delete-record"
+          icon="delete"
+          tone="alarm"
+          label={t`Delete`}
+          onPress={() => run(remove)}
+        />
       ) : null}
     </Screen>
   );
@@ -114,6 +122,12 @@ export function MoreFields({ children }: { children: ReactNode }) {
   return use(RefusedContext) || open ? (
     children
   ) : (
-    <Button tone="neutral" label={t`More details`} onPress={() => setOpen(true)} />
+    <Button
+      quiet
+      aria-expanded={false}
+      icon="expand"
+      label={t`More details`}
+      onPress={() => setOpen(true)}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { formatNumber, joinFacts } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { NumberInput } from '@/ui/input';
-import { ErrorText, Heading, Inline, Stack } from '@/ui/layout';
+import { Card, Columns, ErrorText, Heading, Inline, Labelled, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings } from './engine-context';
 import { saveFailed, useAction } from './use-action';
@@ -56,37 +56,44 @@ export function LocationChoice() {
   }
 
   return (
-    <Stack gap={8}>
+    <Stack gap={0}>
       <Heading>{t`Location`}</Heading>
-      <Text variant="detail">{t`Optional, for the weather and the moon. It is sent with each request for a forecast, which is the app's only network traffic.`}</Text>
-      {location && (
-        <Inline>
-          <Text variant="strong">
-            {joinFacts(formatNumber(location.lat), formatNumber(location.lon))}
-          </Text>
-          <Button
-            tone="alarm"
-            label={t`Remove location`}
-            onPress={() => run(() => saveSettings(engine, { location: null }))}
-          />
-        </Inline>
-      )}
-      <Button label={t`Use my location`} onPress={() => run(locate)} />
-      <Text variant="strong">{t`Latitude`}</Text>
-      <NumberInput
-        inputMode="text"
-        label={t`Latitude`}
-        value={lat}
-        onChange={(it) => keepTyped(it, lon)}
-      />
-      <Text variant="strong">{t`Longitude`}</Text>
-      <NumberInput
-        inputMode="text"
-        label={t`Longitude`}
-        value={lon}
-        onChange={(it) => keepTyped(lat, it)}
-      />
-      <ErrorText>{error}</ErrorText>
+      <Card>
+        <Text variant="detail">{t`Optional, for the weather and the moon. It is sent with each request for a forecast, which is the app's only network traffic.`}</Text>
+        {location && (
+          <Inline>
+            <Text variant="strong">
+              {joinFacts(formatNumber(location.lat), formatNumber(location.lon))}
+            </Text>
+            <Button
+              quiet
+              tone="alarm"
+              label={t`Remove location`}
+              onPress={() => run(() => saveSettings(engine, { location: null }))}
+            />
+          </Inline>
+        )}
+        <Button icon="place" label={t`Use my location`} onPress={() => run(locate)} />
+        <Columns>
+          <Labelled label={t`Latitude`}>
+            <NumberInput
+              inputMode="text"
+              label={t`Latitude`}
+              value={lat}
+              onChange={(it) => keepTyped(it, lon)}
+            />
+          </Labelled>
+          <Labelled label={t`Longitude`}>
+            <NumberInput
+              inputMode="text"
+              label={t`Longitude`}
+              value={lon}
+              onChange={(it) => keepTyped(lat, it)}
+            />
+          </Labelled>
+        </Columns>
+        <ErrorText>{error}</ErrorText>
+      </Card>
     </Stack>
   );
 }

@@ -1,12 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { labelOf, listNamed, type NamedFilter } from '@/store/named';
-import { Touchable } from '@/ui/button';
-import { Input, useInputStyle, type InputProps } from '@/ui/input';
+import { type InputProps } from '@/ui/input';
 import { List } from '@/ui/list';
-import { Sheet } from '@/ui/overlays';
+import { PickerInput } from '@/ui/picker-input';
 import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
+import { SearchInput } from '@/ui/search-input';
 import { Field, type Named } from './fields';
 import { useLive, usePaged } from './use-live';
 
@@ -24,7 +23,7 @@ function Choices({
       empty={t`Nothing matches.`}
       header={
         <>
-          <Input label={t`Search`} placeholder={t`Search`} value={query} onChange={setQuery} />
+          <SearchInput label={t`Search`} value={query} onChange={setQuery} />
           <Row title={t`None`} onPress={() => onChoose(null)} />
         </>
       }
@@ -34,29 +33,19 @@ function Choices({
 }
 
 function Picker({ filter, label, value, onChange }: InputProps<string> & { filter: NamedFilter }) {
-  const [open, setOpen] = useState(false);
-  const chosen = useLive(labelOf, filter.kind, value ?? '').data ?? t`None`;
+  const chosen = useLive(labelOf, filter.kind, value ?? '').data;
   return (
-    <>
-      <Touchable
-        aria-label={`${label}: ${chosen}`}
-        style={useInputStyle()}
-        onPress={() => setOpen(true)}
-      >
-        <Text>{chosen}</Text>
-      </Touchable>
-      {open && (
-        <Sheet onClose={() => setOpen(false)}>
-          <Choices
-            filter={filter}
-            onChoose={(id) => {
-              setOpen(false);
-              onChange(id);
-            }}
-          />
-        </Sheet>
+    <PickerInput label={label} chosen={chosen}>
+      {(close) => (
+        <Choices
+          filter={filter}
+          onChoose={(id) => {
+            close();
+            onChange(id);
+          }}
+        />
       )}
-    </>
+    </PickerInput>
   );
 }
 

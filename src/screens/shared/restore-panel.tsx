@@ -12,9 +12,9 @@ import { listSafetyCopies, type SafetyCopy } from '@/engine/safety-copies';
 import { formatDay, formatNumber, formatTime, joinFacts } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Tile } from '@/ui/icon';
-import { Card, ErrorText, Heading, Stack } from '@/ui/layout';
+import { Card, ErrorText, Stack } from '@/ui/layout';
 import { toast } from '@/ui/overlays';
-import { Row, RowPlace } from '@/ui/row';
+import { Row, Rows } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useJob } from './use-job';
 
@@ -63,20 +63,20 @@ function SafetyCopies({ device, farm, onChoose }: SafetyCopiesProps) {
   if (copies.length === 0) return null;
   return (
     <Stack gap={0}>
-      <Heading>{t`Safety copies`}</Heading>
-      {copies.map(({ name, cause, madeAt }, index) => {
-        const { day, time } = device.clock.local(madeAt);
-        return (
-          <RowPlace key={name} value={{ first: index === 0, last: index === copies.length - 1 }}>
+      <Rows title={t`Safety copies`}>
+        {copies.map(({ name, cause, madeAt }) => {
+          const { day, time } = device.clock.local(madeAt);
+          return (
             <Row
+              key={name}
               title={cause === 'restore' ? t`Before a restore` : t`Before an update`}
               detail={joinFacts(formatDay(day), formatTime(time))}
               leading={<Tile icon="restore" tone="neutral" />}
               onPress={() => onChoose(name)}
             />
-          </RowPlace>
-        );
-      })}
+          );
+        })}
+      </Rows>
       <Text variant="detail">{t`The app takes these by itself. They stay on this device, so they are no backup.`}</Text>
     </Stack>
   );

@@ -2,14 +2,12 @@ import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 import type { PlantEntry } from '@/core/encyclopedia/entries';
 import { searchEntries } from '@/core/encyclopedia/search';
-import { Touchable } from '@/ui/button';
 import { Tile } from '@/ui/icon';
-import { useInputStyle, type InputProps } from '@/ui/input';
+import { type InputProps } from '@/ui/input';
 import { List } from '@/ui/list';
-import { Sheet } from '@/ui/overlays';
+import { PickerInput } from '@/ui/picker-input';
 import { Row } from '@/ui/row';
 import { SearchInput } from '@/ui/search-input';
-import { Text } from '@/ui/text';
 import { Field } from './fields';
 import { plantLook } from './plant-look';
 import { useEncyclopedia } from './use-encyclopedia';
@@ -51,30 +49,20 @@ function Picker({
   onChange,
   onChoose,
 }: InputProps<string> & { onChoose?: OnChoose }) {
-  const [open, setOpen] = useState(false);
   const { data } = useEncyclopedia(Boolean(value));
-  const chosen = value ? (data?.plants.get(value)?.name ?? (data ? value : '…')) : t`None`;
+  const chosen = value ? (data?.plants.get(value)?.name ?? (data ? value : '…')) : null;
   return (
-    <>
-      <Touchable
-        aria-label={`${label}: ${chosen}`}
-        style={useInputStyle()}
-        onPress={() => setOpen(true)}
-      >
-        <Text>{chosen}</Text>
-      </Touchable>
-      {open && (
-        <Sheet onClose={() => setOpen(false)}>
-          <Choices
-            onChoose={(entry) => {
-              setOpen(false);
-              onChange(entry?.id ?? null);
-              onChoose?.(entry);
-            }}
-          />
-        </Sheet>
+    <PickerInput label={label} chosen={chosen}>
+      {(close) => (
+        <Choices
+          onChoose={(entry) => {
+            close();
+            onChange(entry?.id ?? null);
+            onChoose?.(entry);
+          }}
+        />
       )}
-    </>
+    </PickerInput>
   );
 }
 

@@ -5,9 +5,8 @@ import type { CustomTask } from '@/core/records/custom-task';
 import { formatDue, joinFacts } from '@/i18n/format';
 import { listCustomTasks, type TaskSubject } from '@/store/tasks/custom-queries';
 import { Tile } from '@/ui/icon';
-import { Stack } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
-import { Row, RowPlace } from '@/ui/row';
+import { Row, Rows } from '@/ui/row';
 import { useToday } from './engine-context';
 import { useLive } from './use-live';
 
@@ -36,19 +35,18 @@ export function SubjectTasks(subject: TaskSubject) {
   const { data, error, retry } = useLive(listCustomTasks, { done: false, subject });
   if (error) return <LoadFailure retry={retry} />;
   return data?.length ? (
-    <Stack gap={0}>
-      {data.map((task, index) => (
-        <RowPlace key={task.id} value={{ first: index === 0, last: index === data.length - 1 }}>
-          <Row
-            title={task.title}
-            detail={joinFacts(formatDue(task.dueOn, today), repeatText(task))}
-            detailTone={task.dueOn < today ? 'alarm' : undefined}
-            leading={<Tile icon={task.repeatEvery ? 'repeat' : 'task'} tone="neutral" />}
-            onPress={() => router.push(`/tasks/${task.id}`)}
-          />
-        </RowPlace>
+    <Rows>
+      {data.map((task) => (
+        <Row
+          key={task.id}
+          title={task.title}
+          detail={joinFacts(formatDue(task.dueOn, today), repeatText(task))}
+          detailTone={task.dueOn < today ? 'alarm' : undefined}
+          leading={<Tile icon={task.repeatEvery ? 'repeat' : 'task'} tone="neutral" />}
+          onPress={() => router.push(`/tasks/${task.id}`)}
+        />
       ))}
-    </Stack>
+    </Rows>
   ) : null;
 }
 

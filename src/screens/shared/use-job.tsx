@@ -1,13 +1,12 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { isDiskFull } from '@/core/failures';
 import { Refusal } from '@/core/refusal';
 import { Cancelled, startJob, type Job } from '@/engine/job';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
-import { ErrorText, Stack } from '@/ui/layout';
+import { ErrorText } from '@/ui/layout';
 import { Progress } from '@/ui/progress';
 import { Text } from '@/ui/text';
 import { diskFull } from './use-action';
@@ -65,18 +64,14 @@ export function useJob(): JobRunner {
   const close = () => (running.current ? shown?.cancellable && cancel() : show(null));
   const dialog = shown && (
     <Dialog label={shown.title} onClose={close}>
-      <View style={{ padding: 8 }}>
-        <Stack>
-          <Text variant="heading">{shown.title}</Text>
-          {shown.failure ? (
-            <ErrorText>{shown.failure}</ErrorText>
-          ) : (
-            <Progress percent={percent} label={shown.title} />
-          )}
-        </Stack>
-      </View>
+      <Text variant="heading">{shown.title}</Text>
+      {shown.failure ? (
+        <ErrorText>{shown.failure}</ErrorText>
+      ) : (
+        <Progress percent={percent} label={shown.title} />
+      )}
       {(shown.failure || shown.cancellable) && (
-        <Button tone="neutral" label={shown.failure ? t`Close` : t`Cancel`} onPress={close} />
+        <Button quiet tone="neutral" label={shown.failure ? t`Close` : t`Cancel`} onPress={close} />
       )}
     </Dialog>
   );

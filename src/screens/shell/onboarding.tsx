@@ -12,6 +12,7 @@ import { useEngine } from '../shared/engine-context';
 import { LanguageChoice } from '../shared/language-choice';
 import { LocationChoice, UnitsChoice } from '../shared/preferences';
 import { useAction } from '../shared/use-action';
+import { Landscape } from './landscape';
 
 const FirstRestore = lazy(async () => ({ default: (await import('./recovery')).FirstRestore }));
 
@@ -44,11 +45,12 @@ export function Onboarding() {
         footer={
           <>
             <Button primary label={t`Allow notifications`} onPress={() => run(allow)} />
-            <Button testID="onboarding-next" label={t`Not now`} onPress={() => run(finish)} />
+            <Button quiet testID="onboarding-next" label={t`Not now`} onPress={() => run(finish)} />
           </>
         }
       >
-        <Text>{t`May the app send you notifications? Your tasks show on Today either way.`}</Text>
+        <Landscape atNight />
+        <Text variant="prose">{t`May the app send you notifications? Your tasks show on Today either way.`}</Text>
       </Screen>
     );
   }
@@ -65,16 +67,12 @@ export function Onboarding() {
         />
       }
     >
-      <Text>{t`Your records stay on this device. No account is needed.`}</Text>
-      <Button
-        tone="neutral"
-        icon="restore"
-        label={t`Restore a backup`}
-        onPress={() => setRestoring(true)}
-      />
+      <Landscape />
+      <Text variant="prose">{t`Your records stay on this device. No account is needed.`}</Text>
       <LanguageChoice />
       <UnitsChoice value={units} onChange={setUnits} />
       <LocationChoice />
+      <Button quiet icon="restore" label={t`Restore a backup`} onPress={() => setRestoring(true)} />
     </Screen>
   );
 }

@@ -46,8 +46,9 @@ export function TabBar({
                 <Icon name={icon} color={color} />
               </View>
               <Text
-                maxFontSizeMultiplier={1.2}
-                style={{ color, fontSize: rail ? 16 : 12, fontWeight: chosen ? '700' : '400' }}
+                variant={rail ? 'body' : 'small'}
+                maxFontSizeMultiplier={rail ? undefined : 1.1}
+                style={{ color, fontWeight: chosen ? '700' : '400' }}
               >
                 {title}
               </Text>
@@ -64,5 +65,5 @@ const styles = StyleSheet.create({
   rail: { borderEndWidth: 1, minWidth: 200, paddingHorizontal: 12 },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, minHeight: TARGET },
   railTab: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TARGET },
-  pill: { paddingHorizontal: 16, paddingVertical: 3, borderRadius: 15 },
+  pill: { paddingHorizontal: 14, paddingVertical: 3, borderRadius: 15 },
 });

@@ -36,6 +36,7 @@ export function SeasonForm({ onSaved }: { onSaved?: () => void }) {
   return (
     <Screen
       title={t`Your growing season`}
+      onSubmit={() => run(submit)}
       footer={<Button primary label={t`Save`} onPress={() => run(submit)} />}
     >
       <Text>{t`The sowing calendar counts from these dates. A rough guess will do, and the year does not matter.`}</Text>

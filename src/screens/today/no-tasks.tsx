@@ -32,14 +32,10 @@ export function NoTasks() {
       </Inline>
       {isNew && (
         <Inline>
-          <Button
-            tone="neutral"
-            label={t`Bring in a spreadsheet`}
-            onPress={() => router.push('/import')}
-          />
+          <Button quiet label={t`Bring in a spreadsheet`} onPress={() => router.push('/import')} />
           <Button
             testID="open-sample"
-            tone="neutral"
+            quiet
             label={t`See a sample farm`}
             onPress={() => run(openSample)}
           />

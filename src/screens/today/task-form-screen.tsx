@@ -8,13 +8,12 @@ import { saveCustomTask } from '@/engine/tasks/custom';
 import { formatDay } from '@/i18n/format';
 import { listBeds } from '@/store/beds';
 import { Button } from '@/ui/button';
-import { Chips } from '@/ui/chips';
+import { Chips, ToggleChips } from '@/ui/chips';
 import { NumberInput } from '@/ui/input';
 import { Stack } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
-import { ToggleChips } from '@/ui/toggle-chips';
 import { useToday } from '../shared/engine-context';
 import {
   ChoiceField,

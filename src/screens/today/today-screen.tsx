@@ -68,7 +68,7 @@ export function TodayScreen() {
         empty={t`Nothing is coming up.`}
         footer={
           <Button
-            tone="neutral"
+            quiet
             label={t`Look further ahead`}
             onPress={() => setDaysAhead(Math.min(daysAhead * 3, 3650))}
           />

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { Linking, View } from 'react-native';
 import { MOST_NAMED } from '@/store/outdoor-plants';
 import { Button } from '@/ui/button';
-import { Heading, Stack } from '@/ui/layout';
-import { Row, RowPlace } from '@/ui/row';
+import { Stack } from '@/ui/layout';
+import { Row, Rows } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useSettings } from '../../shared/engine-context';
@@ -20,16 +20,16 @@ function PlantsAtRisk({ plants }: { plants: Weather['alerts'][number]['tender'] 
   if (plants.length === 0) return null;
   return (
     <View>
-      <Heading>{t`Tender plants outside`}</Heading>
-      {plants.map(({ id, name, place }, index) => (
-        <RowPlace key={id} value={{ first: index === 0, last: index === plants.length - 1 }}>
+      <Rows title={t`Tender plants outside`}>
+        {plants.map(({ id, name, place }) => (
           <Row
+            key={id}
             title={name}
             detail={place ?? undefined}
             onPress={() => router.push(`/plants/${id}`)}
           />
-        </RowPlace>
-      ))}
+        ))}
+      </Rows>
       {plants.length === MOST_NAMED && <Text variant="detail">{t`There may be more.`}</Text>}
     </View>
   );

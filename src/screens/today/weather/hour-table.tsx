@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ForecastHour } from '@/core/weather/forecast';
 import { startOf } from '@/core/weather/outlook';
 import { formatDay, formatTime, joinFacts } from '@/i18n/format';
 import { formatRain, formatTemperature, formatWind } from '@/i18n/weather-units';
 import { Card, Heading } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-size';
 import { useEngine, useSettings } from '../../shared/engine-context';
 import { SkyIcon, skyText } from './sky-icon';
 
@@ -13,7 +14,7 @@ export function HourTable({ hours }: { hours: ForecastHour[] }) {
   const { clock } = useEngine().device;
   const { units } = useSettings();
   // Equal cells keep the columns straight, and wrap when the text is large.
-  const cell = { flexGrow: 1, flexBasis: 54 * useWindowDimensions().fontScale };
+  const cell = { flexGrow: 1, flexBasis: 54 * useTextScale() };
   const rows = hours.map((hour) => {
     const { day, time } = clock.local(startOf(hour));
     return {

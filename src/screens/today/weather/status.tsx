@@ -29,7 +29,7 @@ export function Provenance({ forecast }: { forecast: CachedForecast }) {
   const updatedAt = Math.floor(forecast.updatedAt / MINUTE_MS) * MINUTE_MS;
   const isSuspect = forecast.isSample || isStale(forecast, now);
   return (
-    <Text variant="detail" tone={isSuspect ? 'alarm' : undefined} style={{ fontSize: 12 }}>
+    <Text variant="small" tone={isSuspect ? 'alarm' : undefined}>
       {forecast.isSample
         ? t`Sample forecast, not real weather`
         : joinFacts(ageText(now - updatedAt), t`Based on data from MET Norway`)}
