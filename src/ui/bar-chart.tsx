@@ -50,10 +50,7 @@ export function BarChart({ bars, tone = 'water' }: { bars: Bar[]; tone?: Tone })
               <View
                 style={[
                   shape(bar.value),
-                  {
-                    backgroundColor: theme[tone].ink,
-                    opacity: index === bars.length - 1 ? 1 : 0.68,
-                  },
+                  { backgroundColor: theme[tone][index === bars.length - 1 ? 'ink' : 'fill'] },
                 ]}
               />
             </View>

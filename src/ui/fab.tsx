@@ -18,7 +18,7 @@ export function Fab({ label, onPress }: FabProps) {
   return (
     <Touchable onPress={onPress} style={[styles.fab, { backgroundColor: leaf.ink }]}>
       <Icon name="add" color={card} />
-      <Text variant="strong" style={{ color: card }}>
+      <Text variant="strong" maxFontSizeMultiplier={1.5} style={{ color: card }}>
         {label}
       </Text>
     </Touchable>

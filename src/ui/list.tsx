@@ -3,10 +3,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
+import { Empty } from './empty';
 import { FAB_ROOM } from './fab';
+import type { IconName } from './icon-paths';
 import { Card, ErrorText, Heading } from './layout';
 import { RowPlace } from './row';
-import { Text } from './text';
 
 export const LoadFailure = ({ retry }: { retry: () => void }) => (
   <Card>
@@ -31,6 +32,7 @@ interface ListProps<Item> {
   footer?: ReactElement;
   /** What to do next when there are no rows. */
   empty: string;
+  emptyIcon?: IconName;
   /** The index of a row that is kept in view. */
   follow?: number;
 }
@@ -43,6 +45,7 @@ export function List<Item extends { id: string }>({
   header,
   footer,
   empty,
+  emptyIcon,
   follow,
 }: ListProps<Item>) {
   const { data, error, retry, loadMore } = source;
@@ -68,9 +71,7 @@ export function List<Item extends { id: string }>({
           {error && <LoadFailure retry={retry} />}
         </View>
       }
-      ListEmptyComponent={
-        data && !error ? <Text style={{ textAlign: 'center', padding: 24 }}>{empty}</Text> : null
-      }
+      ListEmptyComponent={data && !error ? <Empty icon={emptyIcon}>{empty}</Empty> : null}
       ListFooterComponent={footer}
       renderItem={({ item, index }) => {
         const startsRun = (other?: Item) => !other || section?.(other) !== section?.(item);

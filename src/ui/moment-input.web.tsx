@@ -13,7 +13,8 @@ export function MomentInput({
     ...useInputStyle(),
     borderStyle: 'solid',
     boxSizing: 'border-box',
-    fontFamily: 'system-ui',
+    fontFamily:
+      '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
     width: '100%',
     minWidth: 0,
     paddingBlock: 8,

@@ -62,6 +62,8 @@ interface RowProps {
   current?: boolean;
   /** An arrow says that the row leads to another screen. */
   leads?: boolean;
+  /** A figure at the row's end, read out with it. */
+  value?: string;
 }
 
 export function Row({
@@ -76,6 +78,7 @@ export function Row({
   below,
   current,
   leads,
+  value,
 }: RowProps) {
   const { card, line, leaf, muted } = useTheme();
   const { first, last } = use(RowPlace);
@@ -108,6 +111,11 @@ export function Row({
           ) : null}
           {below ? <View style={{ alignItems: 'flex-start', paddingTop: 4 }}>{below}</View> : null}
         </View>
+        {value ? (
+          <Text variant="strong" align="end" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
         {leads && <Icon name="next" color={muted} />}
       </Main>
       {children ? <View style={styles.end}>{children}</View> : null}
@@ -123,10 +131,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: RADIUS,
-    marginBottom: 6,
   },
   joinedAbove: { borderTopWidth: 0, borderTopStartRadius: 0, borderTopEndRadius: 0 },
-  joinedBelow: { marginBottom: 0, borderBottomStartRadius: 0, borderBottomEndRadius: 0 },
+  joinedBelow: { borderBottomStartRadius: 0, borderBottomEndRadius: 0 },
+  value: { flexShrink: 0, maxWidth: '50%' },
   badge: { fontWeight: '600' },
   end: {
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Touchable } from './button';
+import { Row } from './row';
 import { Text } from './text';
 import { RADIUS, useTheme } from './theme';
 
@@ -11,7 +12,7 @@ interface StatProps {
 }
 
 /** One figure on a card. Several share a line inside `Stats`. */
-export function Stat({ label, value, detail, onPress }: StatProps) {
+function Stat({ label, value, detail, onPress }: StatProps) {
   const { card, line } = useTheme();
   const Box = onPress ? Touchable : View;
   return (
@@ -36,9 +37,25 @@ export function Stat({ label, value, detail, onPress }: StatProps) {
   );
 }
 
-export const Stats = ({ stats }: { stats: (StatProps | false | null | undefined)[] }) =>
-  stats.some(Boolean) ? (
+export function Stats({ stats }: { stats: (StatProps | false | null | undefined)[] }) {
+  const shown = stats.filter((it) => !!it);
+  const [first] = shown;
+  if (!first) return null;
+  if (shown.length === 1)
+    return (
+      <Row
+        title={first.label}
+        detail={first.detail ?? undefined}
+        onPress={first.onPress}
+        value={first.value}
+        leads={Boolean(first.onPress)}
+      />
+    );
+  return (
     <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 8 }}>
-      {stats.map((it) => it && <Stat key={it.label} {...it} />)}
+      {shown.map((it) => (
+        <Stat key={it.label} {...it} />
+      ))}
     </View>
-  ) : null;
+  );
+}

@@ -30,11 +30,13 @@ const variants = StyleSheet.create({
   tiny: { fontSize: textSize(sizes.tiny), fontWeight: '600' },
 });
 
+const shrinks = { flexShrink: 1, minWidth: 0 };
+
 // React Native swaps left and right in a right-to-left layout; a browser does not.
 const aligned = StyleSheet.create({
-  start: { flexShrink: 1, textAlign: Platform.OS === 'web' ? undefined : 'left' },
-  center: { flexShrink: 1, textAlign: 'center' },
-  end: { flexShrink: 1, textAlign: Platform.OS === 'web' ? ('end' as 'right') : 'right' },
+  start: { ...shrinks, textAlign: Platform.OS === 'web' ? undefined : 'left' },
+  center: { ...shrinks, textAlign: 'center' },
+  end: { ...shrinks, textAlign: Platform.OS === 'web' ? ('end' as 'right') : 'right' },
 });
 
 interface Look {

@@ -1,6 +1,7 @@
 import { useColorScheme } from 'react-native';
 
-const tone = (ink: string, tint: string) => ({ ink, tint });
+/** `fill` is for the bars of charts. */
+const tone = (ink: string, tint: string, fill = ink) => ({ ink, tint, fill });
 
 const light = {
   paper: '#F7F4EB',
@@ -12,11 +13,11 @@ const light = {
   edge: '#C9C5B3',
   /** The chosen part of a bar. */
   raised: '#FFFFFF',
-  leaf: tone('#2B6436', '#E1EEDD'),
-  water: tone('#1C5F8C', '#DDECF6'),
-  harvest: tone('#85550A', '#FBEBC8'),
+  leaf: tone('#2B6436', '#E1EEDD', '#619E6D'),
+  water: tone('#1C5F8C', '#DDECF6', '#5897C2'),
+  harvest: tone('#85550A', '#FBEBC8', '#C4881F'),
   alarm: tone('#A5321F', '#FBE3DD'),
-  plum: tone('#65448C', '#ECE4F5'),
+  plum: tone('#65448C', '#ECE4F5', '#9F82C4'),
   neutral: tone('#565E53', '#EBE8DC'),
 };
 
@@ -28,11 +29,11 @@ const dark: typeof light = {
   line: '#343C31',
   edge: '#505A4C',
   raised: '#46513F',
-  leaf: tone('#97D3A0', '#213A26'),
-  water: tone('#93C9EE', '#1A3446'),
-  harvest: tone('#F0C674', '#3F3012'),
+  leaf: tone('#97D3A0', '#213A26', '#5C9667'),
+  water: tone('#93C9EE', '#1A3446', '#558DB5'),
+  harvest: tone('#F0C674', '#3F3012', '#B58C3C'),
   alarm: tone('#F5A695', '#48211A'),
-  plum: tone('#CBB2EB', '#342648'),
+  plum: tone('#CBB2EB', '#342648', '#9278B5'),
   neutral: tone('#BCC4B7', '#2A3127'),
 };
 

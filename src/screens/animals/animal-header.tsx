@@ -1,14 +1,13 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
 import { ageOn } from '@/core/animals/age';
 import { speciesLabels } from '@/core/animals/species';
 import { animalLabel, hasLeft, sexLabels, statusLabels, type Animal } from '@/core/records/animal';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { getRecord } from '@/store/records';
 import { Inline } from '@/ui/layout';
+import { PageHeader } from '@/ui/page-header';
 import { Badge } from '@/ui/row';
-import { PageTitle } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { animalPicture } from '../shared/animal-picture';
 import { useToday } from '../shared/engine-context';
@@ -23,28 +22,29 @@ export function AnimalHeader({ animal }: { animal: Animal }) {
   const bornOn = birthDate?.includes('-') ? birthDate : null;
   const born = bornOn ? formatDay(bornOn) : birthDate;
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'center', gap: 12 }}>
-      <PhotoTile photo={animal.photo} icon={animalPicture(species)} tone="harvest" size={76} />
-      <View style={{ flex: 1, gap: 2 }}>
-        <PageTitle>{animalLabel(animal)}</PageTitle>
-        <Text variant="detail">
-          {joinFacts(
-            i18n._(speciesLabels[species]),
-            animal.breed,
-            sex !== 'unknown' && i18n._(sexLabels[sex]),
-            bornOn && !hasLeft(status) && i18n._(ageOn(bornOn, today)),
-            animal.name && tag && t`Tag ${tag}`,
-          )}
-        </Text>
-        <Inline>
-          <Badge
-            label={joinFacts(i18n._(statusLabels[status]), leftOn && formatDay(leftOn))}
-            tone={statusTones[status]}
-          />
-          {group && <Badge label={group.name} tone="neutral" />}
-          {born ? <Text variant="detail">{t`Born ${born}`}</Text> : null}
-        </Inline>
-      </View>
-    </View>
+    <PageHeader
+      picture={
+        <PhotoTile photo={animal.photo} icon={animalPicture(species)} tone="harvest" size={76} />
+      }
+      title={animalLabel(animal)}
+    >
+      <Text variant="detail">
+        {joinFacts(
+          i18n._(speciesLabels[species]),
+          animal.breed,
+          sex !== 'unknown' && i18n._(sexLabels[sex]),
+          bornOn && !hasLeft(status) && i18n._(ageOn(bornOn, today)),
+          animal.name && tag && t`Tag ${tag}`,
+        )}
+      </Text>
+      <Inline>
+        <Badge
+          label={joinFacts(i18n._(statusLabels[status]), leftOn && formatDay(leftOn))}
+          tone={statusTones[status]}
+        />
+        {group && <Badge label={group.name} tone="neutral" />}
+        {born ? <Text variant="detail">{t`Born ${born}`}</Text> : null}
+      </Inline>
+    </PageHeader>
   );
 }

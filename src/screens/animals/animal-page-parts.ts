@@ -16,10 +16,22 @@ import { HealthTab } from './health-tab';
 export const banners: ComponentType<{ animal: Animal }>[] = [WithdrawalBanner, AnimalTasks];
 
 export const tabs = {
-  health: { label: msg`Health`, Tab: HealthTab },
-  feeding: { label: msg`Feeding`, Tab: FeedingTab },
-  vet: { label: msg`Vet`, Tab: VetTab },
-  family: { label: msg`Family`, Tab: FamilyTab },
+  health: {
+    label: msg`Health`,
+    Tab: HealthTab,
+    add: { label: msg`Add health event`, path: '/health/new' },
+  },
+  feeding: {
+    label: msg`Feeding`,
+    Tab: FeedingTab,
+    add: { label: msg`Add feeding schedule`, path: '/feedings/new' },
+  },
+  vet: {
+    label: msg`Vet`,
+    Tab: VetTab,
+    add: { label: msg`Add appointment`, path: '/vet-visits/new' },
+  },
+  family: { label: msg`Family`, Tab: FamilyTab, add: undefined },
 };
 
 export interface PageAction {

@@ -74,12 +74,18 @@ function AnimalMenu({ animal }: { animal: Animal }) {
 function AnimalPage({ animal }: { animal: Animal }) {
   const { tab: asked } = useLocalSearchParams<{ tab?: keyof typeof tabs }>();
   const tab = asked && Object.hasOwn(tabs, asked) ? asked : 'health';
-  const { Tab } = tabs[tab];
+  const { Tab, add } = tabs[tab];
   const edit = () => router.push(`/animals/${animal.id}/edit`);
   return (
     <Screen
       list
       title=""
+      add={
+        add && {
+          label: i18n._(add.label),
+          onPress: () => router.push(`${add.path}?animalId=${animal.id}`),
+        }
+      }
       action={
         <>
           <IconButton icon="edit" label={t`Edit`} onPress={edit} />

@@ -158,6 +158,7 @@ export function AnimalsScreen() {
             onLongPress={() => toggle(it.id)}
           />
         )}
+        emptyIcon="animal"
         empty={
           !hasAny
             ? t`No animals yet. Add your first one below.`

@@ -4,10 +4,11 @@ import { joinTimes, splitTimes } from '@/core/records/feeding';
 import { displayUnits, unitLabels } from '@/core/units';
 import { Button } from '@/ui/button';
 import type { InputProps } from '@/ui/input';
+import { Columns } from '@/ui/layout';
 import { MomentInput } from '@/ui/moment-input';
 import { AnimalsForm, WithAnimals } from '../shared/animals-form';
 import { useSettings } from '../shared/engine-context';
-import { Field, NumberField, TextField, YesNoField } from '../shared/fields';
+import { Field, NumberField, SwitchField, TextField } from '../shared/fields';
 
 function TimesInput({ value, onChange }: InputProps<string>) {
   const times = splitTimes(value ?? '');
@@ -46,12 +47,14 @@ export function FeedingFormScreen() {
           prepare={async (values) => ({ ...values, times: joinTimes(splitTimes(values.times)) })}
         >
           <TextField name="feed" label={t`Feed`} />
-          <NumberField name="amount" label={t`Amount`} />
-          <TextField name="unit" label={t`Unit`} />
+          <Columns>
+            <NumberField name="amount" label={t`Amount`} />
+            <TextField name="unit" label={t`Unit`} />
+          </Columns>
           <Field<string> name="times" label={t`Times of day`}>
             {(input) => <TimesInput {...input} />}
           </Field>
-          <YesNoField name="active" label={t`Active`} />
+          <SwitchField name="active" label={t`Active`} />
         </AnimalsForm>
       )}
     </WithAnimals>

@@ -3,12 +3,12 @@ import { listEventsOf } from '@/store/medicine/events';
 import { List } from '@/ui/list';
 import { HealthRow } from '../shared/health-row';
 import { usePaged } from '../shared/use-live';
-import { withAdd, type TabProps } from './tab-props';
+import type { TabProps } from './tab-props';
 
 export const HealthTab = ({ id, header }: TabProps) => (
   <List
     source={usePaged(listEventsOf, id)}
-    header={withAdd(header, t`Add health event`, `/health/new?animalId=${id}`)}
+    header={header}
     empty={t`Log vaccinations, treatments and notes here.`}
     row={(event) => <HealthRow event={event} />}
   />

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { AnimalsForm, WithAnimals } from '../shared/animals-form';
 import { useToday } from '../shared/engine-context';
-import { DateField, TextField, TimeField, YesNoField } from '../shared/fields';
+import { DateField, SwitchField, TextField, TimeField } from '../shared/fields';
 
 export function VetFormScreen() {
   const date = useToday();
@@ -17,7 +17,7 @@ export function VetFormScreen() {
           <TextField name="reason" label={t`Reason`} />
           <DateField ahead name="date" label={t`Date`} />
           <TimeField name="time" label={t`Time`} />
-          <YesNoField name="done" label={t`Done`} />
+          <SwitchField name="done" label={t`Done`} />
         </AnimalsForm>
       )}
     </WithAnimals>

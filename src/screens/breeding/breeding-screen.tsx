@@ -31,6 +31,7 @@ function FarmBreeding() {
       <List
         source={usePaged(listExpected, { today })}
         section={(it) => formatDay(it.dueOn, 'monthYear')}
+        emptyIcon="breeding"
         empty={t`Record a mating or eggs set, and the due date shows here.`}
         row={(it) => (
           <Row
@@ -60,6 +61,7 @@ function DamBreeding({ animalId }: { animalId: string }) {
     <Screen list title={t`Breeding`} overline={name}>
       <List
         source={usePaged(listBreeding, animalId)}
+        emptyIcon="breeding"
         empty={t`Record a mating or eggs set, and the due date shows here.`}
         header={
           <>

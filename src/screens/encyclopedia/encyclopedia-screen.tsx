@@ -109,6 +109,7 @@ export function EncyclopediaScreen() {
         source={{ data: rows, error, retry }}
         header={header}
         section={isSearch ? undefined : shelfName}
+        emptyIcon="search"
         empty={t`Nothing matches. Try another name, in English or Latin too.`}
         row={(found) => <EntryRow found={found} />}
       />

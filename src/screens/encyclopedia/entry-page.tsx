@@ -9,6 +9,7 @@ import { Icon, Tile, type Picture } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
 import { Card, Stack } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
+import { PageHeader } from '@/ui/page-header';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { TARGET, useTheme, type Tone } from '@/ui/theme';
@@ -56,7 +57,7 @@ export function EntryPage({
   const names = joinFacts(...synonyms);
   return (
     <Screen
-      title={t`Encyclopedia`}
+      title=""
       footer={
         <Button
           primary
@@ -66,17 +67,11 @@ export function EntryPage({
         />
       }
     >
-      <View style={{ flexDirection: 'row', alignItems: 'center', gap: 14 }}>
-        <Tile {...look} size={68} />
-        <View style={{ flex: 1 }}>
-          <Text role="heading" variant="title">
-            {name}
-          </Text>
-          <Text variant="detail" style={{ fontStyle: 'italic' }}>
-            {joinFacts(latin, family)}
-          </Text>
-        </View>
-      </View>
+      <PageHeader picture={<Tile {...look} size={68} />} title={name}>
+        <Text variant="detail" style={{ fontStyle: 'italic' }}>
+          {joinFacts(latin, family)}
+        </Text>
+      </PageHeader>
       {names ? <Text variant="detail">{t`Other names: ${names}`}</Text> : null}
       {children}
       <Text variant="detail">{t`The text and its translations are model-written, and may hold mistakes.`}</Text>
@@ -109,7 +104,7 @@ export function Section({
     <View style={{ gap: 6, paddingTop: 6 }}>
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: 8 }}>
         <Icon name={icon} color={leaf.ink} size={20} />
-        <Text role="heading" variant="heading">
+        <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
       </View>

@@ -101,7 +101,7 @@ export function ImportPreview({ file, onDone, onClose }: ImportPreviewProps) {
   );
   const footer = (
     <Inline>
-      <Button tone="neutral" label={t`Cancel`} onPress={onClose} />
+      <Button quiet tone="neutral" label={t`Cancel`} onPress={onClose} />
       {isReady && (
         <Button primary label={t({ message: 'Import', context: 'button' })} onPress={start} />
       )}

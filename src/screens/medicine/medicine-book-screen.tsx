@@ -21,6 +21,7 @@ export const MedicineBookScreen = () => (
     <List
       source={usePaged(listMedicines, null)}
       section={(it) => formatDay(it.date, 'monthYear')}
+      emptyIcon="medicine"
       empty={t`Every treatment and vaccination that you record shows here.`}
       row={(it) => (
         <HealthRow

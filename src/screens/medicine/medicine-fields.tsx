@@ -7,7 +7,7 @@ import { TWICE_A_DAY } from '@/core/records/health-event';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { NumberInput, type InputProps } from '@/ui/input';
-import { Card } from '@/ui/layout';
+import { Card, Labelled } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ChoiceField, Field, NumberField, optionsOf, TextField } from '../shared/fields';
 import { MoreFields } from '../shared/form';
@@ -44,7 +44,7 @@ function MilkPeriod() {
               </Text>
             ) : null}
             <Button
-              tone="neutral"
+              quiet
               label={inHours ? t`Enter in days` : t`Enter in hours`}
               onPress={() => setInHours(!inHours)}
             />
@@ -74,10 +74,9 @@ function IntervalInput({ label, value, onChange }: InputProps<number>) {
         }}
       />
       {isOther && (
-        <>
-          <Text variant="strong">{t`Days between doses`}</Text>
+        <Labelled label={t`Days between doses`}>
           <NumberInput label={t`Days between doses`} value={value} onChange={onChange} />
-        </>
+        </Labelled>
       )}
     </>
   );
@@ -115,7 +114,7 @@ export function MedicineFields({ asked }: { asked: Produce[] }) {
         )}
         <NumberField name={periodField('meat')} label={t`Meat withdrawal (days)`} />
         {shown.length === 1 && (
-          <Button tone="neutral" label={t`Also milk or eggs`} onPress={() => showAll(true)} />
+          <Button quiet label={t`Also milk or eggs`} onPress={() => showAll(true)} />
         )}
       </Card>
     </>

@@ -31,6 +31,7 @@ export function WithheldScreen() {
       <List
         source={useLive(listWithheld, today)}
         section={(it) => withheldLabel(it.produce)}
+        emptyIcon="check"
         empty={t`No withdrawal period that you entered is running.`}
         row={(it) => (
           <Row

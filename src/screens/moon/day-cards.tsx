@@ -29,7 +29,7 @@ export function AdviceCard({ day }: { day: Day }) {
     <Card>
       <View aria-live="polite" style={{ gap: 2 }}>
         <Text variant="detail">{formatDay(day, 'long')}</Text>
-        <Text role="heading" variant="heading">
+        <Text role="heading" aria-level={2} variant="heading">
           {i18n._(phaseLabels[phase])}
         </Text>
         <Text>{i18n._(moonAdvice[advice].text)}</Text>
@@ -57,7 +57,7 @@ export function PartCard({ isDated, ...props }: DayProps & { isDated: boolean })
         <Tile {...partLooks[sky.part]} />
         <View style={{ flex: 1 }}>
           {isDated && <Text variant="detail">{formatDay(props.day, 'long')}</Text>}
-          <Text role="heading" variant="heading">
+          <Text role="heading" aria-level={2} variant="heading">
             {i18n._(partDayLabels[sky.part])}
           </Text>
           <Text variant="detail">{describeConstellation(sky)}</Text>

@@ -99,6 +99,7 @@ export function MoonScreen() {
           <IconButton icon="previous" label={t`Previous month`} onPress={() => turn(-1)} />
           <Text
             role="heading"
+            aria-level={2}
             aria-live="polite"
             variant="heading"
             style={{ flex: 1, textAlign: 'center' }}

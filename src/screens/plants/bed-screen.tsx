@@ -71,6 +71,7 @@ function BedPage({ bed: { id, name, cover } }: { bed: Bed }) {
         source={usePaged(listBedYears, { bedId: id, today })}
         section={(it) => String(it.year)}
         row={(it) => <YearRow plant={it} />}
+        emptyIcon="plant"
         empty={t`What you plant here shows year by year.`}
         header={
           <>

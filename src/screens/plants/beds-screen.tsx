@@ -19,6 +19,7 @@ export function BedsScreen() {
     >
       <List
         source={usePaged(listBeds, {})}
+        emptyIcon="place"
         empty={t`Name your beds, greenhouses and fields, and each remembers what grew there.`}
         row={(it) => (
           <Row

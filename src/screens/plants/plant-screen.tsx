@@ -8,7 +8,8 @@ import { Button, IconButton } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { Menu, type MenuItem } from '@/ui/menu';
 import { choose } from '@/ui/overlays';
-import { goBack, PageTitle, Screen } from '@/ui/screen';
+import { PageHeader } from '@/ui/page-header';
+import { goBack, Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { useEngine, useToday } from '../shared/engine-context';
 import { EntryLink } from '../shared/entry-link';
@@ -119,15 +120,14 @@ function PlantPage({ plant }: { plant: PlantDetail }) {
         id={id}
         header={
           <>
-            <View style={{ flexDirection: 'row', alignItems: 'center', gap: 14 }}>
-              <PlantTile plant={plant} size={plant.photo ? 112 : 64} />
-              <View style={{ flex: 1 }}>
-                <PageTitle>{name}</PageTitle>
-                {location ? (
-                  <SectionHeader title={location} onPress={() => router.push(`/beds/${bedId}`)} />
-                ) : null}
-              </View>
-            </View>
+            <PageHeader
+              picture={<PlantTile plant={plant} size={plant.photo ? 112 : 64} />}
+              title={name}
+            >
+              {location ? (
+                <SectionHeader title={location} onPress={() => router.push(`/beds/${bedId}`)} />
+              ) : null}
+            </PageHeader>
             <Inline>
               <MainActions plant={plant} />
               <Button

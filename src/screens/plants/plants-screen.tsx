@@ -1,7 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import type { Day } from '@/core/days';
 import { waterBed } from '@/engine/plants/actions';
 import { formatDay, joinFacts } from '@/i18n/format';
@@ -37,11 +36,7 @@ function PlantListRow({ plant, withLocation }: { plant: PlantRow; withLocation: 
       leading={<PlantTile plant={plant} />}
       onPress={() => router.push(`/plants/${plant.id}`)}
     >
-      {waterOn && !plannedOn && (
-        <View style={{ maxWidth: '42%' }}>
-          <Badge {...wateringBadge(waterOn, today)} />
-        </View>
-      )}
+      {waterOn && !plannedOn && <Badge {...wateringBadge(waterOn, today)} />}
     </Row>
   );
 }
@@ -84,6 +79,7 @@ export function PlantsScreen() {
     >
       <List
         source={plants}
+        emptyIcon="plant"
         empty={query ? t`Nothing matches.` : t`No plants yet. Add your first one below.`}
         section={isRanked ? undefined : (it) => it.bedId ?? ''}
         heading={(it) => <BedHeader plant={it} isOnly={first?.bedId === null} />}

@@ -22,7 +22,7 @@ export function Charts({ header, firstType }: { header: ReactNode; firstType: Pr
   const [type, setType] = useState(firstType);
   const [range, setRange] = useState<Range>('week');
   const sources = usePaged(listSourceTotals, { type, range, today: useToday() });
-  const backgroundColor = useTheme()[productionLooks[type].tone].ink;
+  const backgroundColor = useTheme()[productionLooks[type].tone].fill;
   return (
     <List
       source={sources}
@@ -37,18 +37,17 @@ export function Charts({ header, firstType }: { header: ReactNode; firstType: Pr
             title={name ?? t`No source`}
             onPress={kind ? () => router.push({ pathname: '/source-chart', params }) : undefined}
           >
-            <View style={{ width: '30%' }}>
+            <View style={{ width: 88 }}>
               <View
                 style={{
                   width: `${Math.max(3, (amount / largest) * 100)}%`,
                   height: 10,
                   borderRadius: 5,
-                  opacity: 0.68,
                   backgroundColor,
                 }}
               />
             </View>
-            <Text variant="strong" align="end" style={{ minWidth: '26%', maxWidth: '36%' }}>
+            <Text variant="strong" align="end" style={{ minWidth: 76, paddingStart: 8 }}>
               {formatQuantity(quantity, unit)}
             </Text>
           </Row>

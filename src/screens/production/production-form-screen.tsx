@@ -19,6 +19,7 @@ import {
   Field,
   NumberField,
   optionsOf,
+  SwitchField,
   TextField,
   YesNoField,
 } from '../shared/fields';
@@ -88,7 +89,7 @@ function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
         <YesNoField name="finished" label={t`Is this crop finished? Yes archives the plant.`} />
       ) : null}
       {id && !animalId && (type === 'milk' || type === 'eggs') ? (
-        <YesNoField name="withheld" label={t`Withheld`} />
+        <SwitchField name="withheld" label={t`Withheld`} />
       ) : null}
       <TextField multiline name="note" label={t`Note`} />
     </>

@@ -25,6 +25,7 @@ const Entries = ({ header, entries }: { header: ReactNode; entries: Paged<Entry>
     source={entries}
     header={header}
     section={(it) => formatDay(it.date)}
+    emptyIcon="harvest"
     empty={t`No entries yet. Log milk, eggs, wool or crops below.`}
     row={(it) => (
       <Row

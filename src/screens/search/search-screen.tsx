@@ -84,6 +84,7 @@ export function SearchScreen() {
             }
           />
         )}
+        emptyIcon="search"
         empty={
           query && !sorts.some((it) => it.isLoading)
             ? t`Nothing matches.`

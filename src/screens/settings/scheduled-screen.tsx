@@ -49,6 +49,7 @@ export function ScheduledScreen() {
       <List
         source={{ data: data?.rows, error, retry }}
         section={({ day }) => (day ? formatDay(day, 'long') : t`Every day`)}
+        emptyIcon="bell"
         empty={t`Nothing is scheduled. Tasks, feeding times and vet appointments will show here.`}
         header={
           <>

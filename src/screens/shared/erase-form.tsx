@@ -2,9 +2,8 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { fold } from '@/core/text';
 import { Button } from '@/ui/button';
-import { Input } from '@/ui/input';
-import { ErrorText, Stack } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Input, OnEnter } from '@/ui/input';
+import { ErrorText, Labelled } from '@/ui/layout';
 
 /** Goes on only after DELETE, or its translation, is typed in any case. */
 export function EraseForm({ onErase }: { onErase: () => void }) {
@@ -19,11 +18,12 @@ export function EraseForm({ onErase }: { onErase: () => void }) {
   }
   return (
     <>
-      <Stack gap={6}>
-        <Text variant="strong">{label}</Text>
-        <Input label={label} value={typed} onChange={setTyped} />
+      <Labelled label={label}>
+        <OnEnter value={submit}>
+          <Input label={label} value={typed} onChange={setTyped} />
+        </OnEnter>
         <ErrorText>{isRefused && t`Nothing was deleted. To go on, type ${word}.`}</ErrorText>
-      </Stack>
+      </Labelled>
       <Button primary tone="alarm" label={t`Delete everything`} onPress={submit} />
     </>
   );

@@ -2,11 +2,14 @@ import { i18n, type MessageDescriptor } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { addDays } from '@/core/days';
 import { Chips, type ChipsProps } from '@/ui/chips';
 import { Input, NumberInput, type InputProps } from '@/ui/input';
-import { ErrorText, Labelled } from '@/ui/layout';
+import { ErrorText, Inline, Labelled } from '@/ui/layout';
 import { MomentInput } from '@/ui/moment-input';
+import { SwitchRow } from '@/ui/switch-row';
+import { useTextScale } from '@/ui/text-size';
 import { useToday } from './engine-context';
 
 export interface Named {
@@ -49,6 +52,7 @@ export const TimeField = (named: Named) => (
 
 export function DateField({ ahead, ...named }: Named & { ahead?: boolean }) {
   const today = useToday();
+  const flexBasis = 152 * useTextScale();
   const recent = [
     { value: today, label: t`Today` },
     { value: addDays(today, -1), label: t`Yesterday` },
@@ -56,10 +60,16 @@ export function DateField({ ahead, ...named }: Named & { ahead?: boolean }) {
   return (
     <Field<string> {...named}>
       {(input) => (
-        <>
-          <MomentInput mode="date" {...input} />
-          {!ahead && <Chips {...input} label={t`Recent days`} options={recent} />}
-        </>
+        <Inline>
+          <View style={{ flexGrow: 1, flexBasis }}>
+            <MomentInput mode="date" {...input} />
+          </View>
+          {!ahead && (
+            <View style={{ maxWidth: '100%' }}>
+              <Chips {...input} label={t`Recent days`} options={recent} />
+            </View>
+          )}
+        </Inline>
       )}
     </Field>
   );
@@ -70,6 +80,11 @@ export function ChoiceField<Value>({
   ...named
 }: Named & Pick<ChipsProps<Value>, 'options'>) {
   return <Field<Value> {...named}>{(input) => <Chips {...input} options={options} />}</Field>;
+}
+
+export function SwitchField({ name, label }: Named) {
+  const { field } = useController({ name });
+  return <SwitchRow label={label} value={Boolean(field.value)} onChange={field.onChange} />;
 }
 
 export const YesNoField = (named: Named) => (

@@ -121,7 +121,7 @@ export function RestorePanel({ device, farm, warning, apply, before, after }: Re
           <Contents manifest={chosen.backup.manifest} />
           {warning ? <Text>{warning}</Text> : null}
           <Button primary label={t`Restore this backup`} onPress={() => restore(chosen)} />
-          <Button tone="neutral" label={t`Not now`} onPress={() => choose(undefined)} />
+          <Button quiet tone="neutral" label={t`Not now`} onPress={() => choose(undefined)} />
         </>
       ) : (
         <>

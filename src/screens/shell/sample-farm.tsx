@@ -42,10 +42,11 @@ export function SampleFrame({ onLeave, children }: { onLeave: () => void; childr
         <Text
           variant="detail"
           tone="harvest"
+          maxFontSizeMultiplier={1.2}
           style={{ flex: 1 }}
         >{t`Sample farm. Nothing here is kept.`}</Text>
         <Touchable onPress={onLeave} style={styles.leave}>
-          <Text variant="strong" tone="harvest">
+          <Text variant="strong" tone="harvest" maxFontSizeMultiplier={1.2}>
             {t({ message: 'Leave', context: 'the sample farm' })}
           </Text>
         </Touchable>

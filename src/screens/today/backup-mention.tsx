@@ -21,7 +21,7 @@ export function BackupMention({ today }: { today: Day }) {
   return (
     <Banner icon="backup" tone="neutral" title={t`Your latest records are in no backup.`}>
       <Button label={t`Back up`} onPress={() => router.push('/backup')} />
-      <Button tone="neutral" label={t`Not now`} onPress={() => run(putOff)} />
+      <Button quiet tone="neutral" label={t`Not now`} onPress={() => run(putOff)} />
     </Banner>
   );
 }

@@ -21,6 +21,7 @@ export function CustomTasksScreen() {
     >
       <List
         source={usePaged(listCustomTasks, { done })}
+        emptyIcon="task"
         empty={t`Add a task for anything else that needs doing.`}
         header={
           <Chips

@@ -7,11 +7,13 @@ import { moonAdvice, phaseLabels } from '@/core/moon';
 import { Touchable } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-size';
 import { night, RADIUS } from '@/ui/theme';
 import { MoonIcon, useMoon } from '../shared/moon';
 
 export function MoonCard({ today }: { today: Day }) {
   const { phase, advice, cycle } = useMoon(today);
+  const isRoomy = useTextScale() < 1.5;
   const light = { color: night.text };
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function MoonCard({ today }: { today: Day }) {
         backgroundColor: night.sky,
       }}
     >
-      <MoonIcon cycle={cycle} size={52} />
+      <MoonIcon cycle={cycle} size={isRoomy ? 52 : 28} />
       <View style={{ flex: 1 }}>
         <Text variant="heading" style={light}>
           {i18n._(phaseLabels[phase])}
@@ -33,9 +35,9 @@ export function MoonCard({ today }: { today: Day }) {
         <Text variant="detail" style={light}>
           {i18n._(moonAdvice[advice].text)}
         </Text>
-        <Text variant="tiny" style={light}>{t`Traditional practice`}</Text>
+        <Text variant="small" style={light}>{t`Traditional practice`}</Text>
       </View>
-      <Icon name="next" color={night.text} />
+      {isRoomy && <Icon name="next" color={night.text} />}
     </Touchable>
   );
 }

@@ -24,7 +24,7 @@ function useOffer(answered: typeof permissionPutOff) {
   return {
     isOpen: useLive(answered.read).data === null,
     dismiss,
-    notNow: <Button tone="neutral" label={t`Not now`} onPress={() => run(dismiss)} />,
+    notNow: <Button quiet tone="neutral" label={t`Not now`} onPress={() => run(dismiss)} />,
   };
 }
 

@@ -10,7 +10,7 @@ import { listBeds } from '@/store/beds';
 import { Button } from '@/ui/button';
 import { Chips, ToggleChips } from '@/ui/chips';
 import { NumberInput } from '@/ui/input';
-import { Stack } from '@/ui/layout';
+import { Labelled } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
@@ -20,9 +20,9 @@ import {
   DateField,
   Field,
   optionsOf,
+  SwitchField,
   TextField,
   TimeField,
-  YesNoField,
 } from '../shared/fields';
 import { MoreFields, RecordForm } from '../shared/form';
 import { RecordField } from '../shared/record-picker';
@@ -93,7 +93,7 @@ function BedField() {
   return (
     <>
       <ChoiceField name="bedId" label={t`Location`} options={options} />
-      {hasMore && <Button tone="neutral" label={t`Show more`} onPress={loadMore} />}
+      {hasMore && <Button quiet label={t`Show more`} onPress={loadMore} />}
       {data?.length === 0 && (
         <Button icon="add" label={t`Add location`} onPress={() => router.push('/beds/new')} />
       )}
@@ -118,10 +118,9 @@ function SubjectFields() {
   }
   return (
     <>
-      <Stack gap={6}>
-        <Text variant="strong">{t`What is it for?`}</Text>
+      <Labelled label={t`What is it for?`}>
         <Chips label={t`What is it for?`} options={options} value={link} onChange={choose} />
-      </Stack>
+      </Labelled>
       {link === 'plantId' && (
         <RecordField name={link} label={t`Plant`} filter={{ kind: 'plant', gone: false }} />
       )}
@@ -148,7 +147,7 @@ export function TaskFormScreen() {
         >
           <TextField name="title" label={t`Title`} autoFocus={!stored.id} />
           <DateField ahead name="dueOn" label={t`Due date`} />
-          {stored.done && <YesNoField name="done" label={t`Done`} />}
+          {stored.done && <SwitchField name="done" label={t`Done`} />}
           <SubjectFields />
           <RepeatFields />
           <MoreFields>

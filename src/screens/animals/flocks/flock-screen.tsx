@@ -32,6 +32,7 @@ function Flock({ animal }: { animal: Animal }) {
       <List
         source={usePaged(listFlockChanges, id)}
         header={flock && <Stats stats={flockStats(flock)} />}
+        emptyIcon="flock"
         empty={t`Add a starting count, then each gain and loss.`}
         row={(it) => (
           <Row

@@ -16,6 +16,7 @@ export const GroupsScreen = () => (
   >
     <List
       source={usePaged(listGroups, null)}
+      emptyIcon="group"
       empty={t`Put animals in a group to vaccinate, feed or move them all at once.`}
       row={(it) => (
         <Row

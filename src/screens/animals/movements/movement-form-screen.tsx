@@ -7,13 +7,18 @@ import type { Engine } from '@/engine/engine';
 import { AnimalsField } from '../../shared/animals-field';
 import { savedFor, WithAnimals } from '../../shared/animals-form';
 import { useToday } from '../../shared/engine-context';
-import { ChoiceField, DateField, optionsOf, TextField, YesNoField } from '../../shared/fields';
+import { ChoiceField, DateField, optionsOf, SwitchField, TextField } from '../../shared/fields';
 import { RecordForm } from '../../shared/form';
 import { askBeforeSelling } from '../ask-before-selling';
 
 async function saveNew(engine: Engine, values: MovementValues) {
   const { animalIds, direction, sold, date } = values;
-  if (direction === 'departure' && sold && date && !(await askBeforeSelling(engine, animalIds, date)))
+  if (
+    direction === 'departure' &&
+    sold &&
+    date &&
+    !(await askBeforeSelling(engine, animalIds, date))
+  )
     return false;
   savedFor(animalIds.length, await moveAnimals(engine, values));
 }
@@ -28,7 +33,7 @@ function MovementFields({ isNew, isSale }: { isNew: boolean; isSale: boolean }) 
       )}
       <TextField name="holding" label={arriving ? t`From which holding` : t`To which holding`} />
       <DateField name="date" label={t`Date`} />
-      {isNew && !isSale && !arriving && <YesNoField name="sold" label={t`Mark as sold`} />}
+      {isNew && !isSale && !arriving && <SwitchField name="sold" label={t`Mark as sold`} />}
       <TextField multiline name="notes" label={t`Notes`} />
     </>
   );

@@ -23,6 +23,7 @@ export function MovementsScreen() {
       <List
         source={usePaged(listMovements, animalId ?? null)}
         section={(it) => formatDay(it.date)}
+        emptyIcon="truck"
         empty={t`Log here when animals come from, or go to, another holding.`}
         row={({ id, label, direction, holding, notes }) => (
           <Row

@@ -60,6 +60,7 @@ function Weights({ animal }: { animal: Animal }) {
       <List
         source={usePaged(listWeights, id)}
         header={<Growth id={id} />}
+        emptyIcon="weight"
         empty={t`With two weights you see the growth and the daily gain.`}
         row={(it) => {
           const gain = it.earlier && dailyGainKg(it.earlier, it);

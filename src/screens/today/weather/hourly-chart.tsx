@@ -44,7 +44,7 @@ export function HourlyChart(props: HourlyChartProps) {
   return (
     <View style={{ gap: 4 }}>
       <View style={styles.heading}>
-        <Text variant="strong" role="heading">
+        <Text variant="strong" role="heading" aria-level={2}>
           {title}
         </Text>
         <Text variant="detail">{summary}</Text>
