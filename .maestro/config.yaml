@@ -1,0 +1,3 @@
+# The files in steps/ are parts of flows, not flows.
+flows:
+  - '*.yaml'

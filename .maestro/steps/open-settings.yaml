@@ -1,0 +1,6 @@
+appId: org.farmgarden.app
+---
+- tapOn: More
+- scrollUntilVisible:
+    element: Settings
+- tapOn: Settings
