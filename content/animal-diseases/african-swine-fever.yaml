@@ -6,7 +6,7 @@ text:
   es:
     name: Peste porcina africana
     signs: Los cerdos se amontonan con fiebre alta, orejas y vientre amoratados, y mueren en días.
-    vet: Notifique de inmediato la fiebre con muertes súbitas y no saque nada de la granja; es inofensiva para las personas.
+    vet: Notifica de inmediato la fiebre con muertes súbitas y no saques nada de la granja; es inofensiva para las personas.
   fr:
     name: Peste porcine africaine
     signs: Les porcs s’entassent, très fiévreux, oreilles et ventre violacés, et meurent en quelques jours.
@@ -22,7 +22,7 @@ text:
   it:
     name: Peste suina africana
     signs: I maiali si ammassano con febbre alta, orecchie e ventre violacei, e muoiono in pochi giorni.
-    vet: Denunciate immediatamente febbre e morti improvvise e non fate uscire nulla dall’azienda; è innocua per l’uomo.
+    vet: Denuncia immediatamente febbre e morti improvvise e non fare uscire nulla dall’azienda; è innocua per l’uomo.
   tr:
     name: Afrika domuz vebası
     signs: Domuzlar yüksek ateşle birbirine sokulur, kulak ve karınları morarır, birkaç günde ölürler.

@@ -6,7 +6,7 @@ text:
   es:
     name: Timpanismo
     signs: El flanco izquierdo se hincha como un tambor, a menudo tras comer trébol, alfalfa tierna o grano.
-    vet: Llame de inmediato si la hinchazón crece, respira mal o cae, pues puede asfixiarse en una hora.
+    vet: Llama de inmediato si la hinchazón crece, respira mal o cae, pues puede asfixiarse en una hora.
   fr:
     name: Météorisation
     signs: Le flanc gauche gonfle comme un tambour, souvent après du trèfle, de la jeune luzerne ou du grain.
@@ -22,9 +22,9 @@ text:
   it:
     name: Meteorismo
     signs: Il fianco sinistro si gonfia come un tamburo, spesso dopo trifoglio, medica giovane o cereali.
-    vet: Chiamate subito se il gonfiore cresce, il respiro è affannoso o l’animale cade, perché può soffocare in un’ora.
+    vet: Chiama subito se il gonfiore cresce, il respiro è affannoso o l’animale cade, perché può soffocare in un’ora.
   tr:
-    name: İşkembe şişmesi
+    name: İşkembe şişmesi (timpani)
     signs: Çoğu kez taze üçgül, yonca veya tahıldan sonra sol böğür davul gibi şişer.
     vet: Şişlik artıyor, hayvan zor soluyor veya yatıyorsa hemen arayın; bir saatte boğulabilir.
   ar:

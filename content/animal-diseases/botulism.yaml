@@ -6,7 +6,7 @@ text:
   es:
     name: Botulismo
     signs: Patas, alas y luego el cuello quedan flácidos tras comer en agua estancada y tibia o entre restos podridos.
-    vet: Saque del agua a las aves flácidas y llame de inmediato; no consuma su carne ni sus huevos.
+    vet: Saca del agua a las aves flácidas y llama de inmediato; no consumas su carne ni sus huevos.
   fr:
     name: Botulisme
     signs: Pattes, ailes puis cou deviennent flasques après un repas en eau tiède stagnante ou sur des matières pourries.
@@ -22,11 +22,11 @@ text:
   it:
     name: Botulismo
     signs: Zampe, ali e poi il collo si afflosciano dopo aver mangiato in acqua tiepida stagnante o tra materia marcia.
-    vet: Togliete dall’acqua gli animali flaccidi e chiamate subito; non consumatene carne né uova.
+    vet: Togli dall’acqua gli animali flaccidi e chiama subito; non consumarne carne né uova.
   tr:
     name: Botulizm
     signs: Ilık durgun suda veya çürümüş artıkta beslendikten sonra bacaklar, kanatlar, ardından boyun gevşer.
-    vet: Gevşeyen kuşları sudan çıkarıp hemen arayın; etini de yumurtasını da yemeyin.
+    vet: Gevşeyen hayvanları sudan çıkarıp hemen arayın; etini de yumurtasını da yemeyin.
   ar:
     name: التسمم الوشيقي
     signs: ترتخي الساقان ثم الجناحان فالعنق بعد الأكل من ماء راكد دافئ أو مواد متعفنة.

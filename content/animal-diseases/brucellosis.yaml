@@ -6,7 +6,7 @@ text:
   es:
     name: Brucelosis
     signs: Las hembras abortan al final de la gestación o retienen la placenta, y a los machos se les hinchan los testículos.
-    vet: Llame el mismo día ante un aborto y use guantes, pues es de declaración obligatoria y pasa a las personas por los restos del parto y la leche cruda.
+    vet: Llama el mismo día ante un aborto y usa guantes, pues es de declaración obligatoria y pasa a las personas por los restos del parto y la leche cruda.
   fr:
     name: Brucellose
     signs: Les femelles avortent tard ou délivrent mal, et les mâles peuvent avoir les testicules enflés.
@@ -22,7 +22,7 @@ text:
   it:
     name: Brucellosi
     signs: Le femmine abortiscono tardi o trattengono la placenta, e i maschi possono avere testicoli gonfi.
-    vet: Chiamate in giornata dopo ogni aborto e usate i guanti, perché va denunciata e contagia l’uomo tramite liquidi del parto e latte crudo.
+    vet: Chiama in giornata dopo ogni aborto e usa i guanti, perché va denunciata e contagia l’uomo tramite liquidi del parto e latte crudo.
   tr:
     name: Brusella
     signs: Dişiler gebeliğin sonunda yavru atar veya eşini düşüremez; erkeklerde hayalar şişebilir.

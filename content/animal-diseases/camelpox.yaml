@@ -6,7 +6,7 @@ text:
   es:
     name: Viruela del camello
     signs: Los camellos jóvenes tienen fiebre y luego pústulas y costras en labios, ollares y párpados.
-    vet: Aísle y llame el mismo día, con guantes, pues suele ser de declaración obligatoria y a veces contagia al cuidador.
+    vet: Aísla y llama el mismo día, con guantes, pues suele ser de declaración obligatoria y a veces contagia al cuidador.
   fr:
     name: Variole du dromadaire
     signs: Les jeunes ont de la fièvre, puis des pustules et des croûtes aux lèvres, aux naseaux et aux paupières.
@@ -22,7 +22,7 @@ text:
   it:
     name: Vaiolo del cammello
     signs: I giovani hanno febbre, poi pustole e croste su labbra, narici e palpebre.
-    vet: Isolate con i guanti e chiamate in giornata, perché di norma va denunciato e talvolta contagia chi li accudisce.
+    vet: Isola i malati usando i guanti e chiama in giornata, perché di norma va denunciato e talvolta contagia chi li accudisce.
   tr:
     name: Deve çiçeği
     signs: Genç develer ateşlenir, ardından dudak, burun ve göz kapaklarında kabarcık ve kabuklar çıkar.

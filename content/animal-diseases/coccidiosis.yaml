@@ -18,15 +18,15 @@ text:
   pt:
     name: Coccidiose
     signs: Filhotes em cama úmida ficam encolhidos, param de crescer e têm fezes líquidas ou com sangue.
-    vet: Sangue nas fezes ou filhotes abatidos pedem veterinário no mesmo dia, pois a desidratação mata rápido.
+    vet: Sangue nas fezes ou filhotes apáticos pedem veterinário no mesmo dia, pois a desidratação mata rápido.
   it:
     name: Coccidiosi
     signs: Su lettiera umida i giovani stanno raggomitolati, non crescono e hanno feci acquose o con sangue.
-    vet: Sangue nelle feci o piccoli abbattuti richiedono il veterinario in giornata, perché la disidratazione uccide presto.
+    vet: Sangue nelle feci o piccoli apatici richiedono il veterinario in giornata, perché la disidratazione uccide presto.
   tr:
     name: Koksidiyoz
     signs: Nemli altlıktaki yavrular büzülür, gelişemez ve sulu ya da kanlı dışkılar.
-    vet: Dışkıda kan veya halsiz yavru varsa aynı gün veteriner gerekir; susuzluk çabuk öldürür.
+    vet: Dışkıda kan veya halsiz yavru varsa aynı gün veteriner gerekir; su kaybı çabuk öldürür.
   ar:
     name: الكوكسيديا
     signs: تنكمش الصغار على الفرشة الرطبة ويتوقف نموها وتخرج برازًا مائيًا أو دمويًا.

@@ -6,10 +6,10 @@ text:
   es:
     name: Cólico
     signs: El caballo escarba, suda, se mira el flanco o se revuelca; el burro quizá solo se apague.
-    vet: Retire la comida y llame ya, porque una torsión intestinal parece leve al principio y no puede esperar.
+    vet: Retira la comida y llama ya, porque una torsión intestinal parece leve al principio y no puede esperar.
   fr:
     name: Coliques
-    signs: Le cheval gratte, sue, regarde son flanc ou se roule, tandis que l’âne peut seulement s’éteindre.
+    signs: Le cheval gratte, sue, regarde son flanc ou se roule, tandis que l’âne paraît parfois seulement apathique.
     vet: Retirez la nourriture et téléphonez tout de suite, car une torsion paraît d’abord bénigne et ne peut attendre.
   de:
     name: Kolik
@@ -17,12 +17,12 @@ text:
     vet: Futter wegnehmen und gleich anrufen, denn eine Darmdrehung wirkt anfangs harmlos und duldet keinen Aufschub.
   pt:
     name: Cólica
-    signs: O cavalo escava, sua, olha o flanco ou rola; o jumento pode apenas ficar quieto.
+    signs: O cavalo cava o chão, sua, olha o flanco ou rola; o jumento pode apenas ficar quieto.
     vet: Retire a comida e ligue na hora, porque uma torção intestinal parece leve no início e não pode esperar.
   it:
     name: Colica
-    signs: Il cavallo raspa, suda, si guarda il fianco o si rotola, mentre l’asino può solo farsi quieto.
-    vet: Togliete il cibo e telefonate subito, perché una torsione all’inizio sembra lieve e non può aspettare.
+    signs: Il cavallo raspa, suda, si guarda il fianco o si rotola, mentre l’asino a volte è soltanto apatico.
+    vet: Togli il cibo e telefona subito, perché una torsione all’inizio sembra lieve e non può aspettare.
   tr:
     name: Sancı (kolik)
     signs: At eşinir, terler, böğrüne bakar veya yuvarlanır; eşek yalnızca durgunlaşabilir.

@@ -6,11 +6,11 @@ text:
   es:
     name: Peste del pato
     signs: Las aves acuáticas huyen de la luz, beben mucho, tienen diarrea con sangre y mueren, a menudo tras visitas de patos silvestres.
-    vet: Llame el mismo día ante una muerte así, pues se parece a la gripe aviar y en algunos países debe declararse.
+    vet: Llama el mismo día ante una muerte así, pues se parece a la gripe aviar y en algunos países debe declararse.
   fr:
     name: Peste du canard
     signs: Les palmipèdes fuient la lumière, boivent beaucoup, ont une diarrhée sanglante et meurent, souvent après le passage de canards sauvages.
-    vet: Appelez le jour même pour une telle mort, car elle évoque la grippe aviaire et se déclare dans certains pays.
+    vet: Appelez le jour même pour une telle mort, car elle évoque la grippe aviaire et doit être déclarée dans certains pays.
   de:
     name: Entenpest
     signs: Wassergeflügel scheut Licht, trinkt viel, hat blutigen Durchfall und verendet, oft nach Besuch von Wildenten.
@@ -22,7 +22,7 @@ text:
   it:
     name: Peste dell’anatra
     signs: I palmipedi fuggono la luce, bevono molto, hanno diarrea emorragica e muoiono, spesso dopo visite di anatre selvatiche.
-    vet: Chiamate in giornata per una morte simile, perché ricorda l’aviaria e in alcuni paesi va denunciata.
+    vet: Chiama in giornata per una morte simile, perché ricorda l’aviaria e in alcuni paesi va denunciata.
   tr:
     name: Ördek vebası
     signs: Su kuşları çoğu kez yaban ördeklerinin ardından ışıktan kaçar, çok su içer, kanlı ishalle ölür.

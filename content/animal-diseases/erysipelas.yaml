@@ -5,8 +5,8 @@ text:
     vet: Fever or skin patches need treatment that day; wear gloves, since it infects people through cuts.
   es:
     name: Mal rojo (erisipela)
-    signs: Los cerdos tienen fiebre, rigidez y manchas rojas en rombo; los pavos mueren de golpe con el moco hinchado.
-    vet: La fiebre o las manchas deben tratarse ese día; use guantes, porque infecta a las personas por las heridas.
+    signs: Los cerdos tienen fiebre, rigidez y manchas rojas en rombo; los pavos mueren de golpe con la carúncula hinchada.
+    vet: La fiebre o las manchas deben tratarse ese día; usa guantes, porque infecta a las personas por las heridas.
   fr:
     name: Rouget
     signs: Le porc a fièvre, raideur et plaques rouges en losange ; la dinde meurt brusquement, la pendeloque enflée.
@@ -22,7 +22,7 @@ text:
   it:
     name: Mal rosso
     signs: I maiali hanno febbre, rigidità e chiazze rosse a losanga; i tacchini muoiono di colpo con la caruncola gonfia.
-    vet: Febbre o chiazze vanno curate in giornata; usate i guanti, poiché infetta l’uomo attraverso i tagli.
+    vet: Febbre o chiazze vanno curate in giornata; usa i guanti, poiché infetta l’uomo attraverso i tagli.
   tr:
     name: Yılancık
     signs: Domuzda ateş, tutuk eklemler ve baklava biçimli kırmızı lekeler olur; hindi ibiği şişerek aniden ölür.

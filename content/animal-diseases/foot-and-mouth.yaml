@@ -6,7 +6,7 @@ text:
   es:
     name: Fiebre aftosa
     signs: Fiebre, babeo y cojera súbita recorren el rebaño, con ampollas en boca, pezuñas y pezones.
-    vet: Comunique las ampollas de inmediato al veterinario o a la autoridad, pues es de declaración obligatoria; que no salga ningún animal.
+    vet: Comunica las ampollas de inmediato al veterinario o a la autoridad, pues es de declaración obligatoria; que no salga ningún animal.
   fr:
     name: Fièvre aphteuse
     signs: Fièvre, bave et boiteries soudaines gagnent le troupeau, avec des aphtes à la bouche, aux pieds et aux trayons.
@@ -17,12 +17,12 @@ text:
     vet: Blasen unverzüglich dem Tierarzt oder Veterinäramt melden, da Anzeigepflicht besteht; kein Tier darf den Hof verlassen.
   pt:
     name: Febre aftosa
-    signs: Febre, baba e manqueira súbita tomam o rebanho, com bolhas na boca, nos cascos e nas tetas.
+    signs: Febre, baba e claudicação súbita tomam o rebanho, com bolhas na boca, nos cascos e nos tetos.
     vet: Comunique as bolhas imediatamente ao serviço veterinário, pois a notificação é obrigatória; nenhum animal deve sair da propriedade.
   it:
     name: Afta epizootica
     signs: Febbre, bava e zoppia improvvisa dilagano, con vescicole su bocca, piedi e capezzoli.
-    vet: Segnalate subito le vescicole al servizio veterinario, perché la denuncia è obbligatoria; nessun capo deve lasciare l’azienda.
+    vet: Segnala subito le vescicole al servizio veterinario, perché la denuncia è obbligatoria; nessun capo deve lasciare l’azienda.
   tr:
     name: Şap hastalığı
     signs: Sürüde ateş, salya ve ani topallık yayılır; ağızda, ayakta ve memede kabarcıklar çıkar.

@@ -6,7 +6,7 @@ text:
   es:
     name: Parada digestiva
     signs: El conejo deja de comer, se encoge, rechina los dientes y hace bolitas diminutas o ninguna.
-    vet: Varias horas sin comer ni defecar son una urgencia; no lo alimente a la fuerza hasta que el veterinario descarte una obstrucción.
+    vet: Varias horas sin comer ni defecar son una urgencia; no lo alimentes a la fuerza hasta que el veterinario descarte una obstrucción.
   fr:
     name: Arrêt du transit
     signs: Le lapin ne mange plus, reste prostré en grinçant des dents et fait des crottes minuscules, voire aucune.
@@ -22,7 +22,7 @@ text:
   it:
     name: Stasi gastrointestinale
     signs: Il coniglio non mangia, sta rannicchiato digrignando i denti e fa feci minuscole o assenti.
-    vet: Diverse ore senza cibo né feci sono un’emergenza; non imboccatelo finché il veterinario non esclude un’ostruzione.
+    vet: Diverse ore senza cibo né feci sono un’emergenza; non imboccarlo finché il veterinario non esclude un’ostruzione.
   tr:
     name: Bağırsak durması
     signs: Tavşan yemeyi keser, diş gıcırdatarak büzülür, çok küçük dışkılar ya da hiç dışkılamaz.

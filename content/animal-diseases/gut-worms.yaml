@@ -5,15 +5,15 @@ text:
     vet: Have dung tested within the week before worming, and call the same day for white eyelids or weakness.
   es:
     name: Lombrices intestinales
-    signs: Los animales adelgazan, tienen diarrea o mal aspecto, y los de pasto pueden mostrar párpados pálidos o papada.
-    vet: Analice las heces esa semana antes de desparasitar, y llame el mismo día si hay párpados blancos o debilidad.
+    signs: Los animales adelgazan, tienen diarrea o mal aspecto, y los de pasto pueden mostrar párpados pálidos o papo bajo la mandíbula.
+    vet: Haz analizar las heces esa semana antes de desparasitar, y llama el mismo día si hay párpados blancos o debilidad.
   fr:
     name: Vers digestifs
     signs: Les bêtes maigrissent, ont la diarrhée ou l’air terne, parfois les paupières pâles ou un œdème sous la mâchoire.
     vet: Faites analyser les crottes dans la semaine avant de vermifuger, et appelez le jour même en cas de paupières blanches ou de faiblesse.
   de:
     name: Magen-Darm-Würmer
-    signs: Die Tiere magern ab, haben Durchfall oder wirken struppig, Weidetiere zeigen oft blasse Lider oder einen Flaschenhals.
+    signs: Die Tiere magern ab, haben Durchfall oder wirken struppig, Weidetiere zeigen oft blasse Lider oder ein Kehlgangsödem.
     vet: Vor dem Entwurmen binnen einer Woche Kot untersuchen lassen, bei weißen Schleimhäuten oder Schwäche am selben Tag anrufen.
   pt:
     name: Verminose
@@ -22,7 +22,7 @@ text:
   it:
     name: Vermi intestinali
     signs: Gli animali dimagriscono, hanno diarrea o aspetto spento, e al pascolo mostrano mucose pallide o gonfiore sotto la mandibola.
-    vet: Fate esaminare le feci entro la settimana prima di sverminare, e chiamate in giornata per mucose bianche o debolezza.
+    vet: Fai esaminare le feci entro la settimana prima di sverminare, e chiama in giornata per mucose bianche o debolezza.
   tr:
     name: Mide bağırsak kurtları
     signs: Hayvanlar zayıflar, ishal olur veya donuklaşır; otlayanlarda göz kapağı solar, çene altı şişebilir.

@@ -6,7 +6,7 @@ text:
   es:
     name: Septicemia hemorrágica
     signs: Aparecen fiebre alta, babeo, garganta hinchada y caliente y ronquidos, sobre todo en época de lluvias.
-    vet: Llame a la primera fiebre, pues puede morir en un día; es de declaración obligatoria en muchos países.
+    vet: Llama a la primera fiebre, pues puede morir en un día; es de declaración obligatoria en muchos países.
   fr:
     name: Septicémie hémorragique
     signs: Forte fièvre, bave, gorge chaude et enflée et ronflements surviennent surtout en saison des pluies.
@@ -22,7 +22,7 @@ text:
   it:
     name: Barbone bufalino
     signs: Febbre alta, bava, gola calda e gonfia e respiro russante compaiono soprattutto nella stagione delle piogge.
-    vet: Chiamate alla prima febbre, perché la morte può arrivare in un giorno; in molti paesi la denuncia è obbligatoria.
+    vet: Chiama alla prima febbre, perché la morte può arrivare in un giorno; in molti paesi la denuncia è obbligatoria.
   tr:
     name: Barbon
     signs: Çoğunlukla yağışlı mevsimde yüksek ateş, salya, boğazda sıcak şişlik ve hırıltı görülür.

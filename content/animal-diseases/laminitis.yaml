@@ -6,10 +6,10 @@ text:
   es:
     name: Laminitis (infosura)
     signs: El animal se echa hacia atrás para aliviar los cascos delanteros, calientes y con pulso, y no quiere andar ni girar.
-    vet: Esa postura es una urgencia; espere al veterinario con cama gruesa, sin pasto y sin obligarlo a caminar.
+    vet: Esa postura es una urgencia; espera al veterinario con cama gruesa, sin pasto y sin obligarlo a caminar.
   fr:
     name: Fourbure
-    signs: L’animal se campe en arrière pour soulager des antérieurs chauds et battants, et refuse de marcher ou de tourner.
+    signs: L’animal se campe en arrière pour soulager des antérieurs chauds, au pouls bondissant, et refuse de marcher ou de tourner.
     vet: Cette posture est une urgence ; attendez le vétérinaire sur litière épaisse, sans herbe ni marche forcée.
   de:
     name: Hufrehe
@@ -22,7 +22,7 @@ text:
   it:
     name: Laminite
     signs: L’animale sposta il peso indietro per scaricare gli anteriori caldi e pulsanti, e non vuole camminare né girare.
-    vet: Questa postura è un’emergenza; attendete il veterinario su lettiera alta, senza erba e senza farlo camminare.
+    vet: Questa postura è un’emergenza; attendi il veterinario su lettiera alta, senza erba e senza farlo camminare.
   tr:
     name: Arpalama
     signs: Hayvan sıcak, zonklayan ön ayaklarını korumak için geriye yaslanır; yürümek ve dönmek istemez.

@@ -6,14 +6,14 @@ text:
   es:
     name: Fasciolosis
     signs: El ganado de terrenos húmedos con caracoles se consume, con anemia e hinchazón blanda bajo la mandíbula.
-    vet: Analice a los flacos en pocos días y avise ya de muertes súbitas; las personas se infectan por berros silvestres y agua, no por contacto.
+    vet: Haz analizar a los flacos en pocos días y avisa ya de muertes súbitas; las personas se infectan por berros silvestres y agua, no por contacto.
   fr:
     name: Grande douve
     signs: Les bêtes des prés humides à limnées dépérissent, anémiées, avec une poche molle sous la mâchoire.
     vet: Faites tester les maigres sous quelques jours et appelez aussitôt pour une mort subite ; l’homme s’infecte par le cresson sauvage et l’eau, pas par contact.
   de:
     name: Leberegel
-    signs: Tiere auf nassen Schneckenweiden zehren aus, mit Blutarmut und weicher Schwellung unter dem Kiefer.
+    signs: Tiere auf nassen Weiden mit Schnecken magern ab, mit Blutarmut und weicher Schwellung unter dem Kiefer.
     vet: Magere Tiere binnen Tagen testen lassen, bei plötzlichen Todesfällen sofort anrufen; Menschen infizieren sich über wilde Brunnenkresse und Wasser, nicht durch Berührung.
   pt:
     name: Fasciolose
@@ -22,7 +22,7 @@ text:
   it:
     name: Fasciolosi
     signs: I capi su pascoli umidi con chioccioline deperiscono, anemici e con un gonfiore molle sotto la mandibola.
-    vet: Fate analizzare i magri in pochi giorni e avvisate subito per morti improvvise; l’uomo si infetta con crescione selvatico e acqua, non per contatto.
+    vet: Fai analizzare i magri in pochi giorni e avvisa subito per morti improvvise; l’uomo si infetta con crescione selvatico e acqua, non per contatto.
   tr:
     name: Karaciğer kelebeği
     signs: Salyangozlu, sulak yerde otlayanlar erir; kansızlık ve çene altında yumuşak şişlik görülür.

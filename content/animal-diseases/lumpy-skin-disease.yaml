@@ -6,7 +6,7 @@ text:
   es:
     name: Dermatosis nodular contagiosa
     signs: Brotan bultos firmes y redondos por toda la piel, con fiebre, lagrimeo y caída de la leche.
-    vet: Notifique los bultos con fiebre el mismo día, ya que es obligatorio; la transmiten insectos y no afecta a las personas.
+    vet: Notifica los bultos con fiebre el mismo día, ya que es obligatorio; la transmiten insectos y no afecta a las personas.
   fr:
     name: Dermatose nodulaire contagieuse
     signs: Des nodules fermes couvrent la peau, avec fièvre, larmoiement et chute du lait.
@@ -22,7 +22,7 @@ text:
   it:
     name: Dermatite nodulare contagiosa
     signs: Noduli duri e tondi coprono la pelle, con febbre, lacrimazione e calo del latte.
-    vet: Denunciate in giornata noduli e febbre, com’è d’obbligo; la portano gli insetti e non colpisce l’uomo.
+    vet: Denuncia in giornata noduli e febbre, com’è d’obbligo; la portano gli insetti e non colpisce l’uomo.
   tr:
     name: Sığırların nodüler ekzantemi
     signs: Derinin her yerinde sert, yuvarlak yumrular çıkar; ateş, göz akıntısı ve süt kaybı olur.

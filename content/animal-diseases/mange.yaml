@@ -6,11 +6,11 @@ text:
   es:
     name: Sarna
     signs: El rascado constante deja la piel pelada, gruesa y con costras, a menudo desde orejas, cara o patas.
-    vet: Pida un raspado esa semana, antes si hay llagas o delgadez; algunos de estos ácaros causan picor a las personas.
+    vet: Pide un raspado esa semana, antes si hay llagas o delgadez; algunos de estos ácaros causan picor a las personas.
   fr:
     name: Gale
     signs: Un grattage incessant laisse la peau nue, épaisse et croûteuse, souvent d’abord aux oreilles, à la face ou aux pattes.
-    vet: Demandez un raclage dans la semaine, plus tôt si l’animal est à vif ou maigre ; certains de ces acariens démangent aussi l’homme.
+    vet: Demandez un raclage dans la semaine, plus tôt si l’animal est à vif ou maigre ; certains de ces acariens donnent aussi des démangeaisons à l’homme.
   de:
     name: Räude
     signs: Ständiges Scheuern hinterlässt kahle, verdickte, borkige Haut, oft zuerst an Ohren, Kopf oder Beinen.
@@ -22,7 +22,7 @@ text:
   it:
     name: Rogna
     signs: Il continuo grattarsi lascia pelle nuda, ispessita e crostosa, spesso a partire da orecchie, muso o zampe.
-    vet: Chiedete un raschiato entro la settimana, prima se ci sono piaghe o magrezza; alcuni di questi acari danno prurito anche all’uomo.
+    vet: Chiedi un raschiato entro la settimana, prima se ci sono piaghe o magrezza; alcuni di questi acari danno prurito anche all’uomo.
   tr:
     name: Uyuz
     signs: Sürekli kaşınma, çoğu kez kulak, yüz veya bacaktan başlayarak deriyi kel, kalın ve kabuklu bırakır.

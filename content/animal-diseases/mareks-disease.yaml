@@ -6,7 +6,7 @@ text:
   es:
     name: Enfermedad de Marek
     signs: Los pollos jóvenes adelgazan y se paralizan, con una pata adelante y otra atrás, a veces con el iris gris.
-    vet: Haga ver al ave paralizada en un día, porque no tiene cura y hay que descartar Newcastle.
+    vet: Haz ver al ave paralizada en un día, porque no tiene cura y hay que descartar Newcastle.
   fr:
     name: Maladie de Marek
     signs: Les jeunes poules maigrissent et se paralysent en grand écart, parfois avec l’iris gris.
@@ -18,15 +18,15 @@ text:
   pt:
     name: Doença de Marek
     signs: Frangos jovens definham e ficam paralisados, com uma perna para a frente e outra para trás, às vezes com íris cinza.
-    vet: Leve a ave paralisada em até um dia, porque não há cura e é preciso descartar Newcastle.
+    vet: Leve a ave paralisada ao veterinário em até um dia, porque não há cura e é preciso descartar Newcastle.
   it:
     name: Malattia di Marek
     signs: I polli giovani deperiscono e si paralizzano con una zampa avanti e una indietro, talora con iride grigia.
-    vet: Fate visitare l’animale paralizzato entro un giorno, perché non c’è cura e va esclusa la Newcastle.
+    vet: Fai visitare l’animale paralizzato entro un giorno, perché non c’è cura e va esclusa la Newcastle.
   tr:
     name: Marek hastalığı
     signs: Piliçler zayıflar ve bir bacak önde, biri arkada felç olur; bazen göz grileşir.
-    vet: Felçli kuşu bir gün içinde gösterin; tedavisi yoktur ve yalancı veba dışlanmalıdır.
+    vet: Felçli tavuğu bir gün içinde veterinere gösterin; tedavisi yoktur ve yalancı veba dışlanmalıdır.
   ar:
     name: مرض ماريك
     signs: يهزل الدجاج الفتي ويُشلّ بساق إلى الأمام وأخرى إلى الخلف، وقد تصير القزحية رمادية.

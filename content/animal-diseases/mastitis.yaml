@@ -6,7 +6,7 @@ text:
   es:
     name: Mastitis
     signs: Parte de la ubre está caliente, dura o dolorida y la leche sale con grumos o aguada.
-    vet: Avise el mismo día y deseche la leche; fiebre, postración o una ubre fría y azulada son una urgencia.
+    vet: Avisa el mismo día y desecha la leche; fiebre, postración o una ubre fría y azulada son una urgencia.
   fr:
     name: Mammite
     signs: Un quartier devient chaud, dur ou douloureux et le lait est grumeleux ou aqueux.
@@ -22,7 +22,7 @@ text:
   it:
     name: Mastite
     signs: Parte della mammella è calda, dura o dolente e il latte ha fiocchi o è acquoso.
-    vet: Chiamate in giornata e scartate il latte; febbre, collasso o mammella fredda e bluastra sono un’emergenza.
+    vet: Chiama in giornata e scarta il latte; febbre, collasso o mammella fredda e bluastra sono un’emergenza.
   tr:
     name: Meme iltihabı
     signs: Memenin bir bölümü ısınır, sertleşir veya ağrır; süt pıhtılı ya da sulu gelir.

@@ -6,7 +6,7 @@ text:
   es:
     name: Fiebre de la leche
     signs: Cerca del parto la vaca se tambalea, tiene las orejas frías y se echa con la cabeza hacia el flanco.
-    vet: Si vacila o no se levanta necesita calcio del veterinario ya; apóyela sobre el pecho y no le dé nada por la boca.
+    vet: Si vacila o no se levanta necesita calcio del veterinario ya; apóyala sobre el pecho y no le des nada por la boca.
   fr:
     name: Fièvre de lait
     signs: Autour du vêlage, la vache titube, a les oreilles froides et se couche la tête contre le flanc.
@@ -22,7 +22,7 @@ text:
   it:
     name: Collasso puerperale
     signs: Intorno al parto la vacca barcolla, ha orecchie fredde e giace con la testa sul fianco.
-    vet: Se vacilla o è a terra serve subito il calcio del veterinario; sostenetela sullo sterno e non fatele ingoiare nulla.
+    vet: Se vacilla o è a terra serve subito calcio somministrato dal veterinario; sostienila sullo sterno e non farle ingoiare nulla.
   tr:
     name: Süt humması
     signs: Doğum sıralarında inek sendeler, kulakları soğur ve başını böğrüne çevirip yatar.

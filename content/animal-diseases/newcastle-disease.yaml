@@ -9,8 +9,8 @@ text:
     vet: El ahogo con signos nerviosos o varias muertes debe declararse sin demora; puede causar conjuntivitis a quien las maneja.
   fr:
     name: Maladie de Newcastle
-    signs: Les oiseaux suffoquent, ont des fientes vertes et pondent mou, et les survivants gardent parfois le cou tordu.
-    vet: Suffocation avec troubles nerveux ou morts multiples se déclare sans délai ; elle peut donner une conjonctivite au soigneur.
+    signs: Les oiseaux suffoquent, ont des fientes vertes et pondent des œufs mous, et les survivants gardent parfois le cou tordu.
+    vet: Suffocation avec troubles nerveux ou morts multiples sont à déclarer sans délai ; elle peut donner une conjonctivite au soigneur.
   de:
     name: Newcastle-Krankheit
     signs: Die Tiere japsen, koten grün und legen weichschalige Eier, Überlebende verdrehen oft den Hals.
@@ -21,11 +21,11 @@ text:
     vet: Falta de ar com sinais nervosos ou várias mortes exige notificação sem demora; pode causar conjuntivite no tratador.
   it:
     name: Malattia di Newcastle
-    signs: Gli animali boccheggiano, hanno feci verdi e uova molli, e i superstiti possono avere il collo torto.
+    signs: Gli animali boccheggiano, hanno feci verdi e uova molli, e i superstiti possono avere il torcicollo.
     vet: Affanno con segni nervosi o più morti va denunciato senza indugio; può dare congiuntivite a chi li maneggia.
   tr:
     name: Yalancı tavuk vebası
-    signs: Kuşlar ağzı açık solur, yeşil dışkılar, yumuşak yumurtlar; kurtulanların boynu dönebilir.
+    signs: Kanatlılar ağzı açık solur, yeşil dışkılar, yumuşak kabuklu yumurta yapar; kurtulanların boynu dönebilir.
     vet: Sinirsel belirtili solunum güçlüğü veya birkaç ölüm gecikmeden ihbar edilmelidir; bakıcıda göz iltihabı yapabilir.
   ar:
     name: مرض نيوكاسل

@@ -6,7 +6,7 @@ text:
   es:
     name: Peste de los pequeños rumiantes
     signs: A la fiebre alta siguen costras en ojos y nariz, llagas en la boca, tos y fuerte diarrea.
-    vet: La fiebre con llagas en varias ovejas o cabras debe declararse enseguida; aíslelas y no acuda a ferias.
+    vet: La fiebre con llagas en varias ovejas o cabras debe declararse enseguida; aíslalas y no acudas a ferias.
   fr:
     name: Peste des petits ruminants
     signs: Une forte fièvre précède yeux et naseaux croûteux, plaies de la bouche, toux et diarrhée sévère.
@@ -22,7 +22,7 @@ text:
   it:
     name: Peste dei piccoli ruminanti
     signs: Alla febbre alta seguono croste su occhi e naso, piaghe in bocca, tosse e forte diarrea.
-    vet: Febbre e piaghe in più pecore o capre vanno denunciate subito; isolatele ed evitate le fiere.
+    vet: Febbre e piaghe in più pecore o capre vanno denunciate subito; isolale ed evita le fiere.
   tr:
     name: Koyun keçi vebası
     signs: Yüksek ateşi göz ve burunda kabuklanma, ağız yaraları, öksürük ve şiddetli ishal izler.

@@ -6,7 +6,7 @@ text:
   es:
     name: Enfermedad hemorrágica del conejo
     signs: Los conejos mueren casi sin aviso, a veces tras fiebre breve o con sangre en la nariz.
-    vet: Llame enseguida tras una muerte súbita para proteger a los demás; se declara en muchos países y no afecta a las personas.
+    vet: Llama enseguida tras una muerte súbita para proteger a los demás; se declara en muchos países y no afecta a las personas.
   fr:
     name: Maladie hémorragique du lapin
     signs: Les lapins meurent presque sans signe, parfois après une courte fièvre ou avec du sang au nez.
@@ -22,7 +22,7 @@ text:
   it:
     name: Malattia emorragica del coniglio
     signs: I conigli muoiono quasi senza preavviso, a volte dopo breve febbre o con sangue al naso.
-    vet: Chiamate subito dopo una morte improvvisa per proteggere gli altri; va denunciata in molti paesi ma non colpisce l’uomo.
+    vet: Chiama subito dopo una morte improvvisa per proteggere gli altri; va denunciata in molti paesi ma non colpisce l’uomo.
   tr:
     name: Tavşan kanamalı hastalığı
     signs: Tavşanlar neredeyse belirtisiz, bazen kısa bir ateşten sonra veya burnu kanayarak ölür.

@@ -10,7 +10,7 @@ text:
   fr:
     name: Pou rouge
     signs: Les poules fuient le poulailler, pâlissent et pondent moins, et des points gris ou rouges s’amassent le jour dans les fentes.
-    vet: Un oiseau pâle et faible, surtout une couveuse, doit être vu sous un jour ; ces acariens piquent aussi l’homme.
+    vet: Un oiseau pâle et faible, surtout une poule qui couve, doit être vu sous un jour ; ces acariens piquent aussi l’homme.
   de:
     name: Rote Vogelmilbe
     signs: Die Tiere meiden den Stall, werden blass und legen weniger, tagsüber sitzen graue oder rote Pünktchen in Ritzen.
@@ -25,8 +25,8 @@ text:
     vet: Animali pallidi e deboli, specie le chiocce, vanno visitati entro un giorno; l’acaro punge anche l’uomo.
   tr:
     name: Kırmızı tavuk akarı
-    signs: Kuşlar kümese girmez, solar ve az yumurtlar; gündüz çatlaklarda gri ya da kırmızı noktalar kümelenir.
-    vet: Solgun, halsiz kuşları, özellikle gurkları bir gün içinde gösterin; akar insanı da ısırır.
+    signs: Kanatlılar kümese girmez, solar ve az yumurtlar; gündüz çatlaklarda gri ya da kırmızı noktalar kümelenir.
+    vet: Solgun, halsiz hayvanları, özellikle gurkları bir gün içinde veterinere gösterin; akar insanı da ısırır.
   ar:
     name: الفاش الأحمر
     signs: تتجنب الطيور القنّ وتشحب ويقل بيضها، وتتجمع نهارًا نقاط رمادية أو حمراء في الشقوق.

@@ -6,11 +6,11 @@ text:
   es:
     name: Papera equina (gurma)
     signs: Hay fiebre, moco espeso y ganglios hinchados bajo la mandíbula que pueden reventar.
-    vet: Aísle y llame ese día, o al instante si respira con ruido; es muy contagiosa y en algunos lugares se notifica.
+    vet: Aísla y llama ese día, o al instante si respira con ruido; es muy contagiosa y en algunos lugares se notifica.
   fr:
     name: Gourme
     signs: La fièvre s’accompagne d’un jetage épais et de ganglions enflés sous l’auge, qui peuvent percer.
-    vet: Isolez et appelez le jour même, aussitôt si la respiration est bruyante ; très contagieuse, elle se déclare par endroits.
+    vet: Isolez et appelez le jour même, aussitôt si la respiration est bruyante ; très contagieuse, elle est à déclarer dans certains pays.
   de:
     name: Druse
     signs: Zum Fieber kommen eitriger Nasenausfluss und geschwollene Kehlgangslymphknoten, die aufbrechen können.
@@ -22,7 +22,7 @@ text:
   it:
     name: Adenite equina
     signs: La febbre si accompagna a scolo nasale denso e linfonodi gonfi sotto la mandibola, che possono aprirsi.
-    vet: Isolate e chiamate in giornata, subito se il respiro è rumoroso; è molto contagiosa e in certi luoghi va segnalata.
+    vet: Isola e chiama in giornata, subito se il respiro è rumoroso; è molto contagiosa e in certi luoghi va segnalata.
   tr:
     name: Su sakağısı (gurm)
     signs: Ateşe koyu burun akıntısı ve çene altında patlayabilen şiş bezler eşlik eder.

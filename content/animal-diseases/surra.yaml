@@ -6,7 +6,7 @@ text:
   es:
     name: Surra
     signs: La fiebre va y viene, la joroba mengua y se hincha el bajo vientre tras la temporada de tábanos.
-    vet: Pida análisis de sangre en días si adelgaza o aborta, y ya si se tambalea; muchos países obligan a declararla.
+    vet: Pide análisis de sangre en días si adelgaza o aborta, y ya si se tambalea; muchos países obligan a declararla.
   fr:
     name: Surra
     signs: La fièvre va et vient, la bosse fond et le dessous du ventre enfle après la saison des taons.
@@ -22,7 +22,7 @@ text:
   it:
     name: Surra
     signs: La febbre va e viene, la gobba si svuota e il basso ventre si gonfia dopo la stagione dei tafani.
-    vet: Fate analizzare il sangue in pochi giorni per deperimento o aborto, subito se barcolla; molti paesi ne prevedono la denuncia.
+    vet: Fai analizzare il sangue in pochi giorni per deperimento o aborto, subito se barcolla; molti paesi ne prevedono la denuncia.
   tr:
     name: Surra
     signs: At sineği mevsiminin ardından ateş inip çıkar, hörgüç erir ve karın altı şişer.

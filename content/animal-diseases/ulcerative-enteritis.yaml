@@ -5,8 +5,8 @@ text:
     vet: Ring on the day of the first deaths and save a carcass for examination, since it races through a pen.
   es:
     name: Enteritis ulcerativa
-    signs: Las codornices se embolan con los ojos entornados y heces blancas y líquidas, o mueren aún gordas.
-    vet: Llame el día de las primeras bajas y guarde un cadáver para examen, pues arrasa la jaula.
+    signs: Las codornices se quedan erizadas, con los ojos entornados y heces blancas y líquidas, o mueren aún gordas.
+    vet: Llama el día de las primeras bajas y guarda un cadáver para examen, pues arrasa la jaula.
   fr:
     name: Entérite ulcérative
     signs: Les cailles restent ébouriffées, yeux mi-clos, avec des fientes blanches liquides, ou meurent encore dodues.
@@ -22,7 +22,7 @@ text:
   it:
     name: Enterite ulcerativa
     signs: Le quaglie stanno arruffate a occhi socchiusi con feci bianche acquose, o muoiono ancora in carne.
-    vet: Chiamate il giorno delle prime morti e conservate una carcassa da esaminare, perché dilaga nella voliera.
+    vet: Chiama il giorno delle prime morti e conserva una carcassa da esaminare, perché dilaga nella voliera.
   tr:
     name: Ülseratif enterit
     signs: Bıldırcınlar gözleri yarı kapalı kabarır, sulu beyaz dışkılar ya da besiliyken ölür.

@@ -15,7 +15,7 @@ text:
   es:
     name: Alpaca
     synonyms: [Huacaya, Suri, Paco]
-    care: Tenga al menos tres, esquile cada primavera y revise uñas e incisivos. Con inviernos grises, las crías necesitan vitamina D indicada por el veterinario.
+    care: Ten al menos tres, esquila cada primavera y revisa uñas e incisivos. Con inviernos grises, las crías necesitan vitamina D indicada por el veterinario.
     housing: Lo esencial es un cobertizo abierto y un cerco que detenga a los perros. Usan estercoleros comunes, lo que facilita limpiar el potrero.
     feeding: Pasto y heno con minerales para camélidos cubren casi todo; mucho grano les daña el estómago. Rododendro, adelfa, tejo, senecio y garbancillo pueden matarlas.
     breeding: El empadre induce la ovulación, y la hembra preñada rechaza al macho escupiendo. Suelen parir de día; un parto al anochecer anuncia problemas.
@@ -47,7 +47,7 @@ text:
   it:
     name: Alpaca
     synonyms: [Huacaya, Suri, Cria]
-    care: Tenetene almeno tre, tosate ogni primavera e controllate unghie e incisivi. Negli inverni grigi ai giovani serve vitamina D prescritta dal veterinario.
+    care: Tienine almeno tre, tosa ogni primavera e controlla unghie e incisivi. Negli inverni grigi ai giovani serve vitamina D prescritta dal veterinario.
     housing: L’essenziale è una tettoia aperta e un recinto che fermi i cani. Usano latrine comuni, così il pascolo si pulisce facilmente.
     feeding: Erba e fieno con sali per camelidi coprono quasi tutto; troppi cereali guastano lo stomaco. Rododendro, pieris, oleandro, tasso e senecione sono letali.
     breeding: L’accoppiamento induce l’ovulazione, e la femmina gravida respinge il maschio sputando. I piccoli nascono di giorno; un travaglio serale fa sospettare problemi.

@@ -16,18 +16,18 @@ text:
     name: Búfalo
     synonyms: [Búfala, Búfalo de agua, Bucerro, Carabao]
     care: Sudan poco y con calor necesitan charca o duchas. Bajan mejor la leche con un ordeñador conocido y una rutina fija.
-    housing: Deles sombra densa en verano y abrigo del viento frío, pues tienen poco pelo. Haga las puertas más recias que para vacas.
+    housing: Dales sombra densa en verano y abrigo del viento frío, pues tienen poco pelo. Haz las puertas más recias que para vacas.
     feeding: Aprovechan el forraje basto mejor que las vacas, pero en ordeño piden verde y concentrado. Lantana, adelfa, ricino y sorgo tierno o castigado por la sequía son tóxicos.
     breeding: El celo es discreto y a menudo nocturno; quien mejor lo detecta es el macho. Se preñan más en la época fresca, al acortarse los días.
-    vaccination: Se vacunan de septicemia hemorrágica, aftosa y carbunco sintomático donde existen, mejor antes de las lluvias. Los planes nacionales difieren; siga el consejo de un veterinario local.
+    vaccination: Se vacunan de septicemia hemorrágica, aftosa y carbunco sintomático donde existen, mejor antes de las lluvias. Los planes nacionales difieren; sigue el consejo de un veterinario local.
   fr:
     name: Buffle
     synonyms: [Bufflonne, Buffle d’eau, Bufflesse]
     care: Le buffle transpire peu et réclame mare ou douches par temps chaud. La bufflonne donne mieux son lait à un trayeur connu, sans changer d’habitudes.
     housing: Offrez une ombre dense en été et un abri contre le vent froid, car le poil est rare. Prévoyez des barrières plus lourdes que pour des vaches.
-    feeding: Il valorise les fourrages grossiers mieux que la vache, mais les laitières veulent du vert et du concentré. Lantana, laurier-rose, ricin et sorgho jeune ou assoiffé sont toxiques.
+    feeding: Il valorise les fourrages grossiers mieux que la vache, mais les laitières veulent du vert et du concentré. Lantana, laurier-rose, ricin et sorgho jeune ou touché par la sécheresse sont toxiques.
     breeding: Les chaleurs sont discrètes et souvent nocturnes ; un mâle les repère le mieux. La fécondité remonte en saison fraîche, en jours décroissants.
-    vaccination: On vaccine contre septicémie hémorragique, fièvre aphteuse et charbon symptomatique là où ils sévissent, avant les pluies. Les plans nationaux diffèrent ; suivez un vétérinaire local.
+    vaccination: On vaccine contre septicémie hémorragique, fièvre aphteuse et charbon symptomatique là où ils sévissent, avant les pluies. Les plans nationaux diffèrent ; suivez l’avis d’un vétérinaire local.
   de:
     name: Wasserbüffel
     synonyms: [Büffel, Hausbüffel]
@@ -43,15 +43,15 @@ text:
     housing: Dê sombra densa no verão e proteção do vento frio, pois têm pouco pelo. Faça porteiras mais fortes que as de bovinos.
     feeding: Aproveitam forragem grosseira melhor que as vacas, mas em lactação pedem verde e concentrado. Lantana, espirradeira, mamona, erva-de-rato e sorgo novo ou castigado pela seca são tóxicos.
     breeding: O cio é discreto e muitas vezes noturno; o touro o detecta melhor. Emprenham mais na época fresca, de dias mais curtos.
-    vaccination: Vacina-se contra septicemia hemorrágica, aftosa e manqueira onde ocorrem, de preferência antes das chuvas. Os planos nacionais diferem; siga um veterinário da região.
+    vaccination: Vacina-se contra septicemia hemorrágica, aftosa e manqueira onde ocorrem, de preferência antes das chuvas. Os planos nacionais diferem; siga a orientação de um veterinário da região.
   it:
     name: Bufalo
     synonyms: [Bufala, Bufalo d’acqua, Annutolo]
     care: I bufali sudano poco e col caldo vogliono pozze o docce. Cedono meglio il latte a un mungitore noto e con abitudini fisse.
-    housing: Offrite ombra fitta d’estate e riparo dal vento freddo, perché il pelo è rado. Fate cancelli più pesanti che per i bovini.
+    housing: Offri ombra fitta d’estate e riparo dal vento freddo, perché il pelo è rado. Fai cancelli più pesanti che per i bovini.
     feeding: Sfruttano i foraggi grossolani meglio delle vacche, ma in lattazione chiedono verde e concentrati. Lantana, oleandro, ricino e sorgo giovane o in siccità sono velenosi.
     breeding: I calori sono silenti e spesso notturni; il toro li individua meglio. La fertilità sale nella stagione fresca, a giornate calanti.
-    vaccination: Si vaccina contro barbone, afta e carbonchio sintomatico dove circolano, meglio prima delle piogge. I piani nazionali differiscono; seguite un veterinario della zona.
+    vaccination: Si vaccina contro barbone, afta e carbonchio sintomatico dove circolano, meglio prima delle piogge. I piani nazionali differiscono; affidati a un veterinario della zona.
   tr:
     name: Manda
     synonyms: [Camız, Camış, Kömüş, Dombay, Malak]

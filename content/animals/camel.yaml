@@ -15,11 +15,11 @@ text:
   es:
     name: Camello
     synonyms: [Dromedario, Camella]
-    care: La joroba muestra sus reservas; revise también las almohadillas y busque garrapatas. Tome la temperatura al alba, pues con sed le sube durante el día.
+    care: La joroba muestra sus reservas; revisa también las almohadillas y busca garrapatas. Toma la temperatura al alba, pues con sed le sube durante el día.
     housing: Lo ideal es un corral amplio de arena, con sombra y techo para la lluvia. El barro y el cemento liso causan caídas peligrosas.
     feeding: Le van bien los arbustos espinosos y el heno basto, y necesita mucha más sal que una vaca. Lo envenenan adelfa, manzano de Sodoma, lantana y ricino.
     breeding: La hembra ovula tras la monta, en la época fresca, y pare cada dos años. El macho en celo es peligroso y necesita corral propio.
-    vaccination: Algunos rebaños se vacunan de viruela del camello, clostridios y rabia. Hay pocas vacunas registradas y cada país difiere; déjese guiar por un veterinario.
+    vaccination: Algunos rebaños se vacunan de viruela del camello, clostridios y rabia. Hay pocas vacunas registradas y cada país difiere; déjate guiar por un veterinario.
   fr:
     name: Dromadaire
     synonyms: [Chameau, Chamelle, Chamelon]
@@ -42,23 +42,23 @@ text:
     care: A corcova mostra as reservas; examine também as solas e procure carrapatos. Meça a temperatura ao amanhecer, pois com sede ela sobe durante o dia.
     housing: O ideal é um curral amplo de areia, com sombra e cobertura para a chuva. Lama e cimento liso causam quedas perigosas.
     feeding: Vive bem de arbustos espinhosos e feno grosseiro, e precisa de muito mais sal que o gado. Espirradeira, flor-de-seda, lantana e mamona o envenenam.
-    breeding: A fêmea ovula após a monta, na estação fresca, e pare a cada dois anos. O macho no cio é perigoso e precisa de curral próprio.
+    breeding: A fêmea ovula após a monta, na estação fresca, e pare a cada dois anos. O macho na época de monta é perigoso e precisa de curral próprio.
     vaccination: Alguns rebanhos recebem vacinas de varíola dos camelos, clostrídios e raiva. Poucas são registradas e os países diferem; oriente-se com um veterinário.
   it:
     name: Cammello
     synonyms: [Dromedario, Cammella]
-    care: La gobba mostra le riserve; controllate anche i cuscinetti e cercate le zecche. Misurate la temperatura all’alba, perché con la sete sale durante il giorno.
+    care: La gobba mostra le riserve; controlla anche i cuscinetti e cerca le zecche. Misura la temperatura all’alba, perché con la sete sale durante il giorno.
     housing: L’ideale è un ampio recinto sabbioso con ombra e riparo dalla pioggia. Fango e cemento liscio causano cadute pericolose.
     feeding: Prospera con arbusti spinosi e fieno grossolano, e vuole molto più sale di un bovino. Lo avvelenano oleandro, melo di Sodoma, lantana e ricino.
     breeding: La femmina ovula dopo la monta, nella stagione fresca, e partorisce circa ogni due anni. Il maschio in amore è pericoloso e va tenuto da solo.
-    vaccination: Alcune mandrie si vaccinano per vaiolo del cammello, clostridi e rabbia. I vaccini registrati sono pochi e diversi secondo il paese; fatevi guidare da un veterinario.
+    vaccination: Alcune mandrie si vaccinano per vaiolo del cammello, clostridi e rabbia. I vaccini registrati sono pochi e diversi secondo il paese; fatti guidare da un veterinario.
   tr:
     name: Deve
     synonyms: [Hecin, Tek hörgüçlü deve, Köşek]
     care: Hörgüç besi durumunu gösterir; tabanlara ve kenelere de bakın. Susuz devenin ısısı gündüz yükseldiği için ateşini şafakta ölçün.
     housing: Gölgeli, yağmur siperli, geniş ve kumlu bir avlu idealdir. Çamur ve kaygan beton tehlikeli düşmelere yol açar.
     feeding: Deve dikenli çalı ve kaba otla iyi beslenir, sığırdan çok daha fazla tuz ister. Zakkum, Sodom elması, ağaç minesi ve hint yağı bitkisi onu zehirler.
-    breeding: Dişi serin mevsimde çiftleşince yumurtlar ve yaklaşık iki yılda bir doğurur. Kızgın erkek tehlikelidir, ayrı bölme ister.
+    breeding: Ovulasyonu serin mevsimdeki çiftleşme başlatır; dişi yaklaşık iki yılda bir doğurur. Kızgın erkek tehlikelidir, ayrı bölme ister.
     vaccination: Bazı sürülerde deve çiçeği, klostridyum ve kuduz aşıları kullanılır. Ruhsatlı aşı azdır ve ülkeye göre değişir; veterinerin yönlendirmesini alın.
   ar:
     name: الإبل

@@ -15,11 +15,11 @@ text:
   es:
     name: Vaca
     synonyms: [Ganado vacuno, Bovino, Res, Toro, Ternero]
-    care: Una vaca a gusto rumia echada durante horas; revise a la que se aparte. Ordeñe a horas fijas y recorte las pezuñas cada año.
+    care: Una vaca a gusto rumia echada durante horas; revisa a la que se aparte. Ordeña a horas fijas y recorta las pezuñas cada año.
     housing: El vacuno sufre más con el calor y el barro que con el frío. Necesita establo ventilado, suelo antideslizante y cama seca para cada animal.
-    feeding: Base la ración en pasto, heno o ensilado, con minerales y agua abundante. Son tóxicos el tejo, el senecio, el helecho común, la adelfa y las bellotas en cantidad.
+    feeding: Basa la ración en pasto, heno o ensilado, con minerales y agua abundante. Son tóxicos el tejo, el senecio, el helecho común, la adelfa y las bellotas en cantidad.
     breeding: La vaca que se deja montar debe cubrirse en cosa de medio día. El ternero ha de tomar calostro en sus dos primeras horas.
-    vaccination: Se suele vacunar contra carbunco sintomático, diarrea viral y virus respiratorios, y en algunas zonas contra la aftosa. Los planes cambian según el país; prepare el suyo con un veterinario.
+    vaccination: Se suele vacunar contra carbunco sintomático, diarrea viral y virus respiratorios, y en algunas zonas contra la aftosa. Los planes cambian según el país; prepara el tuyo con un veterinario.
   fr:
     name: Vache
     synonyms: [Bovin, Taureau, Bœuf, Veau]
@@ -47,11 +47,11 @@ text:
   it:
     name: Bovino
     synonyms: [Vacca, Mucca, Toro, Bue, Vitello]
-    care: Una vacca tranquilla rumina sdraiata per ore; controllate quella che si isola. Mungete a orari fissi e fate pareggiare gli unghioni ogni anno.
+    care: Una vacca tranquilla rumina sdraiata per ore; controlla quella che si isola. Mungi a orari fissi e fai pareggiare gli unghioni ogni anno.
     housing: I bovini soffrono caldo e fango più del freddo. Servono una stalla ariosa, pavimenti antiscivolo e un giaciglio asciutto per capo.
-    feeding: Basate la razione su erba, fieno o insilato, con minerali e molta acqua. Sono velenosi tasso, senecione, felce aquilina, oleandro e ghiande in quantità.
+    feeding: Basa la razione su erba, fieno o insilato, con minerali e molta acqua. Sono velenosi tasso, senecione, felce aquilina, oleandro e ghiande in quantità.
     breeding: La vacca che sta ferma alla monta va fecondata entro mezza giornata circa. Il vitello deve bere il colostro nelle prime due ore.
-    vaccination: Spesso si vaccina contro carbonchio sintomatico, BVD e virus respiratori, in certe aree contro l’afta. I piani cambiano da paese a paese; preparate il vostro con il veterinario.
+    vaccination: Spesso si vaccina contro carbonchio sintomatico, BVD e virus respiratori, in certe aree contro l’afta. I piani cambiano da paese a paese; prepara il tuo con il veterinario.
   tr:
     name: Sığır
     synonyms: [İnek, Boğa, Öküz, Dana, Buzağı]

@@ -14,18 +14,18 @@ text:
   es:
     name: Gallina
     synonyms: [Pollo, Gallo, Ponedora]
-    care: Recoja los huevos a diario y ofrezca un baño de tierra seca. La puesta se detiene con la muda y los días cortos.
-    housing: Enciérrelas al anochecer en un gallinero ventilado y a prueba de zorros. Ponga las perchas más altas que los nidos, uno por cada cuatro gallinas.
-    feeding: Dé alimento de postura con piedrecillas y conchilla aparte, y de iniciación a los pollitos. Son tóxicos el aguacate, la patata verde, los frijoles crudos, el tejo y la dedalera.
-    breeding: Un gallo basta para unas diez gallinas. Lleve la clueca a un nido tranquilo, o voltee los huevos en la incubadora hasta los tres últimos días.
-    vaccination: La vacuna de Marek se pone al nacer, y la de Newcastle es obligatoria en algunos lugares. Confírmelo con un veterinario, porque cada país tiene sus normas.
+    care: Recoge los huevos a diario y ofrece un baño de tierra seca. La puesta se detiene con la muda y los días cortos.
+    housing: Enciérralas al anochecer en un gallinero ventilado y a prueba de zorros. Pon las perchas más altas que los nidos, uno por cada cuatro gallinas.
+    feeding: Da alimento de postura con piedrecillas y conchilla aparte, y de iniciación a los pollitos. Son tóxicos el aguacate, la patata verde, los frijoles crudos, el tejo y la dedalera.
+    breeding: Un gallo basta para unas diez gallinas. Lleva la clueca a un nido tranquilo, o voltea los huevos en la incubadora hasta los tres últimos días.
+    vaccination: La vacuna de Marek se pone al nacer, y la de Newcastle es obligatoria en algunos lugares. Confírmalo con un veterinario, porque cada país tiene sus normas.
   fr:
     name: Poule
     synonyms: [Poulet, Coq, Poussin, Pondeuse]
     care: Ramassez les œufs chaque jour et prévoyez un bain de poussière sec. La ponte s’arrête pendant la mue et les jours courts.
     housing: Enfermez-les au crépuscule dans un poulailler aéré, à l’épreuve du renard. Placez les perchoirs plus haut que les pondoirs, un nid pour quatre poules.
     feeding: Donnez un aliment pondeuse avec gravier et coquilles d’huître à part, et un aliment démarrage aux poussins. Avocat, pomme de terre verte, haricots secs crus, if et digitale sont toxiques.
-    breeding: Un coq suffit pour une dizaine de poules. Installez la couveuse au calme, ou retournez les œufs en incubateur jusqu’aux trois derniers jours.
+    breeding: Un coq suffit pour une dizaine de poules. Installez la poule qui couve au calme, ou retournez les œufs en incubateur jusqu’aux trois derniers jours.
     vaccination: Le vaccin de Marek se fait au couvoir, et celui de Newcastle est parfois obligatoire. Vérifiez auprès d’un vétérinaire, chaque pays ayant ses règles.
   de:
     name: Huhn
@@ -41,16 +41,16 @@ text:
     care: Recolha os ovos todo dia e ofereça um banho de terra seca. A postura para na muda e nos dias curtos.
     housing: Feche-as ao anoitecer num galinheiro ventilado e à prova de predadores. Ponha os poleiros acima dos ninhos, um ninho para quatro galinhas.
     feeding: Dê ração de postura com pedrisco e casca de ostra à parte, e ração inicial aos pintos. Abacate, batata verde, feijão cru, mamona e dedaleira são tóxicos.
-    breeding: Um galo dá conta de umas dez galinhas. Leve a choca a um ninho sossegado, ou vire os ovos na chocadeira até os três últimos dias.
+    breeding: Um galo dá conta de umas dez galinhas. Leve a galinha choca a um ninho sossegado, ou vire os ovos na chocadeira até os três últimos dias.
     vaccination: A vacina de Marek é dada no incubatório, e a de Newcastle é obrigatória em alguns lugares. Confirme com um veterinário, pois cada país tem suas regras.
   it:
     name: Gallina
     synonyms: [Pollo, Gallo, Pulcino, Ovaiola]
-    care: Raccogliete le uova ogni giorno e offrite un bagno di polvere asciutto. La deposizione si ferma con la muta e le giornate corte.
-    housing: Chiudetele al tramonto in un pollaio aerato, a prova di volpe e faina. Mettete i posatoi più in alto dei nidi, uno ogni quattro galline.
-    feeding: Date mangime per ovaiole con sassolini e gusci d’ostrica a parte, e primo periodo ai pulcini. Avocado, patate verdi, fagioli crudi, tasso e digitale sono velenosi.
-    breeding: Un gallo basta per una decina di galline. Spostate la chioccia in un nido tranquillo, o girate le uova in incubatrice fino agli ultimi tre giorni.
-    vaccination: Il vaccino per la Marek si fa in incubatoio, quello per la Newcastle è talvolta obbligatorio. Verificate con un veterinario, perché ogni paese ha le sue regole.
+    care: Raccogli le uova ogni giorno e offri un bagno di polvere asciutto. La deposizione si ferma con la muta e le giornate corte.
+    housing: Chiudile al tramonto in un pollaio aerato, a prova di volpe e faina. Metti i posatoi più in alto dei nidi, con un nido ogni quattro galline.
+    feeding: Dai mangime per ovaiole con sassolini e gusci d’ostrica a parte, e mangime primo periodo ai pulcini. Avocado, patate verdi, fagioli crudi, tasso e digitale sono velenosi.
+    breeding: Un gallo basta per una decina di galline. Sposta la chioccia in un nido tranquillo, o gira le uova in incubatrice fino agli ultimi tre giorni.
+    vaccination: Il vaccino per la Marek si fa in incubatoio, quello per la Newcastle è talvolta obbligatorio. Verifica con un veterinario, perché ogni paese ha le sue regole.
   tr:
     name: Tavuk
     synonyms: [Horoz, Civciv, Piliç, Yarka]

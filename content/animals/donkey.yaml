@@ -15,11 +15,11 @@ text:
   es:
     name: Burro
     synonyms: [Asno, Borrico, Jumento, Pollino]
-    care: El burro oculta el dolor; si está apagado o no come, es una urgencia. No separe a los compañeros y recorte los cascos cada dos meses.
+    care: El burro oculta el dolor; si está apagado o no come, es una urgencia. No separes a los compañeros y recorta los cascos cada dos meses.
     housing: Su pelo no es impermeable y necesita un refugio siempre abierto. Un suelo duro y seco evita que se pudran los cascos.
-    feeding: Dé sobre todo paja de cebada con algo de heno o pasto, y nunca haga ayunar a un burro gordo. Senecio, tejo, adelfa, helecho y bellotas lo intoxican.
-    breeding: Espere a que la burra tenga al menos tres años para cubrirla. El parto puede variar semanas; fíjese más en la ubre que en la fecha.
-    vaccination: Siguen la pauta del caballo para tétanos e influenza, con rabia donde la haya. Las recomendaciones difieren de país a país; confírmelas con su veterinario.
+    feeding: Da sobre todo paja de cebada con algo de heno o pasto, y nunca hagas ayunar a un burro gordo. Senecio, tejo, adelfa, helecho y bellotas lo intoxican.
+    breeding: Espera a que la burra tenga al menos tres años para cubrirla. El parto puede variar semanas; fíjate más en la ubre que en la fecha.
+    vaccination: Siguen la pauta del caballo para tétanos e influenza, con rabia donde la haya. Las recomendaciones difieren de país a país; confírmalas con tu veterinario.
   fr:
     name: Âne
     synonyms: [Ânesse, Baudet, Ânon, Bourricot]
@@ -47,11 +47,11 @@ text:
   it:
     name: Asino
     synonyms: [Somaro, Ciuco, Asina]
-    care: L’asino nasconde il dolore; apatia o un pasto saltato sono un’emergenza. Non separate i compagni e fate pareggiare gli zoccoli ogni due mesi.
+    care: L’asino nasconde il dolore; apatia o un pasto saltato sono un’emergenza. Non separare i compagni e fai pareggiare gli zoccoli ogni due mesi.
     housing: Il pelo non è impermeabile, quindi il riparo deve restare sempre aperto. Un fondo duro e asciutto evita che gli zoccoli marciscano.
-    feeding: Date soprattutto paglia d’orzo con poco fieno o pascolo, senza mai far digiunare un asino grasso. Senecione, tasso, oleandro, felce e ghiande lo intossicano.
-    breeding: Aspettate che l’asina abbia almeno tre anni. Il parto può spostarsi di settimane; guardate la mammella più del calendario.
-    vaccination: Seguono lo schema del cavallo per tetano e influenza, più la rabbia dov’è presente. Le indicazioni differiscono di paese in paese; confermatele col vostro veterinario.
+    feeding: Dai soprattutto paglia d’orzo con poco fieno o pascolo, senza mai far digiunare un asino grasso. Senecione, tasso, oleandro, felce e ghiande lo intossicano.
+    breeding: Aspetta che l’asina abbia almeno tre anni. Il parto può spostarsi di settimane; guarda la mammella più del calendario.
+    vaccination: Seguono lo schema del cavallo per tetano e influenza, più la rabbia dov’è presente. Le indicazioni differiscono di paese in paese; confermale col tuo veterinario.
   tr:
     name: Eşek
     synonyms: [Merkep, Karakaçan, Sıpa]

@@ -14,11 +14,11 @@ text:
   es:
     name: Pato
     synonyms: [Pata, Ánade, Pato criollo]
-    care: Necesitan agua donde hundir toda la cabeza y limpiarse ojos y narinas. Nunca los atrape por las patas, que son frágiles.
-    housing: Les va bien una caseta baja y segura, de puerta ancha y sin perchas. Coloque los bebederos sobre un drenaje o empaparán la cama.
-    feeding: Dé alimento para acuáticas junto al agua, con niacina suficiente para las patas de los patitos. Grano mohoso, ricino, cicuta, hierba mora y aguacate pueden ser mortales.
-    breeding: Tenga un macho por cada cinco patas, pues el exceso de machos las lastima. Los huevos de pato criollo tardan una semana más.
-    vaccination: Las bandadas pequeñas rara vez se vacunan, aunque hay vacunas de peste y hepatitis del pato. La oferta varía por país; pregunte al veterinario por el riesgo local.
+    care: Necesitan agua donde hundir toda la cabeza y limpiarse ojos y narinas. Nunca los atrapes por las patas, que son frágiles.
+    housing: Les va bien una caseta baja y segura, de puerta ancha y sin perchas. Coloca los bebederos sobre un drenaje o empaparán la cama.
+    feeding: Da alimento para aves acuáticas junto al agua, con niacina suficiente para las patas de los patitos. Grano mohoso, ricino, cicuta, hierba mora y aguacate pueden ser mortales.
+    breeding: Ten un macho por cada cinco hembras, pues el exceso de machos las lastima. Los huevos de pato criollo tardan una semana más.
+    vaccination: Las bandadas pequeñas rara vez se vacunan, aunque hay vacunas de peste y hepatitis del pato. La oferta varía por país; pregunta al veterinario por el riesgo local.
   fr:
     name: Canard
     synonyms: [Cane, Caneton, Barbarie]
@@ -46,11 +46,11 @@ text:
   it:
     name: Anatra
     synonyms: [Anitra, Anatra muta, Anatroccolo]
-    care: Serve acqua abbastanza fonda da immergere la testa e sciacquare occhi e narici. Non afferratele mai per le zampe, che sono fragili.
-    housing: Va bene un ricovero basso e sicuro, con porta larga e senza posatoi. Mettete gli abbeveratoi su una griglia, o la lettiera sarà fradicia.
-    feeding: Date mangime per palmipedi vicino all’acqua, con niacina sufficiente per le zampe dei piccoli. Granaglie ammuffite, ricino, cicuta, morella e avocado possono essere letali.
-    breeding: Tenete un maschio ogni cinque femmine, perché troppi maschi le feriscono. Le uova di anatra muta schiudono una settimana più tardi.
-    vaccination: I piccoli gruppi si vaccinano di rado, benché esistano vaccini per peste ed epatite dell’anatra. La disponibilità varia per paese; chiedete al veterinario del rischio locale.
+    care: Serve acqua abbastanza fonda da immergere la testa e sciacquare occhi e narici. Non afferrarle mai per le zampe, che sono fragili.
+    housing: Va bene un ricovero basso e sicuro, con porta larga e senza posatoi. Metti gli abbeveratoi su una griglia, o la lettiera sarà fradicia.
+    feeding: Dai mangime per palmipedi vicino all’acqua, con niacina sufficiente per le zampe dei piccoli. Granaglie ammuffite, ricino, cicuta, morella e avocado possono essere letali.
+    breeding: Tieni un maschio ogni cinque femmine, perché troppi maschi le feriscono. Le uova di anatra muta schiudono una settimana più tardi.
+    vaccination: I piccoli gruppi si vaccinano di rado, benché esistano vaccini per peste ed epatite dell’anatra. La disponibilità varia per paese; chiedi al veterinario del rischio locale.
   tr:
     name: Ördek
     synonyms: [Pekin ördeği, Berberi ördeği]

@@ -15,11 +15,11 @@ text:
   es:
     name: Cabra
     synonyms: [Chiva, Chivo, Caprino, Cabrito]
-    care: Nunca tenga una cabra sola. Recorte las pezuñas cada dos meses y mire el interior del párpado, cuya palidez delata lombrices.
-    housing: Las cabras odian la lluvia y piden un refugio seco con tarimas. Ponga una cerca alta y firme, sin huecos donde se traben los cuernos.
-    feeding: Ofrezca ramoneo, heno en pesebre y minerales para caprino, y guarde el grano bajo llave. Rododendro, azalea, tejo, adelfa y hojas marchitas de cerezo pueden matarlas.
-    breeding: En celo balan y agitan la cola, sobre todo al acortarse los días. Aparte los machos a los tres meses y deje crecer a las chivas antes de cubrirlas.
-    vaccination: La vacuna de enterotoxemia y tétanos se refuerza un mes antes del parto. Otras, como la de la peste caprina, dependen del país; pregunte al veterinario.
+    care: Nunca tengas una cabra sola. Recorta las pezuñas cada dos meses y mira el interior del párpado, cuya palidez delata lombrices.
+    housing: Las cabras odian la lluvia y piden un refugio seco con tarimas. Pon una cerca alta y firme, sin huecos donde se traben los cuernos.
+    feeding: Ofrece ramoneo, heno en pesebre y minerales para caprino, y guarda el grano bajo llave. Rododendro, azalea, tejo, adelfa y hojas marchitas de cerezo pueden matarlas.
+    breeding: En celo balan y agitan la cola, sobre todo al acortarse los días. Aparta los machos a los tres meses y deja crecer a las chivas antes de cubrirlas.
+    vaccination: La vacuna de enterotoxemia y tétanos se refuerza un mes antes del parto. Otras, como la de la peste de los pequeños rumiantes, dependen del país; pregunta al veterinario.
   fr:
     name: Chèvre
     synonyms: [Bouc, Chevreau, Cabri, Caprin]
@@ -47,24 +47,24 @@ text:
   it:
     name: Capra
     synonyms: [Becco, Caprone, Capretto]
-    care: Mai tenere una capra da sola. Pareggiate gli unghielli ogni due mesi e guardate dentro la palpebra, dove il pallore tradisce i vermi.
-    housing: Le capre odiano la pioggia e vogliono un riparo asciutto con ripiani rialzati. Recintate alto e robusto, senza varchi che intrappolino le corna.
-    feeding: Offrite frasche, fieno in rastrelliera e sali per caprini, e chiudete a chiave i cereali. Rododendro, azalea, tasso, oleandro e foglie appassite di ciliegio possono uccidere.
-    breeding: In calore belano e scodinzolano, specie quando le giornate si accorciano. Separate i maschi a tre mesi e lasciate crescere le caprette prima della monta.
-    vaccination: Il richiamo per enterotossiemia e tetano si fa di solito un mese prima del parto. Gli altri vaccini dipendono dal paese; chiedete al veterinario.
+    care: Mai tenere una capra da sola. Pareggia gli unghielli ogni due mesi e guarda dentro la palpebra, dove il pallore tradisce i vermi.
+    housing: Le capre odiano la pioggia e vogliono un riparo asciutto con ripiani rialzati. Recinta alto e robusto, senza varchi che intrappolino le corna.
+    feeding: Offri frasche, fieno in rastrelliera e sali per caprini, e chiudi a chiave i cereali. Rododendro, azalea, tasso, oleandro e foglie appassite di ciliegio possono uccidere.
+    breeding: In calore belano e scodinzolano, specie quando le giornate si accorciano. Separa i maschi a tre mesi e lascia crescere le caprette prima della monta.
+    vaccination: Il richiamo per enterotossiemia e tetano si fa di solito un mese prima del parto. Gli altri vaccini dipendono dal paese; chiedi al veterinario.
   tr:
     name: Keçi
     synonyms: [Teke, Oğlak, Çebiç, Kıl keçisi]
-    care: Keçiyi asla tek başına tutmayın. Tırnakları iki ayda bir kesin ve göz kapağının içine bakın; solukluk kurt belirtisidir.
+    care: Keçiyi asla tek başına tutmayın. Tırnakları iki ayda bir kesin ve göz kapağının içine bakın; solukluk iç parazit belirtisidir.
     housing: Keçi yağmuru sevmez; yüksek yatma yerleri olan kuru bir ağıl ister. Çit yüksek ve sağlam olsun, boynuz takılacak aralık kalmasın.
     feeding: Çalı ve dal, yemlikte kuru ot ve keçi minerali verin; tahılı kilit altında tutun. Ormangülü, açelya, porsuk, zakkum ve solmuş kiraz yaprağı öldürebilir.
-    breeding: Kızgın keçi meler ve kuyruk sallar; teke katımı günler kısalırken yapılır. Erkek oğlakları üç aylıkken ayırın, çebiçleri gelişmeden tekeye vermeyin.
+    breeding: Kızgınlıktaki keçi meler ve kuyruk sallar; teke katımı günler kısalırken yapılır. Erkek oğlakları üç aylıkken ayırın, çebiçleri gelişmeden tekeye vermeyin.
     vaccination: Çelerme ve tetanos aşısı genellikle doğumdan bir ay önce yenilenir. Veba ve çiçek gibi diğer aşılar ülkeye bağlıdır; veterinerinize sorun.
   ar:
     name: الماعز
     synonyms: [عنزة, معزة, معيز, تيس, جدي, عتروس]
     care: لا تربِّ عنزة وحدها أبدًا. قلّم الأظلاف كل شهرين وانظر إلى باطن الجفن، فشحوبه يدل على الديدان.
     housing: يكره الماعز المطر ويحتاج مأوى جافًا فيه مصاطب مرتفعة. اجعل السياج عاليًا متينًا بلا فتحات تعلق فيها القرون.
-    feeding: قدّم أغصان الشجيرات والدريس في معلف وأملاحًا خاصة بالماعز، وأغلق على الحبوب. قد تقتله الدفلى والرودودندرون والأزاليا والطقسوس وأوراق الكرز الذابلة.
+    feeding: قدّم أغصان الشجيرات والدريس في معلف وأملاحًا خاصة بالماعز، واحفظ الحبوب في مكان مغلق. قد تقتله الدفلى والرودودندرون والأزاليا والطقسوس وأوراق الكرز الذابلة.
     breeding: تثغو العنزة وتهز ذيلها عند الشياع، وأكثره حين يقصر النهار. افصل الذكور في عمر ثلاثة أشهر ودع الإناث تنمو قبل التلقيح.
     vaccination: يُجدَّد لقاح التسمم المعوي والكزاز عادة قبل الولادة بشهر. أما غيره كلقاح الطاعون فيختلف بحسب البلد، فاسأل الطبيب البيطري.

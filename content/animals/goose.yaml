@@ -14,18 +14,18 @@ text:
   es:
     name: Ganso
     synonyms: [Oca, Gansa, Ánsar]
-    care: Viven mucho, forman lazos fuertes y necesitan bañarse para cuidar el plumaje. Deje espacio al macho en primavera, cuando defiende con furia.
-    housing: Basta un prado con un cobertizo sencillo y paja. Por mucho que alboroten no pueden con un zorro; guárdelos de noche.
+    care: Viven mucho, forman lazos fuertes y necesitan bañarse para cuidar el plumaje. Deja espacio al macho en primavera, cuando defiende con furia.
+    housing: Basta un prado con un cobertizo sencillo y paja. Por mucho que alboroten no pueden con un zorro; guárdalos de noche.
     feeding: Comen sobre todo hierba corta y tierna, con arenilla, y trigo en invierno. Los envenenan tejo, cicuta, adelfa, laburno y dedalera.
-    breeding: Forme los grupos en otoño para la puesta de primavera, un macho por tres gansas. Deje que la que incuba salga cada día a comer y bañarse.
-    vaccination: Los reproductores pueden vacunarse de Derzsy antes de la puesta para proteger a las crías. No se hace igual en todos los países; pida consejo veterinario.
+    breeding: Forma los grupos en otoño para la puesta de primavera, un macho por tres gansas. Deja que la que incuba salga cada día a comer y bañarse.
+    vaccination: Los reproductores pueden vacunarse de Derzsy antes de la puesta para proteger a las crías. No se hace igual en todos los países; pide consejo veterinario.
   fr:
     name: Oie
     synonyms: [Jars, Oison]
     care: Les oies vivent longtemps, s’attachent et doivent se baigner pour garder un bon plumage. Laissez de l’espace au jars au printemps, quand il monte la garde.
     housing: Un pré et une simple cabane paillée suffisent. Malgré leurs cris, elles ne résistent pas au renard ; rentrez-les la nuit.
     feeding: L’herbe jeune et courte fait l’essentiel, avec du gravier, et du blé en hiver. If, ciguë, laurier-rose, cytise et digitale les empoisonnent.
-    breeding: Formez les groupes en automne pour la ponte de printemps, un jars pour trois oies. Laissez la couveuse sortir chaque jour manger et se baigner.
+    breeding: Formez les groupes en automne pour la ponte de printemps, un jars pour trois oies. Laissez l’oie qui couve sortir chaque jour manger et se baigner.
     vaccination: Les reproducteurs peuvent être vaccinés contre Derzsy avant la ponte pour protéger les oisons. L’usage diffère selon les pays ; prenez l’avis d’un vétérinaire.
   de:
     name: Gans
@@ -41,16 +41,16 @@ text:
     care: Gansos vivem muito, criam laços fortes e precisam de banho para manter as penas. Dê espaço ao macho na primavera, quando fica bravo.
     housing: Basta um pasto com um galpão simples forrado de palha. Apesar do barulho, não vencem raposas nem cães; recolha-os à noite.
     feeding: O alimento principal é capim baixo e novo, com pedrisco, e grãos no inverno. Teixo, cicuta, espirradeira, laburno e dedaleira os envenenam.
-    breeding: Forme os grupos no outono para a postura da primavera, um macho para três gansas. Deixe a choca sair todo dia para comer e se banhar.
+    breeding: Forme os grupos no outono para a postura da primavera, um macho para três gansas. Deixe a gansa choca sair todo dia para comer e se banhar.
     vaccination: Os reprodutores podem ser vacinados contra Derzsy antes da postura para proteger os filhotes. A prática não é igual em todos os países; peça orientação veterinária.
   it:
     name: Oca
     synonyms: [Papero, Ochetta]
-    care: Le oche vivono a lungo, si legano molto e devono bagnarsi per curare il piumaggio. Lasciate spazio al maschio in primavera, quando fa la guardia.
-    housing: Bastano un prato e un semplice ricovero con paglia. Per quanto strepitino non tengono testa alla volpe; chiudetele di notte.
+    care: Le oche vivono a lungo, si legano molto e devono bagnarsi per curare il piumaggio. Lascia spazio al maschio in primavera, quando fa la guardia.
+    housing: Bastano un prato e un semplice ricovero con paglia. Per quanto strepitino non tengono testa alla volpe; chiudile di notte.
     feeding: Mangiano soprattutto erba bassa e tenera, con sassolini, e frumento d’inverno. Le avvelenano tasso, cicuta, oleandro, maggiociondolo e digitale.
-    breeding: Formate i gruppi in autunno per le uova di primavera, un maschio ogni tre oche. Lasciate che quella in cova esca ogni giorno a mangiare e bagnarsi.
-    vaccination: I riproduttori si possono vaccinare contro la Derzsy prima della deposizione per proteggere i paperi. L’uso non è uguale in ogni paese; chiedete un parere veterinario.
+    breeding: Forma i gruppi in autunno per le uova di primavera, un maschio ogni tre oche. Lascia che quella in cova esca ogni giorno a mangiare e bagnarsi.
+    vaccination: I riproduttori si possono vaccinare contro la Derzsy prima della deposizione per proteggere i paperi. L’uso non è uguale in ogni paese; chiedi un parere veterinario.
   tr:
     name: Kaz
     synonyms: [Kaz palazı, Bodu]

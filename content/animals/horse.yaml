@@ -15,11 +15,11 @@ text:
   es:
     name: Caballo
     synonyms: [Yegua, Potro, Poni, Equino]
-    care: Limpie los cascos a diario y llame al herrador cada seis semanas, más o menos. Haga revisar la dentadura una vez al año.
-    housing: Necesita salir cada día con otros caballos, un cobertizo y una cuadra aireada. Use cercas visibles, nunca alambre de púas.
-    feeding: Que casi nunca le falte forraje; haga los cambios despacio y no dé césped cortado ni concentrado de vacas. Senecio, incluso seco, tejo, adelfa y semillas de arce sicómoro son mortales.
+    care: Limpia los cascos a diario y llama al herrador cada seis semanas, más o menos. Haz revisar la dentadura una vez al año.
+    housing: Necesita salir cada día con otros caballos, un cobertizo y una cuadra aireada. Usa cercas visibles, nunca alambre de púas.
+    feeding: Que casi nunca le falte forraje; haz los cambios despacio y no des césped cortado ni concentrado de vacas. Senecio, incluso seco, tejo, adelfa y semillas de arce sicómoro son mortales.
     breeding: La yegua entra en celo al alargarse los días; una ecografía temprana descarta mellizos. El potro debe levantarse en una hora y mamar en dos.
-    vaccination: Todo caballo necesita la antitetánica, y muchos también influenza, rabia o virus del Nilo. Un veterinario ajustará el calendario a su país, ya que las exigencias varían.
+    vaccination: Todo caballo necesita la antitetánica, y muchos también influenza, rabia o virus del Nilo. Un veterinario ajustará el calendario a tu país, ya que las exigencias varían.
   fr:
     name: Cheval
     synonyms: [Jument, Étalon, Hongre, Poney, Poulain]
@@ -47,11 +47,11 @@ text:
   it:
     name: Cavallo
     synonyms: [Cavalla, Giumenta, Stallone, Pony, Puledro]
-    care: Pulite gli zoccoli ogni giorno e chiamate il maniscalco ogni sei settimane circa. Fate controllare i denti una volta l’anno.
-    housing: Ha bisogno di uscire ogni giorno con altri cavalli, di una tettoia e di una scuderia ariosa. Usate recinzioni visibili, mai filo spinato.
-    feeding: Lasciate foraggio quasi sempre, cambiate dieta lentamente e non date sfalci di prato o mangime per bovini. Senecione, anche nel fieno, tasso, oleandro e semi di acero montano sono mortali.
+    care: Pulisci gli zoccoli ogni giorno e chiama il maniscalco ogni sei settimane circa. Fai controllare i denti una volta l’anno.
+    housing: Ha bisogno di uscire ogni giorno con altri cavalli, di una tettoia e di una scuderia ariosa. Usa recinzioni visibili, mai filo spinato.
+    feeding: Lascia foraggio quasi sempre, cambia dieta lentamente e non dare sfalci di prato o mangime per bovini. Senecione, anche nel fieno, tasso, oleandro e semi di acero montano sono mortali.
     breeding: La cavalla va in calore quando le giornate si allungano; un’ecografia precoce esclude i gemelli. Il puledro deve alzarsi entro un’ora e poppare entro due.
-    vaccination: A ogni cavallo serve l’antitetanica, a molti anche i vaccini per influenza, rabbia o West Nile. Il veterinario adatterà il calendario al vostro paese, dato che gli obblighi variano.
+    vaccination: A ogni cavallo serve l’antitetanica, a molti anche i vaccini per influenza, rabbia o West Nile. Il veterinario adatterà il calendario al tuo paese, dato che gli obblighi variano.
   tr:
     name: At
     synonyms: [Kısrak, Aygır, Beygir, Tay, Midilli]
@@ -66,5 +66,5 @@ text:
     care: نظّف الحوافر يوميًا واستدعِ البيطار كل ستة أسابيع تقريبًا. اعرض الأسنان للفحص مرة في السنة.
     housing: تحتاج الخيل خروجًا يوميًا مع غيرها ومظلة وإسطبلًا جيد التهوية. استعمل سياجًا ظاهرًا وتجنّب الأسلاك الشائكة.
     feeding: أبقِ العلف الخشن متاحًا معظم الوقت وغيّر الغذاء ببطء، ولا تقدّم جزازة النجيل أو علف الأبقار. تقتلها زهرة الشيخ ولو جافة والطقسوس والدفلى وبذور القيقب الدلبي.
-    breeding: تشيع الفرس حين يطول النهار، والتصوير المبكر يكشف حمل التوائم. ينبغي أن يقف المهر خلال ساعة ويرضع خلال ساعتين.
+    breeding: تدخل الفرس في الشياع حين يطول النهار، والتصوير المبكر يكشف حمل التوائم. ينبغي أن يقف المهر خلال ساعة ويرضع خلال ساعتين.
     vaccination: كل حصان يحتاج لقاح الكزاز، وكثير منها يحتاج لقاحات الإنفلونزا أو السعار أو غرب النيل. يضبط البيطري الجدول وفق بلدك لأن المتطلبات تتفاوت.

@@ -15,11 +15,11 @@ text:
   es:
     name: Cerdo
     synonyms: [Chancho, Puerco, Cochino, Marrano, Lechón]
-    care: El cerdo apenas suda y se quema al sol; dele barro y sombra. Necesita compañía y algo donde hozar.
-    housing: Ponga una caseta sin corrientes, con mucha paja y una zona aparte para defecar. La cerca doble frena a los jabalíes y sus enfermedades.
-    feeding: Dé ración equilibrada y agua constante, nunca carne ni sobras de restaurante, prohibidas en muchos sitios. Son tóxicos las patatas verdes, la cicuta, el helecho, la hierba mora y los brotes de abrojo.
+    care: El cerdo apenas suda y se quema al sol; dale barro y sombra. Necesita compañía y algo donde hozar.
+    housing: Pon una caseta sin corrientes, con mucha paja y una zona aparte para defecar. La cerca doble frena a los jabalíes y sus enfermedades.
+    feeding: Da ración equilibrada y agua constante, nunca carne ni sobras de restaurante, prohibidas en muchos sitios. Son tóxicos las patatas verdes, la cicuta, el helecho, la hierba mora y los brotes de abrojo.
     breeding: La cerda en celo se queda inmóvil al presionarle el lomo. Los lechones necesitan un rincón cálido donde no los aplaste, y hierro si se crían bajo techo.
-    vaccination: Los reproductores suelen vacunarse de mal rojo, parvovirus y leptospirosis antes de la monta. Consulte a un veterinario de porcino, pues la lista cambia de un país a otro.
+    vaccination: Los reproductores suelen vacunarse de mal rojo, parvovirus y leptospirosis antes de la monta. Consulta a un veterinario de porcino, pues la lista cambia de un país a otro.
   fr:
     name: Porc
     synonyms: [Cochon, Truie, Verrat, Porcelet]
@@ -47,18 +47,18 @@ text:
   it:
     name: Maiale
     synonyms: [Suino, Porco, Scrofa, Verro]
-    care: Il maiale suda pochissimo e si scotta; dategli una pozza di fango e ombra. Ha bisogno di compagnia e di qualcosa in cui grufolare.
+    care: Il maiale suda pochissimo e si scotta; dagli una pozza di fango e ombra. Ha bisogno di compagnia e di qualcosa in cui grufolare.
     housing: Serve una capannina senza spifferi, con molta paglia e una zona a parte per le deiezioni. La doppia recinzione tiene fuori i cinghiali e le loro malattie.
-    feeding: Date una razione bilanciata e sempre acqua, mai carne o avanzi di ristorazione, vietati in molti paesi. Sono velenosi patate verdi, cicuta, felce, erba morella e plantule di nappola.
+    feeding: Dai una razione bilanciata e sempre acqua, mai carne o avanzi di ristorazione, vietati in molti paesi. Sono velenosi patate verdi, cicuta, felce, erba morella e plantule di nappola.
     breeding: La scrofa in calore si immobilizza se le si preme il dorso. Ai suinetti serve un nido caldo al riparo dallo schiacciamento, e ferro se allevati al chiuso.
-    vaccination: I riproduttori si vaccinano di norma per mal rosso, parvovirosi e leptospirosi prima della monta. Sentite un veterinario suiatra, perché l’elenco cambia secondo il paese.
+    vaccination: I riproduttori si vaccinano di norma per mal rosso, parvovirosi e leptospirosi prima della monta. Senti un veterinario suiatra, perché l’elenco cambia secondo il paese.
   tr:
     name: Domuz
     synonyms: [Evcil domuz]
     care: Domuz neredeyse hiç terlemez ve güneşte kolay yanar; çamur havuzu ve gölge sağlayın. Eşlik edecek bir domuza ve eşeleyecek yere ihtiyaç duyar.
     housing: Cereyansız, bol samanlı bir kulübe ve ayrı bir gübre köşesi hazırlayın. Çift çit yaban domuzlarını ve hastalıklarını dışarıda tutar.
     feeding: Dengeli yem ve sürekli su verin; et ve çoğu yerde yasak olan yemek artıklarını asla vermeyin. Yeşermiş patates, baldıran, eğrelti, it üzümü ve pıtrak fidesi zehirlidir.
-    breeding: Kızgın dişi, sırtına bastırılınca kıpırdamadan durur. Yavrulara ezilmeyecekleri sıcak bir köşe, kapalıda büyüyorlarsa demir de gerekir.
+    breeding: Kızgınlıktaki dişi, sırtına bastırılınca kıpırdamadan durur. Yavrulara ezilmeyecekleri sıcak bir köşe, kapalıda büyüyorlarsa demir de gerekir.
     vaccination: Damızlıklara aşımdan önce genellikle yılancık, parvovirüs ve leptospiroz aşısı yapılır. Liste her ülkede farklı olduğundan veterinere danışın.
   ar:
     name: الخنزير
@@ -66,5 +66,5 @@ text:
     care: الخنزير لا يكاد يعرق وتحرقه الشمس بسهولة، فوفّر له بركة طين وظلًا. يحتاج إلى رفقة وإلى ما ينبش فيه.
     housing: هيّئ كوخًا بلا تيارات هواء كثير القش مع ركن منفصل للروث. السياج المزدوج يبعد الخنازير البرية وأمراضها.
     feeding: قدّم عليقة متوازنة وماء دائمًا، ولا تقدّم اللحم أو فضلات المطاعم المحظورة في بلدان كثيرة. تسمّمه البطاطس المخضرّة والشوكران والسرخس وعنب الديب وبادرات الشبيط.
-    breeding: تتجمد الأنثى الشائعة في مكانها عند الضغط على ظهرها. تحتاج الصغار ركنًا دافئًا لا تُسحق فيه، وحديدًا إن رُبّيت في الداخل.
+    breeding: تثبت الأنثى في مكانها وقت الشياع عند الضغط على ظهرها. تحتاج الصغار ركنًا دافئًا لا تُسحق فيه، وحديدًا إن رُبّيت في الداخل.
     vaccination: تُحصَّن حيوانات التربية عادة ضد الحمرة والبارفو والبريميات قبل التلقيح. راجع طبيبًا بيطريًا لأن القائمة تتغير من بلد إلى آخر.

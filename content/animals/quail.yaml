@@ -14,11 +14,11 @@ text:
   es:
     name: Codorniz
     synonyms: [Codorniz japonesa, Coturnix]
-    care: Muévase con calma entre ellas y deles arena para bañarse. Retire enseguida a la picoteada, antes de que se sumen las demás.
-    housing: Al asustarse saltan en vertical; ponga un techo blando. Use malla fina contra ratas y muchos escondites a ras de suelo.
-    feeding: Dé migaja fina rica en proteína, calcio extra a las ponedoras y bebederos poco hondos a las crías. Aguacate, hojas de ruibarbo y de tomate y ricino son tóxicos.
-    breeding: Tenga un macho por cuatro o cinco hembras. Casi nunca incuban, así que cuente con incubadora y criadora.
-    vaccination: Las codornices caseras no suelen vacunarse y dependen de la higiene. Algunos países piden la de Newcastle; pregunte a un veterinario cómo es donde vive.
+    care: Muévete con calma entre ellas y dales arena para bañarse. Retira enseguida a la picoteada, antes de que se sumen las demás.
+    housing: Al asustarse saltan en vertical; pon un techo blando. Usa malla fina contra ratas y muchos escondites a ras de suelo.
+    feeding: Da migaja fina rica en proteína, calcio extra a las ponedoras y bebederos poco hondos a las crías. Aguacate, hojas de ruibarbo y de tomate y ricino son tóxicos.
+    breeding: Ten un macho por cuatro o cinco hembras. Casi nunca incuban, así que cuenta con incubadora y criadora.
+    vaccination: Las codornices caseras no suelen vacunarse y dependen de la higiene. Algunos países piden la de Newcastle; pregunta a un veterinario cómo es donde vives.
   fr:
     name: Caille
     synonyms: [Caille du Japon, Cailleteau]
@@ -31,7 +31,7 @@ text:
     name: Wachtel
     synonyms: [Japanwachtel, Legewachtel]
     care: Sich bei Wachteln ruhig bewegen und ein Sandbad anbieten. Angepickte Tiere sofort herausnehmen, bevor die anderen mitmachen.
-    housing: Erschreckte Wachteln schießen senkrecht hoch, daher eine weiche Decke einziehen. Engen, rattensicheren Draht und viel Deckung am Boden vorsehen.
+    housing: Erschreckte Wachteln schießen senkrecht hoch, daher eine weiche Decke einziehen. Engmaschigen, rattensicheren Draht und viel Deckung am Boden vorsehen.
     feeding: Feines, eiweißreiches Wachtelfutter geben, Legehennen zusätzlich Kalk, Küken nur flache Tränken. Avocado, Rhabarberblätter, Tomatenlaub und Rizinus sind giftig.
     breeding: Einen Hahn auf vier bis fünf Hennen halten. Sie brüten selten selbst, also Brutapparat und warme Aufzuchtbox einplanen.
     vaccination: Hobbywachteln bleiben meist ungeimpft und sind auf Hygiene angewiesen. Manche Länder verlangen Newcastle-Schutz; was vor Ort gilt, weiß der Tierarzt.
@@ -46,11 +46,11 @@ text:
   it:
     name: Quaglia
     synonyms: [Quaglia giapponese, Coturnix]
-    care: Muovetevi con calma e offrite sabbia per il bagno. Togliete subito la quaglia beccata, prima che le altre infieriscano.
-    housing: Se spaventate scattano in verticale; montate un tetto morbido. Usate rete fitta contro i ratti e molti ripari a terra.
-    feeding: Date sbriciolato proteico da selvaggina, calcio in più alle ovaiole e abbeveratoi bassi ai pulcini. Avocado, foglie di rabarbaro e di pomodoro e ricino sono tossici.
-    breeding: Tenete un maschio ogni quattro o cinque femmine. Covano di rado, quindi servono incubatrice e allevatrice calda.
-    vaccination: Le quaglie di casa in genere non si vaccinano e contano sull’igiene. Alcuni paesi richiedono la Newcastle; chiedete al veterinario come funziona da voi.
+    care: Muoviti con calma e offri sabbia per il bagno. Togli subito la quaglia beccata, prima che le altre infieriscano.
+    housing: Se spaventate scattano in verticale; monta un tetto morbido. Usa rete fitta contro i ratti e molti ripari a terra.
+    feeding: Dai sbriciolato proteico da selvaggina, calcio in più alle ovaiole e abbeveratoi bassi ai pulcini. Avocado, foglie di rabarbaro e di pomodoro e ricino sono tossici.
+    breeding: Tieni un maschio ogni quattro o cinque femmine. Covano di rado, quindi servono incubatrice e allevatrice riscaldata.
+    vaccination: Le quaglie di casa in genere non si vaccinano e contano sull’igiene. Alcuni paesi richiedono il vaccino per la Newcastle; chiedi al veterinario come funziona da te.
   tr:
     name: Bıldırcın
     synonyms: [Japon bıldırcını]

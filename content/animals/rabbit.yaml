@@ -15,11 +15,11 @@ text:
   es:
     name: Conejo
     synonyms: [Coneja, Gazapo]
-    care: Revise a menudo dientes, uñas y trasero. Levántelo sosteniendo los cuartos traseros, nunca por las orejas.
-    housing: Dele sitio para saltar y erguirse, un escondite y un suelo liso de descanso. El calor lo mata antes que el frío; ponga la conejera a la sombra.
+    care: Revisa a menudo dientes, uñas y trasero. Levántalo sosteniendo los cuartos traseros, nunca por las orejas.
+    housing: Dale sitio para saltar y erguirse, un escondite y un suelo liso de descanso. El calor lo mata antes que el frío; pon la conejera a la sombra.
     feeding: El heno debe ser casi toda la dieta, con verde introducido poco a poco y escaso granulado. Dedalera, tejo, hojas de ruibarbo, matas de patata y bulbos de flor son tóxicos.
-    breeding: Lleve la coneja al macho, pues la monta provoca la ovulación. Ponga el nido la última semana; solo amamanta una o dos veces al día.
-    vaccination: Se suele vacunar cada año de mixomatosis y de las dos cepas de enfermedad hemorrágica. No todos los países autorizan estas vacunas; pregunte al veterinario por el suyo.
+    breeding: Lleva la coneja al macho, pues la monta provoca la ovulación. Pon el nido la última semana; solo amamanta una o dos veces al día.
+    vaccination: Se suele vacunar cada año de mixomatosis y de las dos cepas de enfermedad hemorrágica. No todos los países autorizan estas vacunas; pregunta al veterinario por el tuyo.
   fr:
     name: Lapin
     synonyms: [Lapine, Lapereau]
@@ -47,11 +47,11 @@ text:
   it:
     name: Coniglio
     synonyms: [Coniglia, Coniglietto]
-    care: Controllate spesso denti, unghie e posteriore. Sollevatelo sostenendo il bacino, mai per le orecchie.
-    housing: Dategli spazio per saltare e alzarsi, un nascondiglio e un fondo pieno. Il caldo lo uccide prima del freddo; ombreggiate la conigliera.
+    care: Controlla spesso denti, unghie e posteriore. Sollevalo sostenendo il bacino, mai per le orecchie.
+    housing: Dagli spazio per saltare e alzarsi, un nascondiglio e un fondo pieno. Il caldo lo uccide prima del freddo; ombreggia la conigliera.
     feeding: Il fieno deve prevalere, con verde introdotto per gradi e poco pellet. Digitale, tasso, foglie di rabarbaro, fusti di patata e bulbi da fiore sono velenosi.
-    breeding: Portate la femmina dal maschio, poiché è la monta a indurre l’ovulazione. Mettete il nido nell’ultima settimana; allatta solo una o due volte al giorno.
-    vaccination: Di solito si vaccina ogni anno per mixomatosi e per i due ceppi di malattia emorragica. Non tutti i paesi autorizzano questi vaccini; informatevi dal veterinario.
+    breeding: Porta la femmina dal maschio, poiché è la monta a indurre l’ovulazione. Metti il nido nell’ultima settimana; allatta solo una o due volte al giorno.
+    vaccination: Di solito si vaccina ogni anno per mixomatosi e per i due ceppi di malattia emorragica. Non tutti i paesi autorizzano questi vaccini; informati dal veterinario.
   tr:
     name: Tavşan
     synonyms: [Ada tavşanı, Evcil tavşan]

@@ -15,15 +15,15 @@ text:
   es:
     name: Oveja
     synonyms: [Ovino, Borrego, Carnero, Cordero]
-    care: Esquile las razas de lana antes del calor y mantenga limpia la zona de la cola. Palpe el lomo, porque el vellón oculta la delgadez.
-    housing: Casi todo el año bastan un cortavientos, sombra y una cerca a prueba de perros. Para la paridera, prepare corrales individuales con paja limpia.
-    feeding: Pasto y heno bastan hasta el final de la preñez; evite los minerales de vacuno, cuyo cobre las intoxica. Aléjelas de tejo, rododendro, adelfa, senecio e hipérico.
-    breeding: La mayoría acepta al carnero en otoño, y un buen pasto previo da más mellizos. Compruebe que cada cordero quede seco y mame pronto.
-    vaccination: El refuerzo contra clostridios antes del parto protege al cordero por el calostro. Las vacunas de lengua azul, viruela y abortos varían entre países; su veterinario dirá cuáles tocan.
+    care: Esquila las razas de lana antes del calor y mantén limpia la zona de la cola. Palpa el lomo, porque el vellón oculta la delgadez.
+    housing: Casi todo el año bastan un cortavientos, sombra y una cerca a prueba de perros. Para la paridera, prepara corrales individuales con paja limpia.
+    feeding: Pasto y heno bastan hasta el final de la preñez; evita los minerales de vacuno, cuyo cobre las intoxica. Aléjalas de tejo, rododendro, adelfa, senecio e hipérico.
+    breeding: La mayoría acepta al carnero en otoño, y un buen pasto previo da más mellizos. Comprueba que cada cordero quede seco y mame pronto.
+    vaccination: El refuerzo contra clostridios antes del parto protege al cordero por el calostro. Las vacunas de lengua azul, viruela y abortos varían entre países; tu veterinario dirá cuáles tocan.
   fr:
     name: Mouton
     synonyms: [Brebis, Bélier, Agneau, Ovin]
-    care: Tondez les races à laine avant les chaleurs et gardez l’arrière-train propre. Palpez le dos, car la toison cache la maigreur.
+    care: Tondez les races à laine avant les fortes chaleurs de l’été et gardez l’arrière-train propre. Palpez le dos, car la toison cache la maigreur.
     housing: Un brise-vent, de l’ombre et une clôture à l’épreuve des chiens suffisent presque toute l’année. Pour l’agnelage, préparez des cases individuelles bien paillées.
     feeding: Herbe et foin suffisent jusqu’en fin de gestation ; évitez les minéraux pour bovins, dont le cuivre les empoisonne. Écartez if, rhododendron, laurier-rose, séneçon et millepertuis.
     breeding: La lutte a surtout lieu en automne, et une bonne pâture juste avant donne plus de jumeaux. Vérifiez que chaque agneau est léché et tète vite.
@@ -47,17 +47,17 @@ text:
   it:
     name: Pecora
     synonyms: [Ovino, Ariete, Montone, Agnello]
-    care: Tosate le razze da lana prima del caldo e tenete pulito il posteriore. Tastate il dorso, perché il vello nasconde la magrezza.
-    housing: Frangivento, ombra e un recinto a prova di cane bastano quasi tutto l’anno. Per i parti preparate box singoli con paglia pulita.
-    feeding: Erba e fieno bastano fino a gravidanza avanzata; evitate i sali per bovini, il cui rame le avvelena. Tenetele lontane da tasso, rododendro, oleandro, ferula e iperico.
-    breeding: Molte razze accettano l’ariete in autunno, e un buon pascolo prima della monta dà più gemelli. Verificate che ogni agnello sia leccato e poppi presto.
+    care: Tosa le razze da lana prima del caldo e tieni pulito il posteriore. Tasta il dorso, perché il vello nasconde la magrezza.
+    housing: Frangivento, ombra e un recinto a prova di cane bastano quasi tutto l’anno. Per i parti prepara box singoli con paglia pulita.
+    feeding: Erba e fieno bastano fino a gravidanza avanzata; evita i sali per bovini, il cui rame le avvelena. Tienile lontane da tasso, rododendro, oleandro, ferula e iperico.
+    breeding: Molte razze accettano l’ariete in autunno, e un buon pascolo prima della monta dà più gemelli. Verifica che ogni agnello sia leccato e poppi presto.
     vaccination: Il richiamo contro i clostridi prima del parto protegge gli agnelli tramite il colostro. I vaccini per lingua blu e aborti variano tra i paesi; il veterinario dirà quali servono.
   tr:
     name: Koyun
     synonyms: [Koç, Kuzu, Toklu, Şişek]
     care: Yapağılı ırkları sıcaklar basmadan kırkın ve kuyruk altını temiz tutun. Yapağı zayıflığı gizlediği için sırtı elle yoklayın.
     housing: Yılın çoğunda rüzgâr siperi, gölge ve köpek geçirmez çit yeter. Kuzulama için temiz altlıklı tekli bölmeler hazırlayın.
-    feeding: Gebeliğin sonuna dek mera ve kuru ot yeter; sığır mineralindeki bakır koyunu zehirler. Porsuk, ormangülü, zakkum, kanarya otu ve sarı kantarondan uzak tutun.
+    feeding: Gebeliğin son dönemine girene dek mera ve kuru ot yeter; sığır mineralindeki bakır koyunu zehirler. Porsuk, ormangülü, zakkum, kanarya otu ve sarı kantarondan uzak tutun.
     breeding: Koç katımı çoğunlukla sonbahardadır; öncesinde iyi otlatmak ikizliği artırır. Her kuzunun yalanıp kuruduğunu ve hemen emdiğini görün.
     vaccination: Doğumdan önce yenilenen klostridyum aşısı kuzuyu ağız sütüyle korur. Mavi dil, çiçek ve yavru atma aşıları ülkeden ülkeye farklıdır; hangisinin gerektiğini veteriner söyler.
   ar:

@@ -15,14 +15,14 @@ text:
     name: Pavo
     synonyms: [Guajolote, Chompipe, Pisco, Guanajo]
     care: Los pavipollos se enfrían fácilmente y hay que enseñarles a comer y beber. Cuando enrojece la cabeza se vuelven rústicos y curiosos.
-    housing: Aléjelos del terreno de las gallinas, portadoras de histomoniasis. Deles un cobertizo amplio y seco con perchas recias, bajas para razas pesadas.
-    feeding: Las crías piden mucha más proteína que los pollitos, y el alimento medicado de otras aves puede matarlos. Evite maní mohoso, crotalaria, algodoncillo, adelfa y tejo.
+    housing: Aléjalos del terreno de las gallinas, portadoras de histomoniasis. Dales un cobertizo amplio y seco con perchas recias, bajas para razas pesadas.
+    feeding: Las crías piden mucha más proteína que los pollitos, y el alimento medicado de otras aves puede matarlos. Evita maní mohoso, crotalaria, algodoncillo, adelfa y tejo.
     breeding: Las razas tradicionales se aparean solas; las de doble pechuga requieren inseminación. Una montura de tela protege el lomo de la pava.
-    vaccination: Se suele valorar vacunar de Newcastle, viruela, cólera aviar y enteritis hemorrágica. Cuáles se usan varía con el país; consulte a un veterinario avícola.
+    vaccination: Se suele valorar vacunar de Newcastle, viruela, cólera aviar y enteritis hemorrágica. Cuáles se usan varía con el país; consulta a un veterinario avícola.
   fr:
     name: Dinde
     synonyms: [Dindon, Dindonneau]
-    care: Les dindonneaux prennent vite froid et doivent apprendre à manger et à boire. Passé la crise du rouge, ils deviennent rustiques et curieux.
+    care: Les dindonneaux prennent vite froid et doivent apprendre à manger et à boire. Une fois passée la crise du rouge, ils deviennent rustiques et curieux.
     housing: Évitez les parcours des poules, porteuses de l’histomonose. Offrez un abri vaste et sec aux perchoirs robustes, bas pour les races lourdes.
     feeding: Les jeunes exigent bien plus de protéines que les poussins, et l’aliment médicamenteux d’autres volailles peut les tuer. Évitez arachide moisie, crotalaire, asclépiade, laurier-rose et if.
     breeding: Les races anciennes s’accouplent seules, les souches lourdes demandent l’insémination. Une selle en toile protège le dos de la dinde.
@@ -31,7 +31,7 @@ text:
     name: Pute
     synonyms: [Truthahn, Truthuhn, Puter, Trute]
     care: Putenküken unterkühlen leicht und müssen Futter und Wasser gezeigt bekommen. Sobald sich der Kopf rötet, werden sie robust und neugierig.
-    housing: Nicht auf Hühnerausläufen halten, denn Hühner tragen die Schwarzkopfkrankheit. Der Stall sei geräumig und trocken, mit kräftigen, für schwere Rassen niedrigen Stangen.
+    housing: Nicht auf Hühnerausläufen halten, denn Hühner übertragen die Schwarzkopfkrankheit. Der Stall muss geräumig und trocken sein, mit kräftigen, für schwere Rassen niedrigen Stangen.
     feeding: Die Küken brauchen viel mehr Eiweiß als Hühnerküken, und Futter mit Kokzidienmitteln für anderes Geflügel kann sie töten. Schimmlige Erdnüsse, Crotalaria, Seidenpflanze, Oleander und Eibe meiden.
     breeding: Alte Rassen paaren sich natürlich, Breitbrustputen müssen besamt werden. Ein Stoffsattel schützt den Rücken der Henne beim Treten.
     vaccination: Infrage kommen Newcastle, mancherorts Pflicht, sowie Pocken, Geflügelcholera und hämorrhagische Enteritis. Die Auswahl richtet sich nach dem Land; einen Geflügeltierarzt hinzuziehen.
@@ -39,7 +39,7 @@ text:
     name: Peru
     synonyms: [Perua, Peruzinho]
     care: Os filhotes se resfriam fácil e precisam aprender onde comer e beber. Quando a cabeça avermelha, ficam rústicos e curiosos.
-    housing: Mantenha-os fora do terreno das galinhas, que carregam histomoníase. Dê um galpão amplo e seco com poleiros fortes, baixos para raças pesadas.
+    housing: Mantenha-os fora do terreno das galinhas, que são portadoras de histomoníase. Dê um galpão amplo e seco com poleiros fortes, baixos para raças pesadas.
     feeding: Os filhotes exigem bem mais proteína que os pintos, e ração medicada de outras aves pode matá-los. Evite amendoim mofado, crotalária, oficial-de-sala, espirradeira e teixo.
     breeding: Raças tradicionais acasalam sozinhas; as de peito duplo exigem inseminação. Uma sela de pano protege as costas da perua.
     vaccination: Em geral se consideram Newcastle, bouba, cólera aviária e enterite hemorrágica. A escolha varia com o país; consulte um veterinário de aves.
@@ -47,10 +47,10 @@ text:
     name: Tacchino
     synonyms: [Tacchina, Dindo, Pito]
     care: I tacchinotti soffrono il freddo e vanno guidati a cibo e acqua. Superata la crisi del rosso diventano rustici e curiosi.
-    housing: Teneteli fuori dai terreni dei polli, portatori di istomoniasi. Offrite un ricovero ampio e asciutto con posatoi robusti, bassi per le razze pesanti.
-    feeding: I piccoli richiedono molte più proteine dei pulcini, e il mangime medicato di altri avicoli può ucciderli. Evitate arachidi ammuffite, crotalaria, asclepiade, oleandro e tasso.
+    housing: Tienili fuori dai terreni dei polli, portatori di istomoniasi. Offri un ricovero ampio e asciutto con posatoi robusti, bassi per le razze pesanti.
+    feeding: I piccoli richiedono molte più proteine dei pulcini, e il mangime medicato di altri avicoli può ucciderli. Evita arachidi ammuffite, crotalaria, asclepiade, oleandro e tasso.
     breeding: Le razze tradizionali si accoppiano da sole, quelle a petto largo vanno inseminate. Una sella di tela protegge il dorso della tacchina.
-    vaccination: Di norma si valutano Newcastle, vaiolo, colera aviare ed enterite emorragica. La scelta varia col paese; consultate un veterinario avicolo.
+    vaccination: Di norma si valutano Newcastle, vaiolo, colera aviare ed enterite emorragica. La scelta varia col paese; consulta un veterinario avicolo.
   tr:
     name: Hindi
     synonyms: [Culuk, Şimi, İbi]
@@ -63,7 +63,7 @@ text:
     name: الديك الرومي
     synonyms: [رومي, حبش, بيبي, داند, علي شيش]
     care: تبرد الصغار بسرعة ويجب إرشادها إلى العلف والماء. وحين يحمرّ الرأس تصبح قوية فضولية.
-    housing: أبعده عن أرض الدجاج لأنه يحمل مرض الرأس الأسود. وفّر حظيرة واسعة جافة بمجاثم متينة، منخفضة للسلالات الثقيلة.
+    housing: أبعده عن أرض الدجاج لأن الدجاج ينقل مرض الرأس الأسود. وفّر حظيرة واسعة جافة بمجاثم متينة، منخفضة للسلالات الثقيلة.
     feeding: تحتاج الصغار بروتينًا أكثر بكثير من الكتاكيت، وقد يقتلها علف الدواجن الأخرى المحتوي على أدوية. تجنّب الفول السوداني المتعفن والكروتالاريا والصقلاب والدفلى والطقسوس.
     breeding: تتزاوج السلالات البلدية طبيعيًا، أما عريضة الصدر فتحتاج تلقيحًا اصطناعيًا. سرج من القماش يقي ظهر الأنثى مخالب الذكر.
     vaccination: اللقاحات المطروحة عادة هي نيوكاسل والجدري والكوليرا والتهاب الأمعاء النزفي. يتغير الاختيار بتغير البلد، فاستشر طبيب دواجن.

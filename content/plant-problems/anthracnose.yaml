@@ -7,7 +7,7 @@ text:
   es:
     name: Antracnosis
     signs: Se forman manchas oscuras hundidas en vainas, frutos y tallos, con esporas rosadas si hay humedad.
-    remedy: Parta de semilla sana y no trabaje entre plantas mojadas. Pode las ramillas secas y coseche pronto la fruta madura.
+    remedy: Parte de semilla sana y no trabajes entre plantas mojadas. Poda las ramillas secas y cosecha pronto la fruta madura.
   fr:
     name: Anthracnose
     signs: Des taches sombres en creux marquent gousses, fruits et tiges, suintant des spores rosées par temps humide.
@@ -23,7 +23,7 @@ text:
   it:
     name: Antracnosi
     signs: Tacche scure infossate si formano su baccelli, frutti e fusti, con spore rosate quando è umido.
-    remedy: Partite da seme sano e non lavorate tra piante bagnate. Potate i rametti secchi e cogliete presto i frutti maturi.
+    remedy: Parti da seme sano e non lavorare tra piante bagnate. Pota i rametti secchi e cogli presto i frutti maturi.
   tr:
     name: Antraknoz
     signs: Bakla, meyve ve saplarda çökük koyu lekeler oluşur; nemli havada pembemsi spor sızar.

@@ -7,7 +7,7 @@ text:
   es:
     name: Moteado del manzano
     signs: Manchas oliváceas aterciopeladas hacen caer las hojas, y el fruto muestra costras negras que se agrietan.
-    remedy: Recoja o triture las hojas caídas, donde inverna, y pode para que la copa seque rápido. En zonas lluviosas plante variedades resistentes.
+    remedy: Recoge o tritura las hojas caídas, donde inverna, y poda para que la copa seque rápido. En zonas lluviosas planta variedades resistentes.
   fr:
     name: Tavelure
     signs: Des taches olive veloutées font tomber les feuilles, et les fruits portent des croûtes noires qui se crevassent.
@@ -15,7 +15,7 @@ text:
   de:
     name: Apfelschorf
     signs: Samtige olivgrüne Flecken lassen Blätter früh fallen, die Früchte tragen schwarzen, rissigen Schorf.
-    remedy: Falllaub als Winterquartier abrechen oder zermähen und die Krone luftig schneiden. In regenreichen Lagen resistente Sorten pflanzen.
+    remedy: Das Falllaub, in dem der Pilz überwintert, entfernen oder zermähen und die Krone luftig schneiden. In regenreichen Lagen resistente Sorten pflanzen.
   pt:
     name: Sarna da macieira
     signs: Manchas aveludadas cor de oliva derrubam as folhas, e o fruto ganha crostas pretas que racham.
@@ -23,7 +23,7 @@ text:
   it:
     name: Ticchiolatura
     signs: Macchie olivastre vellutate fanno cadere le foglie, e i frutti hanno croste nere che si spaccano.
-    remedy: Raccogliete o trinciate le foglie cadute, dove sverna, e potate perché la chioma asciughi presto. Nelle zone piovose piantate varietà resistenti.
+    remedy: Raccogli o trincia le foglie cadute, dove sverna, e pota perché la chioma asciughi presto. Nelle zone piovose pianta varietà resistenti.
   tr:
     name: Elma karalekesi
     signs: Kadifemsi zeytin rengi lekeler yaprağı erken döker; meyvede çatlayan kara kabuklar oluşur.

@@ -7,7 +7,7 @@ text:
   es:
     name: Rabia o ascoquitosis
     signs: Garbanzos, guisantes y lentejas presentan lesiones pardas con anillos de puntos negros, y los tallos se quiebran.
-    remedy: Use semilla sana de variedad resistente, lejos del rastrojo anterior. Entierre los restos y espere cuatro años para repetir la legumbre.
+    remedy: Usa semilla sana de variedad resistente, lejos del rastrojo anterior. Entierra los restos y espera cuatro años para repetir la legumbre.
   fr:
     name: Ascochytose
     signs: Pois chiches, pois et lentilles portent des lésions beiges à cercles de points noirs, et les tiges ceinturées cassent.
@@ -23,9 +23,9 @@ text:
   it:
     name: Ascochitosi
     signs: Ceci, piselli e lenticchie mostrano lesioni nocciola con anelli di puntini neri, e gli steli si spezzano.
-    remedy: Usate seme sano di varietà resistente, lontano dalle vecchie stoppie. Interrate i residui e attendete quattro anni per lo stesso legume.
+    remedy: Usa seme sano di varietà resistente, lontano dalle vecchie stoppie. Interra i residui e attendi quattro anni per lo stesso legume.
   tr:
-    name: Ascochyta yanıklığı
+    name: Ascochyta yanıklığı (nohut antraknozu)
     signs: Nohut, bezelye ve mercimekte siyah nokta halkalı bej lekeler çıkar; lekenin sardığı sap kırılır.
     remedy: Dayanıklı çeşidin temiz tohumunu geçen yılın anızından uzağa ekin. Artıkları gömün, aynı baklagile dört yıl ara verin.
   ar:

@@ -7,7 +7,7 @@ text:
   es:
     name: Tizón bacteriano
     signs: Manchas o estrías acuosas se vuelven pardas, a menudo con halo amarillo, y avanzan tras lluvias con viento.
-    remedy: Siembre semilla certificada, riegue sin mojar las hojas y corte lo infectado en tiempo seco. No guarde semilla de un cultivo enfermo.
+    remedy: Siembra semilla certificada, riega sin mojar las hojas y corta lo infectado en tiempo seco. No guardes semilla de un cultivo enfermo.
   fr:
     name: Bactériose
     signs: Des taches ou stries huileuses brunissent, souvent avec un halo jaune, et s’étendent après une pluie battante.
@@ -23,7 +23,7 @@ text:
   it:
     name: Batteriosi
     signs: Macchie o strie acquose imbruniscono, spesso con alone giallo, e si estendono dopo piogge battenti.
-    remedy: Usate seme certificato, irrigate senza bagnare le foglie e tagliate le parti infette con tempo asciutto. Non conservate seme da colture malate.
+    remedy: Usa seme certificato, irriga senza bagnare le foglie e taglia le parti infette con tempo asciutto. Non conservare seme da colture malate.
   tr:
     name: Bakteriyel yanıklık
     signs: Sulu görünümlü leke veya çizgiler çoğu kez sarı haleyle kahverengileşir ve sağanaktan sonra yayılır.

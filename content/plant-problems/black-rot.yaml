@@ -7,7 +7,7 @@ text:
   es:
     name: Podredumbre negra
     signs: Las coles muestran uves amarillas con nervios negros en el borde; en vid y manzano, otro mal de igual nombre ennegrece y momifica el fruto.
-    remedy: En coles, use semilla certificada, evite la aspersión y rote tres años. En parras y árboles, retire frutos momificados y madera enferma.
+    remedy: En coles, usa semilla certificada, evita la aspersión y rota tres años. En parras y árboles, retira frutos momificados y madera enferma.
   fr:
     name: Pourriture noire
     signs: Les choux ont des V jaunes à nervures noires au bord des feuilles ; sur vigne et pommier, une autre maladie de ce nom noircit et momifie les fruits.
@@ -23,7 +23,7 @@ text:
   it:
     name: Marciume nero
     signs: I cavoli mostrano V gialle con nervature nere sul margine; su vite e melo un’altra malattia omonima annerisce e mummifica i frutti.
-    remedy: Per i cavoli usate seme controllato, evitate l’aspersione e ruotate per tre anni. Su viti e alberi togliete mummie e legno malato.
+    remedy: Per i cavoli usa seme controllato, evita l’aspersione e ruota per tre anni. Su viti e alberi togli mummie e legno malato.
   tr:
     name: Siyah çürüklük
     signs: Lahanagillerde yaprak kenarında siyah damarlı sarı V lekeleri olur; asma ve elmada aynı adlı başka bir hastalık meyveyi karartıp büzer.

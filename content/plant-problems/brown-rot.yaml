@@ -7,7 +7,7 @@ text:
   es:
     name: Podredumbre parda
     signs: El fruto pardea con anillos de almohadillas beige y queda momificado; también se secan flores y puntas de ramas.
-    remedy: Retire todas las momias del árbol y del suelo y corte los brotes secos. Aclare para que los frutos no se toquen.
+    remedy: Retira todas las momias del árbol y del suelo y corta los brotes secos. Aclara para que los frutos no se toquen.
   fr:
     name: Moniliose
     signs: Les fruits brunissent sous des cercles de coussinets beiges et restent momifiés ; fleurs et rameaux peuvent aussi sécher.
@@ -23,7 +23,7 @@ text:
   it:
     name: Moniliosi
     signs: I frutti imbruniscono con cerchi di cuscinetti beige e restano mummificati; possono seccare anche fiori e rametti.
-    remedy: Togliete ogni mummia da albero e terreno e tagliate i rametti disseccati. Diradate perché i frutti non si tocchino.
+    remedy: Togli ogni mummia da albero e terreno e taglia i rametti disseccati. Dirada perché i frutti non si tocchino.
   tr:
     name: Monilya
     signs: Meyve bej kabarcık halkalarıyla çürür ve dalda mumyalaşır; çiçek ve sürgün uçları da kuruyabilir.

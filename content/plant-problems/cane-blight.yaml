@@ -7,7 +7,7 @@ text:
   es:
     name: Tizón de la caña
     signs: Las cañas de frambueso y zarzamora se marchitan en verano, oscuras y quebradizas junto a una herida basal.
-    remedy: Corte a ras las cañas enfermas y retire pronto las que ya fructificaron. Ate las nuevas para que no se rocen.
+    remedy: Corta a ras las cañas enfermas y retira pronto las que ya fructificaron. Ata las nuevas para que no se rocen.
   fr:
     name: Dessèchement des cannes
     signs: Les cannes de framboisier et de ronce fanent en été, sombres et cassantes près d’une blessure à la base.
@@ -23,7 +23,7 @@ text:
   it:
     name: Cancro dei tralci
     signs: I tralci di lampone e rovo avvizziscono d’estate, scuri e fragili presso una ferita alla base.
-    remedy: Tagliate raso terra quelli malati e togliete presto quelli che hanno fruttificato. Legate i nuovi perché non sfreghino.
+    remedy: Taglia raso terra quelli malati e togli presto quelli che hanno fruttificato. Lega i nuovi perché non sfreghino.
   tr:
     name: Sürgün yanıklığı
     signs: Ahududu ve böğürtlen sürgünleri yazın solar, dipteki bir yaranın yanında kararıp gevrekleşir.

@@ -7,23 +7,23 @@ text:
   es:
     name: Chancro
     signs: Zonas de corteza hundidas, agrietadas o con goma crecen hasta secar la rama por encima.
-    remedy: Corte hasta madera limpia en un día seco, y pode los frutales de hueso solo en verano. Evite heridas en la corteza y suelos encharcados.
+    remedy: Corta hasta madera limpia en un día seco, y poda los frutales de hueso solo en verano. Evita heridas en la corteza y suelos encharcados.
   fr:
     name: Chancre
     signs: Des plages d’écorce creusées, fendues ou gommeuses s’élargissent jusqu’à tuer la branche au-delà.
     remedy: Recoupez au bois sain par jour sec, en ne taillant les fruitiers à noyau qu’en été. Évitez blessures d’écorce et sol détrempé.
   de:
     name: Obstbaumkrebs
-    signs: Eingesunkene, rissige oder gummiflüssige Rindenstellen wachsen, bis der Ast darüber abstirbt.
+    signs: Eingesunkene oder rissige Rindenstellen, teils mit Gummifluss, wachsen, bis der Ast darüber abstirbt.
     remedy: An einem trockenen Tag bis ins gesunde Holz schneiden, Steinobst nur im Sommer. Rindenwunden und nasse Standorte vermeiden.
   pt:
     name: Cancro
     signs: Áreas de casca afundadas, rachadas ou com goma crescem até secar o ramo acima delas.
-    remedy: Corte até o lenho limpo em dia seco, podando frutas de caroço só no verão. Evite ferir a casca e encharcar o pé.
+    remedy: Corte até o lenho limpo em dia seco, podando frutíferas de caroço só no verão. Evite ferir a casca e encharcar o pé.
   it:
     name: Cancro rameale
     signs: Zone di corteccia depresse, screpolate o gommose si allargano fino a seccare il ramo soprastante.
-    remedy: Tagliate fino al legno sano in un giorno asciutto, potando le drupacee solo d’estate. Evitate ferite alla corteccia e ristagni.
+    remedy: Taglia fino al legno sano in un giorno asciutto, potando le drupacee solo d’estate. Evita ferite alla corteccia e ristagni.
   tr:
     name: Dal kanseri
     signs: Kabuktaki çökük, çatlak veya zamklı yerler genişler ve üstteki dal kurur.

@@ -7,7 +7,7 @@ text:
   es:
     name: Chancro del castaño
     signs: Chancros rojizos con puntitos naranjas abren la corteza, y las hojas secas siguen prendidas más arriba.
-    remedy: Corte y destruya las ramas moribundas, pero deje los chancros que cicatrizan, pues llevan una cepa débil beneficiosa. Notifíquelo donde la enfermedad sea nueva.
+    remedy: Corta y destruye las ramas moribundas, pero deja los chancros que cicatrizan, pues llevan una cepa débil beneficiosa. Notifícalo donde la enfermedad sea nueva.
   fr:
     name: Chancre du châtaignier
     signs: Des chancres rougeâtres piqués d’orange fendent l’écorce, et les feuilles mortes restent accrochées au-dessus.
@@ -23,7 +23,7 @@ text:
   it:
     name: Cancro del castagno
     signs: Cancri rossastri con puntini arancioni fendono la corteccia, e sopra le foglie secche restano attaccate.
-    remedy: Tagliate e distruggete i rami morenti, ma lasciate i cancri cicatrizzanti, che ospitano un utile ceppo attenuato. Segnalatelo dove è una novità.
+    remedy: Taglia e distruggi i rami morenti, ma lascia i cancri cicatrizzanti, che ospitano un utile ceppo attenuato. Segnalalo dove è una novità.
   tr:
     name: Kestane kanseri
     signs: Turuncu noktalı kızıl yaralar kabuğu çatlatır; üstteki dallarda kuru yapraklar asılı kalır.

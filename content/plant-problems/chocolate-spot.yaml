@@ -7,7 +7,7 @@ text:
   es:
     name: Mancha chocolate
     signs: Puntos pardo rojizos salpican las hojas del haba y, con humedad prolongada, se unen y ennegrecen la planta.
-    remedy: Siembre ralo en sitio aireado, drenado y con potasio. Retire las matas tras cosechar y siembre en primavera si las de otoño enferman.
+    remedy: Siembra ralo en sitio aireado, drenado y con potasio. Retira las matas tras cosechar y siembra en primavera si las de otoño enferman.
   fr:
     name: Taches chocolat
     signs: Des points brun-rouge criblent les feuilles de fève et, par humidité durable, confluent et noircissent la plante.
@@ -23,7 +23,7 @@ text:
   it:
     name: Macchia cioccolato
     signs: Puntini bruno-rossastri cospargono le foglie della fava e, con umidità prolungata, confluiscono e anneriscono la pianta.
-    remedy: Seminate rado in posto arioso, drenato e ricco di potassio. Togliete gli steli dopo il raccolto e seminate in primavera dove le semine autunnali soffrono.
+    remedy: Semina rado in posto arioso, drenato e ricco di potassio. Togli gli steli dopo il raccolto e semina in primavera dove le semine autunnali soffrono.
   tr:
     name: Çikolata lekesi
     signs: Bakla yapraklarına kızıl kahve noktalar serpilir; uzun süren nemde birleşip bitkiyi karartır.

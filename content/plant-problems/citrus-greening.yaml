@@ -7,11 +7,11 @@ text:
   es:
     name: Huanglongbing (HLB)
     signs: Las hojas muestran un moteado amarillo asimétrico y el fruto queda pequeño, torcido, verde y amargo.
-    remedy: Es incurable; avise a sanidad vegetal y elimine los árboles confirmados. Compre plantas certificadas y controle los psílidos que lo propagan.
+    remedy: Es incurable; avisa a sanidad vegetal y elimina los árboles confirmados. Compra plantas certificadas y controla los psílidos que lo propagan.
   fr:
     name: Maladie du dragon jaune
     signs: Les feuilles se marbrent de jaune sans symétrie, et les fruits restent petits, difformes, verts et amers.
-    remedy: Elle est incurable ; prévenez le service phytosanitaire et arrachez les arbres confirmés. Achetez des plants certifiés et combattez les psylles vecteurs.
+    remedy: Elle est incurable ; prévenez le service phytosanitaire et arrachez les arbres reconnus atteints. Achetez des plants certifiés et combattez les psylles vecteurs.
   de:
     name: Citrus-Greening
     signs: Die Blätter sind beiderseits der Mittelrippe ungleich gelb gescheckt, die Früchte bleiben klein, schief, grün und bitter.
@@ -23,7 +23,7 @@ text:
   it:
     name: Inverdimento degli agrumi (HLB)
     signs: Le foglie si chiazzano di giallo in modo asimmetrico e i frutti restano piccoli, storti, verdi e amari.
-    remedy: È incurabile; avvisate il servizio fitosanitario ed estirpate gli alberi confermati. Comprate piante certificate e controllate le psille vettrici.
+    remedy: È incurabile; avvisa il servizio fitosanitario ed estirpa gli alberi risultati infetti. Compra piante certificate e controlla le psille vettrici.
   tr:
     name: Turunçgil yeşillenme hastalığı
     signs: Yaprak orta damarın iki yanında eşitsiz sararır; meyve küçük, yamuk, yeşil ve acı kalır.

@@ -7,7 +7,7 @@ text:
   es:
     name: Hernia de la col
     signs: Las coles y sus parientes no crecen y se marchitan con el calor, con raíces hinchadas y deformes.
-    remedy: Encale el suelo ácido, drene y trasplante plantas grandes de variedades resistentes. Destruya las raíces y no repita crucíferas en siete años.
+    remedy: Encala el suelo ácido, drena y trasplanta plantas grandes de variedades resistentes. Destruye las raíces y no repitas crucíferas en siete años.
   fr:
     name: Hernie du chou
     signs: Choux et cousins végètent et fanent par temps chaud, les racines enflées et difformes.
@@ -23,7 +23,7 @@ text:
   it:
     name: Ernia del cavolo
     signs: Cavoli e affini restano stentati e appassiscono col caldo, con radici gonfie e deformi.
-    remedy: Calcitate i suoli acidi, drenate e trapiantate piante robuste di varietà resistenti. Distruggete le radici e sospendete le crucifere per sette anni.
+    remedy: Correggi con calce i suoli acidi, drena e trapianta piante robuste di varietà resistenti. Distruggi le radici e sospendi le crucifere per sette anni.
   tr:
     name: Lahana kök uru
     signs: Lahanagiller bodur kalır, sıcak günlerde solar; kökleri şiş ve biçimsizdir.

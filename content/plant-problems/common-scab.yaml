@@ -7,7 +7,7 @@ text:
   es:
     name: Sarna común
     signs: Costras ásperas como corcho marcan la piel de patatas y remolachas, pero la pulpa sigue siendo comestible.
-    remedy: Mantenga húmedo el suelo al formarse los tubérculos y no añada antes cal ni ceniza. Plante semilla limpia de variedades tolerantes.
+    remedy: Mantén húmedo el suelo al formarse los tubérculos y no añadas antes cal ni ceniza. Planta semilla limpia de variedades tolerantes.
   fr:
     name: Gale commune
     signs: Des plaques liégeuses marquent la peau des pommes de terre et des betteraves, dont la chair reste bonne.
@@ -23,7 +23,7 @@ text:
   it:
     name: Scabbia comune
     signs: Croste suberose segnano la buccia di patate e barbabietole, ma la polpa resta buona.
-    remedy: Tenete umido il terreno mentre si formano i tuberi e non date prima calce né cenere. Piantate tuberi sani di varietà tolleranti.
+    remedy: Tieni umido il terreno mentre si formano i tuberi e non dare prima calce né cenere. Pianta tuberi sani di varietà tolleranti.
   tr:
     name: Adi uyuz
     signs: Patates ve pancar kabuğunda mantarımsı pürüzlü lekeler olur, ama içi yenebilir.

@@ -15,7 +15,7 @@ text:
   de:
     name: Erdraupen
     signs: Jungpflanzen liegen morgens am Boden abgebissen da, daneben steckt eine dicke graue Raupe eingerollt in der Erde.
-    remedy: Um jede gefällte Pflanze nach der Raupe graben und die übrigen mit Pappmanschetten schützen. Unkraut einige Wochen vor dem Pflanzen räumen.
+    remedy: Um jede abgebissene Pflanze nach der Raupe graben und die übrigen mit Pappmanschetten schützen. Unkraut einige Wochen vor dem Pflanzen räumen.
   pt:
     name: Lagarta-rosca
     signs: As mudas amanhecem cortadas rente ao chão, e perto há uma lagarta gorda e cinzenta enrolada na terra.

@@ -7,7 +7,7 @@ text:
   es:
     name: Mal del semillero
     signs: Las plántulas no nacen o se vuelcan por corros, estranguladas a ras de tierra.
-    remedy: Las caídas no se recuperan; resiembre ralo en bandejas limpias con sustrato nuevo. Dé calor y aire y riegue poco, desde abajo.
+    remedy: Las caídas no se recuperan; resiembra ralo en bandejas limpias con sustrato nuevo. Da calor y aire y riega poco, desde abajo.
   fr:
     name: Fonte des semis
     signs: Les plantules ne lèvent pas ou se couchent par plaques, étranglées au collet.
@@ -23,7 +23,7 @@ text:
   it:
     name: Moria dei semenzali
     signs: Le piantine non nascono o si piegano a chiazze, strozzate al colletto.
-    remedy: Quelle cadute sono perse; riseminate rado in vaschette pulite e terriccio nuovo. Date calore e aria e bagnate poco, dal basso.
+    remedy: Quelle cadute sono perse; risemina rado in vaschette pulite e terriccio nuovo. Dai calore e aria e bagna poco, dal basso.
   tr:
     name: Çökerten
     signs: Fideler çıkmaz ya da kök boğazından incelip öbek öbek devrilir.

@@ -7,7 +7,7 @@ text:
   es:
     name: Mildiu velloso
     signs: Manchas amarillas, a menudo angulosas, en el haz coinciden con un vello gris o violáceo en el envés.
-    remedy: Plante espaciado, riegue al pie por la mañana y quite las primeras hojas manchadas. La próxima vez elija variedades resistentes.
+    remedy: Planta espaciado, riega al pie por la mañana y quita las primeras hojas manchadas. La próxima vez elige variedades resistentes.
   fr:
     name: Mildiou
     signs: À des taches jaunes souvent anguleuses sur la feuille répond un duvet gris ou violacé au revers.
@@ -23,7 +23,7 @@ text:
   it:
     name: Peronospora
     signs: A chiazze gialle, spesso angolose, sopra la foglia corrisponde sotto una peluria grigia o violacea.
-    remedy: Distanziate, bagnate al piede di mattina e togliete le prime foglie macchiate. In seguito scegliete varietà resistenti.
+    remedy: Distanzia, bagna al piede di mattina e togli le prime foglie macchiate. In seguito scegli varietà resistenti.
   tr:
     name: Mildiyö
     signs: Yaprağın üstündeki çoğu kez köşeli sarı lekelerin altında gri veya morumsu bir hav bulunur.

@@ -7,7 +7,7 @@ text:
   es:
     name: Tizón temprano
     signs: Salen manchas oscuras con anillos de diana en las hojas viejas, que amarillean de abajo arriba.
-    remedy: Quite las hojas bajas y acolche contra las salpicaduras. Abone bien y deje tres años entre cultivos de tomate o patata.
+    remedy: Quita las hojas bajas y acolcha contra las salpicaduras. Abona bien y deja tres años entre cultivos de tomate o patata.
   fr:
     name: Alternariose
     signs: Des taches sombres en cible marquent les vieilles feuilles, qui jaunissent de bas en haut.
@@ -23,7 +23,7 @@ text:
   it:
     name: Alternariosi
     signs: Macchie scure ad anelli concentrici compaiono sulle foglie vecchie, che ingialliscono dal basso.
-    remedy: Sfogliate la base e pacciamate contro gli schizzi. Nutrite bene le piante e lasciate tre anni tra pomodori o patate.
+    remedy: Sfoglia la base e pacciama contro gli schizzi. Nutri bene le piante e lascia tre anni tra pomodori o patate.
   tr:
     name: Erken yaprak yanıklığı
     signs: Yaşlı yapraklarda iç içe halkalı koyu lekeler çıkar, bitki alttan yukarı sararır.

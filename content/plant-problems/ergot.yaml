@@ -7,7 +7,7 @@ text:
   es:
     name: Cornezuelo
     signs: Tras una melaza pegajosa en la floración salen cuernos duros y negruzcos en lugar de granos, sobre todo en centeno.
-    remedy: Es venenoso para personas y ganado; no consuma ni dé grano contaminado. Siembre semilla limpia, siegue los márgenes antes de que florezcan y no repita cereal.
+    remedy: Es venenoso para personas y ganado; no consumas ni des grano contaminado. Siembra semilla limpia, siega los márgenes antes de que florezcan y no repitas cereal.
   fr:
     name: Ergot
     signs: Après un miellat collant à la floraison, des cornes dures noir violacé remplacent les grains, surtout sur seigle.
@@ -23,12 +23,12 @@ text:
   it:
     name: Segale cornuta
     signs: A una melata appiccicosa in fioritura seguono cornetti duri nero-violacei al posto dei chicchi, specie nella segale.
-    remedy: Avvelena persone e bestiame; non mangiate né somministrate granella contaminata. Usate seme pulito, falciate i bordi prima della fioritura e non fate seguire cereali.
+    remedy: Avvelena persone e bestiame; non mangiare né somministrare granella contaminata. Usa seme pulito, falcia i bordi prima della fioritura e non fare seguire cereali.
   tr:
     name: Çavdar mahmuzu
     signs: Çiçekteki yapışkan akıntının ardından, özellikle çavdarda tane yerine sert, morumsu siyah mahmuzlar çıkar.
     remedy: İnsanı ve hayvanı zehirler; bulaşık taneyi yemeyin, yedirmeyin. Temiz tohum ekin, kenar otlarını çiçeklenmeden biçin, ardından tahıl ekmeyin.
   ar:
     name: الإرغوت
-    signs: تعقب الندوةَ العسلية وقت الإزهار قرونٌ صلبة سوداء بنفسجية مكان الحبوب، ولا سيما في الشيلم.
+    signs: تعقب الندوةَ العسلية وقت الإزهار قرونٌ صلبة سوداء بنفسجية مكان الحبوب، ولا سيما في الجاودار.
     remedy: هي سامة للإنسان والماشية، فلا تأكل الحبوب الملوثة ولا تعلفها. ازرع بذورًا نظيفة وحشّ أعشاب الحواف قبل إزهارها وأتبعها بغير الحبوب.

@@ -7,7 +7,7 @@ text:
   es:
     name: Fuego bacteriano
     signs: Flores y brotes de peral, manzano y membrillero se ennegrecen como quemados, con la punta en cayado.
-    remedy: En tiempo seco corte muy por debajo del daño y desinfecte la hoja en cada corte. Compruebe antes si debe declararlo, como ocurre en muchas regiones.
+    remedy: En tiempo seco corta muy por debajo del daño y desinfecta la herramienta en cada corte. Comprueba antes si debes declararlo, como ocurre en muchas regiones.
   fr:
     name: Feu bactérien
     signs: Fleurs et pousses de poirier, pommier et cognassier noircissent comme brûlées, la pointe en crosse.
@@ -23,7 +23,7 @@ text:
   it:
     name: Colpo di fuoco batterico
     signs: Fiori e germogli di pero, melo e cotogno anneriscono come bruciati, con la punta a uncino.
-    remedy: Con tempo asciutto tagliate ben dentro il legno sano, disinfettando ogni volta la lama. Verificate prima se va segnalato, come in molte regioni.
+    remedy: Con tempo asciutto taglia ben dentro il legno sano, disinfettando ogni volta la lama. Verifica prima se va segnalato, come in molte regioni.
   tr:
     name: Ateş yanıklığı
     signs: Armut, elma ve ayvanın çiçek ve sürgünleri yanmış gibi kararır, uçları baston gibi kıvrılır.

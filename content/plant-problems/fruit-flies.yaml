@@ -6,7 +6,7 @@ text:
     remedy: Pick promptly and seal all fallen fruit in bags instead of composting it. Hang baited traps before the fruit colours, and protect it with bags, fine net or a kaolin coating.
   es:
     name: Moscas de la fruta
-    signs: La fruta que madura muestra picadas, se ablanda y cae, con pequeñas larvas blancas en la pulpa.
+    signs: La fruta que madura muestra picaduras, se ablanda y cae, con pequeñas larvas blancas en la pulpa.
     remedy: Cosecha a tiempo y encierra en bolsas la fruta caída en vez de compostarla. Cuelga mosqueros antes del envero y protege con bolsas, malla fina o caolín.
   fr:
     name: Mouches des fruits

@@ -7,7 +7,7 @@ text:
   es:
     name: Fusariosis de la espiga
     signs: Parte de la espiga blanquea antes de tiempo, con tinte rosado y grano yesoso y arrugado.
-    remedy: Evite el trigo tras maíz, entierre el rastrojo y elija variedades tolerantes. Analice las toxinas del grano sospechoso antes de comerlo o darlo al ganado.
+    remedy: Evita el trigo tras maíz, entierra el rastrojo y elige variedades tolerantes. Haz analizar las toxinas del grano sospechoso antes de comerlo o darlo al ganado.
   fr:
     name: Fusariose de l’épi
     signs: Des épillets blanchissent trop tôt, teintés de rose, avec un grain crayeux et ridé.
@@ -23,7 +23,7 @@ text:
   it:
     name: Fusariosi della spiga
     signs: Parti della spiga sbiancano in anticipo, con sfumature rosa e chicchi gessosi e striminziti.
-    remedy: Evitate il frumento dopo il mais, interrate le stoppie e scegliete varietà tolleranti. Fate analizzare le tossine della granella sospetta prima di mangiarla o darla agli animali.
+    remedy: Evita il frumento dopo il mais, interra le stoppie e scegli varietà tolleranti. Fai analizzare le tossine della granella sospetta prima di mangiarla o darla agli animali.
   tr:
     name: Başak yanıklığı
     signs: Başağın bir kısmı erkenden ağarır, pembemsi olur; taneler tebeşirimsi ve buruşuktur.

@@ -7,7 +7,7 @@ text:
   es:
     name: Fusariosis vascular
     signs: En suelo cálido las hojas amarillean y se marchitan, a menudo de un lado, y el tallo cortado muestra vasos pardos.
-    remedy: Arranque las plantas con raíz y limpie las herramientas. El hongo dura años; use allí variedades resistentes o plantas injertadas.
+    remedy: Arranca las plantas con raíz y limpia las herramientas. El hongo dura años; usa allí variedades resistentes o plantas injertadas.
   fr:
     name: Fusariose vasculaire
     signs: En sol chaud, les feuilles jaunissent et fanent, souvent d’un côté, et la tige coupée montre des vaisseaux bruns.
@@ -23,7 +23,7 @@ text:
   it:
     name: Fusariosi vascolare
     signs: In terreno caldo le foglie ingialliscono e avvizziscono, spesso da un lato, e il fusto tagliato mostra vasi bruni.
-    remedy: Estirpate con le radici e pulite gli attrezzi. Il fungo resta per anni; usate lì varietà resistenti o piante innestate.
+    remedy: Estirpa con le radici e pulisci gli attrezzi. Il fungo resta per anni; usa lì varietà resistenti o piante innestate.
   tr:
     name: Fusarium solgunluğu
     signs: Sıcak toprakta yapraklar çoğu kez tek yanlı sararıp solar; kesilen gövdede damarlar kahverengidir.

@@ -7,10 +7,10 @@ text:
   es:
     name: Moho gris
     signs: Frutos, flores y tallos heridos se ablandan y pardean bajo una pelusa gris polvorienta.
-    remedy: Ventile, retire pétalos y hojas muertos y separe los frutos del suelo. Embolse lo enmohecido con cuidado para no esparcir esporas.
+    remedy: Ventila, retira pétalos y hojas muertos y separa los frutos del suelo. Embolsa lo enmohecido con cuidado para no esparcir esporas.
   fr:
     name: Pourriture grise
-    signs: Fruits, fleurs et tiges blessées ramollissent et brunissent sous une fourrure grise poudreuse.
+    signs: Fruits, fleurs et tiges blessées ramollissent et brunissent sous un feutrage gris poudreux.
     remedy: Aérez, ôtez pétales et feuilles morts et isolez les fruits du sol. Ensachez doucement les parties moisies pour ne pas disperser les spores.
   de:
     name: Grauschimmel
@@ -23,7 +23,7 @@ text:
   it:
     name: Muffa grigia
     signs: Frutti, fiori e fusti feriti diventano molli e bruni sotto una peluria grigia polverosa.
-    remedy: Arieggiate, togliete petali e foglie morti e sollevate i frutti da terra. Insacchettate piano le parti ammuffite per non spargere spore.
+    remedy: Arieggia, togli petali e foglie morti e solleva i frutti da terra. Insacchetta piano le parti ammuffite per non spargere spore.
   tr:
     name: Kurşuni küf
     signs: Meyve, çiçek ve yaralı saplar tozlu gri bir küf altında yumuşayıp kararır.

@@ -7,7 +7,7 @@ text:
   es:
     name: Tizón tardío
     signs: Con tiempo templado y húmedo, manchas pardas de borde blanquecino arrasan las hojas de patata y tomate y pudren tubérculos y frutos.
-    remedy: Use variedades resistentes, teche los tomates y aporque las patatas. Si aparece, retire las matas de patata y coseche dos semanas después.
+    remedy: Usa variedades resistentes, techa los tomates y aporca las patatas. Si aparece, retira las matas de patata y cosecha dos semanas después.
   fr:
     name: Mildiou de la pomme de terre et de la tomate
     signs: Par temps doux et humide, des taches brunes bordées de duvet blanc envahissent les feuilles, puis pourrissent tubercules et fruits.
@@ -23,7 +23,7 @@ text:
   it:
     name: Peronospora di patata e pomodoro
     signs: Con tempo mite e umido, macchie brune orlate di muffa bianca invadono le foglie, poi fanno marcire tuberi e frutti.
-    remedy: Scegliete varietà resistenti, coprite i pomodori e rincalzate le patate. Se colpisce, togliete i fusti delle patate e raccogliete dopo due settimane.
+    remedy: Scegli varietà resistenti, copri i pomodori e rincalza le patate. Se colpisce, togli i fusti delle patate e raccogli dopo due settimane.
   tr:
     name: Patates ve domates mildiyösü
     signs: Ilık, yağışlı havada beyaz küf kenarlı kahverengi lekeler yaprakları hızla sarar, sonra yumru ve meyveyi çürütür.

@@ -7,7 +7,7 @@ text:
   es:
     name: Virus del rizado de la hoja
     signs: Las hojas nuevas salen pequeñas, acucharadas y de borde amarillo, y las flores caen sin cuajar.
-    remedy: Críe las plántulas bajo malla contra la mosca blanca que lo transmite y elija variedades tolerantes. Embolse y retire pronto las infectadas.
+    remedy: Cría las plántulas bajo malla contra la mosca blanca que lo transmite y elige variedades tolerantes. Embolsa y retira pronto las infectadas.
   fr:
     name: Virus des feuilles en cuillère
     signs: Les jeunes feuilles sont petites, incurvées et bordées de jaune, et les fleurs coulent.
@@ -23,7 +23,7 @@ text:
   it:
     name: Virus dell’accartocciamento fogliare
     signs: Le foglie nuove sono piccole, a coppa e orlate di giallo, e i fiori cadono senza allegare.
-    remedy: Allevate le piantine sotto rete contro la mosca bianca che lo trasmette e scegliete varietà tolleranti. Insacchettate e togliete presto quelle infette.
+    remedy: Alleva le piantine sotto rete contro la mosca bianca che lo trasmette e scegli varietà tolleranti. Insacchetta e togli presto quelle infette.
   tr:
     name: Yaprak kıvırcıklık virüsü
     signs: Yeni yapraklar küçük, kaşık gibi ve sarı kenarlı çıkar; çiçekler tutmadan dökülür.

@@ -7,7 +7,7 @@ text:
   es:
     name: Mancha foliar
     signs: Pequeñas manchas pardas o grises de borde oscuro se multiplican y se unen hasta secar la hoja.
-    remedy: Unas pocas apenas dañan; quite las peores hojas y no moje el follaje. Recoja la hojarasca en otoño y rote los cultivos anuales.
+    remedy: Unas pocas apenas dañan; quita las peores hojas y no mojes el follaje. Recoge la hojarasca en otoño y rota los cultivos anuales.
   fr:
     name: Taches foliaires
     signs: De petites taches beiges ou grises cernées de sombre se multiplient et se rejoignent jusqu’à dessécher la feuille.
@@ -23,7 +23,7 @@ text:
   it:
     name: Maculatura fogliare
     signs: Piccole macchie nocciola o grigie dal bordo scuro si moltiplicano e confluiscono fino a seccare la foglia.
-    remedy: Poche macchie fanno poco danno; togliete le foglie peggiori e tenete asciutta la chioma. Rastrellate in autunno e ruotate le annuali.
+    remedy: Poche macchie fanno poco danno; togli le foglie peggiori e tieni asciutta la chioma. Rastrella in autunno e ruota le annuali.
   tr:
     name: Yaprak lekesi
     signs: Koyu kenarlı küçük bej veya gri lekeler çoğalıp birleşir ve yaprağı kurutur.

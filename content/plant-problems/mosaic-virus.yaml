@@ -7,7 +7,7 @@ text:
   es:
     name: Virus del mosaico
     signs: Las hojas se arrugan con un moteado verde claro y oscuro, y la planta y sus frutos quedan pequeños.
-    remedy: No tiene cura; arranque las plantas afectadas y lave manos y herramientas. Use variedades resistentes y controle pulgones y malas hierbas.
+    remedy: No tiene cura; arranca las plantas afectadas y lava manos y herramientas. Usa variedades resistentes y controla pulgones y malas hierbas.
   fr:
     name: Virus de la mosaïque
     signs: Les feuilles se gaufrent, marbrées de vert clair et foncé, et plante et fruits restent chétifs.
@@ -23,7 +23,7 @@ text:
   it:
     name: Virus del mosaico
     signs: Le foglie sono bollose e screziate di verde chiaro e scuro, e pianta e frutti restano piccoli.
-    remedy: Non c’è cura; estirpate le piante colpite e lavate mani e attrezzi. Usate varietà resistenti e contenete afidi e infestanti.
+    remedy: Non c’è cura; estirpa le piante colpite e lava mani e attrezzi. Usa varietà resistenti e contieni afidi e infestanti.
   tr:
     name: Mozaik virüsü
     signs: Yapraklar açık ve koyu yeşil alacalanıp buruşur; bitki ve meyve küçük kalır.

@@ -7,7 +7,7 @@ text:
   es:
     name: Repilo
     signs: Anillos oscuros con halo amarillo marcan las hojas del olivo, que caen y desnudan las ramas bajas.
-    remedy: Pode para dar luz y aire y limite el nitrógeno. En olivares húmedos aplique cobre autorizado antes de las lluvias de otoño y primavera.
+    remedy: Poda para dar luz y aire y limita el nitrógeno. En olivares húmedos aplica cobre autorizado antes de las lluvias de otoño y primavera.
   fr:
     name: Œil de paon
     signs: Des cercles sombres à halo jaune marquent les feuilles d’olivier, qui tombent et dénudent les branches basses.
@@ -23,7 +23,7 @@ text:
   it:
     name: Occhio di pavone
     signs: Anelli fuligginosi con alone giallo segnano le foglie dell’olivo, che cadono spogliando i rami bassi.
-    remedy: Potate per dare luce e aria e contenete l’azoto. Negli oliveti umidi usate un rameico autorizzato prima delle piogge autunnali e primaverili.
+    remedy: Pota per dare luce e aria e contieni l’azoto. Negli oliveti umidi usa un rameico autorizzato prima delle piogge autunnali e primaverili.
   tr:
     name: Zeytin halkalı lekesi
     signs: Zeytin yaprağında sarı haleli isli halkalar çıkar; yapraklar dökülür, alt dallar çıplak kalır.

@@ -7,7 +7,7 @@ text:
   es:
     name: Podredumbre blanca de la cebolla
     signs: Cebollas y ajos amarillean y salen sin esfuerzo, con la base cubierta de moho blanco y puntitos negros.
-    remedy: Tire los bulbos y no lleve esa tierra en botas ni herramientas. Sobrevive décadas; plante material sano en otro bancal.
+    remedy: Tira los bulbos y no lleves esa tierra en botas ni herramientas. Sobrevive décadas; planta material sano en otro bancal.
   fr:
     name: Pourriture blanche de l’oignon
     signs: Oignons et ail jaunissent et s’arrachent seuls, la base feutrée de blanc et piquée de points noirs.
@@ -15,7 +15,7 @@ text:
   de:
     name: Mehlkrankheit der Zwiebel
     signs: Zwiebeln und Knoblauch vergilben und sitzen locker, der Zwiebelboden ist weiß verpilzt und schwarz gepunktet.
-    remedy: Zwiebeln in den Müll geben und die Erde nicht mit Stiefeln oder Geräten verschleppen. Der Pilz überlebt Jahrzehnte, daher gesundes Pflanzgut in ein anderes Beet setzen.
+    remedy: Befallene Zwiebeln in den Müll geben und die Erde nicht mit Stiefeln oder Geräten verschleppen. Der Pilz überlebt Jahrzehnte, daher gesundes Pflanzgut in ein anderes Beet setzen.
   pt:
     name: Podridão-branca da cebola
     signs: Cebolas e alhos amarelam e saem fácil, com a base coberta de mofo branco e pontinhos pretos.
@@ -23,11 +23,11 @@ text:
   it:
     name: Marciume bianco della cipolla
     signs: Cipolle e aglio ingialliscono e si sfilano facilmente, con la base coperta di muffa bianca e puntini neri.
-    remedy: Gettate i bulbi e non spostate quella terra con stivali o attrezzi. Sopravvive decenni; piantate materiale sano in un’altra aiuola.
+    remedy: Getta i bulbi e non spostare quella terra con stivali o attrezzi. Sopravvive decenni; pianta materiale sano in un’altra aiuola.
   tr:
     name: Soğan beyaz çürüklüğü
     signs: Soğan ve sarımsak sararır, kolayca sökülür; dipleri beyaz küflü ve siyah noktalıdır.
-    remedy: Başları çöpe atın, o toprağı çizme ve aletle taşımayın. Onlarca yıl yaşadığından temiz tohumluğu başka tavaya dikin.
+    remedy: Başları çöpe atın, o toprağı çizme ve aletle taşımayın. Mantar onlarca yıl yaşadığından temiz tohumluğu başka tavaya dikin.
   ar:
     name: العفن الأبيض في البصل
     signs: يصفرّ البصل والثوم ويسهل قلعهما، وعلى قاعدتهما زغب أبيض ونقاط سوداء.

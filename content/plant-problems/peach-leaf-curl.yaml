@@ -7,7 +7,7 @@ text:
   es:
     name: Abolladura del melocotonero
     signs: En primavera las hojas de melocotonero y almendro engrosan, se ampollan de rojo y caen.
-    remedy: Resguarde las ramas de la lluvia desde pleno invierno hasta la brotación, o trate con un producto autorizado antes de hincharse las yemas. Si ya se ve, quite las hojas y riegue para que rebrote.
+    remedy: Resguarda las ramas de la lluvia desde pleno invierno hasta la brotación, o trata con un producto autorizado antes de hincharse las yemas. Si ya se ve, quita las hojas y riega para que rebrote.
   fr:
     name: Cloque du pêcher
     signs: Au printemps, les feuilles de pêcher et d’amandier s’épaississent, se boursouflent de rouge et tombent.
@@ -23,7 +23,7 @@ text:
   it:
     name: Bolla del pesco
     signs: In primavera le foglie di pesco e mandorlo si ispessiscono, fanno bolle rosse e cadono.
-    remedy: Riparate i rami dalla pioggia da metà inverno alla fogliazione, o trattate con un prodotto autorizzato prima che le gemme gonfino. A sintomi comparsi, togliete le foglie e irrigate per la ripresa.
+    remedy: Ripara i rami dalla pioggia da metà inverno alla fogliazione, o tratta con un prodotto autorizzato prima che le gemme gonfino. A sintomi comparsi, togli le foglie e irriga per la ripresa.
   tr:
     name: Şeftali yaprak kıvırcıklığı
     signs: İlkbaharda şeftali ve badem yaprakları kalınlaşır, kızarıp kabarır ve dökülür.

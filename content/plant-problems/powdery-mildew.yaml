@@ -7,7 +7,7 @@ text:
   es:
     name: Oídio
     signs: Un polvo blanco como harina cubre hojas y brotes, sobre todo con raíces secas y noches húmedas.
-    remedy: Riegue con regularidad, aclare el follaje y modere el nitrógeno. Si persiste, aplique bicarbonato o azufre autorizados cuando no haga calor.
+    remedy: Riega con regularidad, aclara el follaje y modera el nitrógeno. Si persiste, aplica bicarbonato o azufre autorizados cuando no haga calor.
   fr:
     name: Oïdium
     signs: Un feutrage farineux couvre feuilles et pousses, surtout quand le sol est sec et les nuits humides.
@@ -23,7 +23,7 @@ text:
   it:
     name: Oidio
     signs: Una patina farinosa copre foglie e germogli, specie con radici asciutte e notti umide.
-    remedy: Irrigate con regolarità, sfoltite e limitate l’azoto. Se persiste, usate bicarbonato o zolfo autorizzati nelle ore fresche.
+    remedy: Irriga con regolarità, sfoltisci e limita l’azoto. Se persiste, usa bicarbonato o zolfo autorizzati nelle ore fresche.
   tr:
     name: Külleme
     signs: Yaprak ve sürgünleri un gibi beyaz bir tabaka kaplar; kuru kök ve nemli gecelerde artar.

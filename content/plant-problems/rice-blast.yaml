@@ -7,10 +7,10 @@ text:
   es:
     name: Piricularia del arroz
     signs: Las hojas tienen manchas grises en rombo, y las panículas se pudren por el cuello y quedan vanas.
-    remedy: Cultive arroz resistente, fraccione el nitrógeno y no deje secar el arrozal. Retire la paja infectada antes de volver a sembrar.
+    remedy: Cultiva arroz resistente, fracciona el nitrógeno y no dejes secar el arrozal. Retira la paja infectada antes de volver a sembrar.
   fr:
     name: Pyriculariose du riz
-    signs: Les feuilles portent des losanges gris, et les panicules pourrissent au cou et restent vides.
+    signs: Les feuilles portent des losanges gris, et les panicules pourrissent au col et restent vides.
     remedy: Cultivez un riz résistant, fractionnez l’azote et ne laissez pas la rizière s’assécher. Évacuez la paille infectée avant le prochain semis.
   de:
     name: Reisbrand
@@ -23,7 +23,7 @@ text:
   it:
     name: Brusone del riso
     signs: Le foglie hanno macchie grigie a losanga, e le pannocchie marciscono al collo e restano vuote.
-    remedy: Coltivate riso resistente, frazionate l’azoto e non lasciate asciugare la risaia. Asportate la paglia infetta prima della nuova semina.
+    remedy: Coltiva riso resistente, fraziona l’azoto e non lasciare asciugare la risaia. Asporta la paglia infetta prima della nuova semina.
   tr:
     name: Çeltik yanıklığı
     signs: Yapraklarda gri, baklava biçimli lekeler olur; salkım boğumundan çürür ve boş kalır.

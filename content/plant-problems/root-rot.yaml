@@ -7,7 +7,7 @@ text:
   es:
     name: Podredumbre de raíz
     signs: Las plantas amarillean y se marchitan en suelo húmedo, con raíces pardas que se deshacen.
-    remedy: Riegue menos y mejore el drenaje con caballones o bancales altos. Arranque las muertas y no entierre el cuello de las nuevas.
+    remedy: Riega menos y mejora el drenaje con caballones o bancales altos. Arranca las muertas y no entierres el cuello de las nuevas.
   fr:
     name: Pourriture des racines
     signs: Les plantes jaunissent et fanent en sol humide, leurs racines brunes se délitent.
@@ -23,7 +23,7 @@ text:
   it:
     name: Marciume radicale
     signs: Le piante ingialliscono e appassiscono in terra umida, con radici brune che si sfaldano.
-    remedy: Bagnate meno e migliorate il drenaggio con baulature o aiuole rialzate. Estirpate le piante morte e non interrate il colletto delle nuove.
+    remedy: Bagna meno e migliora il drenaggio con baulature o aiuole rialzate. Estirpa le piante morte e non interrare il colletto delle nuove.
   tr:
     name: Kök çürüklüğü
     signs: Bitki nemli toprakta sararıp solar; kökler kahverengidir ve elde dağılır.

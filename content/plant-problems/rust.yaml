@@ -7,7 +7,7 @@ text:
   es:
     name: Roya
     signs: Pústulas naranjas o pardas rompen la hoja y dejan polvo en los dedos.
-    remedy: Quite los primeros focos, dé más espacio y evite el exceso de nitrógeno. Elimine restos y plantas espontáneas que la pasan al siguiente cultivo.
+    remedy: Quita los primeros focos, da más espacio y evita el exceso de nitrógeno. Elimina restos y plantas espontáneas que la pasan al siguiente cultivo.
   fr:
     name: Rouille
     signs: Des pustules orange ou brunes percent les feuilles et poudrent les doigts.
@@ -23,7 +23,7 @@ text:
   it:
     name: Ruggine
     signs: Pustole arancioni o brune erompono dalle foglie e lasciano polvere sulle dita.
-    remedy: Togliete i primi focolai, allargate le distanze ed evitate troppo azoto. Eliminate residui e ricacci che la portano alla coltura successiva.
+    remedy: Togli i primi focolai, allarga le distanze ed evita troppo azoto. Elimina residui e ricacci che la portano alla coltura successiva.
   tr:
     name: Pas
     signs: Yapraklarda parmağa toz bırakan turuncu veya kahverengi kabarcıklar patlar.

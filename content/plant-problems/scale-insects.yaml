@@ -5,7 +5,7 @@ text:
     signs: Fixed brown or white shells crust twigs and leaf veins, often with sooty mould and weak growth.
     remedy: Scrub off light attacks, prune out crusted wood and band trunks against ants. Smother the rest with horticultural oil in dormancy or when the young are crawling.
   es:
-    name: Cochinillas de escudo y lapa
+    name: Cochinillas y escamas
     signs: Escudos fijos, pardos o blancos, cubren ramillas y nervios, a menudo con negrilla y poco vigor.
     remedy: Cepilla los focos leves, poda las ramas cubiertas y pon bandas contra las hormigas. Asfixia el resto con aceite agrícola en reposo o cuando salgan las crías.
   fr:

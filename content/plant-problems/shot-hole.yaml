@@ -7,7 +7,7 @@ text:
   es:
     name: Cribado
     signs: Las manchas de borde morado en hojas de frutales de hueso se desprenden y las dejan como perdigonadas.
-    remedy: Pode las ramillas con yemas muertas y gomosas y recoja las hojas caídas. Desvíe los aspersores de la copa.
+    remedy: Poda las ramillas con yemas muertas y gomosas y recoge las hojas caídas. Desvía los aspersores de la copa.
   fr:
     name: Criblure
     signs: Sur les fruitiers à noyau, des taches bordées de pourpre se détachent et laissent les feuilles comme criblées de plombs.
@@ -18,12 +18,12 @@ text:
     remedy: Zweige mit toten, gummiverklebten Knospen ausschneiden und Falllaub sammeln. Regner nicht auf die Krone richten.
   pt:
     name: Furo-de-bala
-    signs: Manchas de borda roxa nas folhas das frutas de caroço se soltam, deixando-as como crivadas de chumbo.
+    signs: Manchas de borda roxa nas folhas das frutíferas de caroço se soltam, deixando-as como crivadas de chumbo.
     remedy: Pode os ramos com gemas mortas e gomosas e junte as folhas caídas. Desvie os aspersores da copa.
   it:
     name: Corineo (impallinatura)
     signs: Sulle foglie delle drupacee macchie orlate di viola si staccano, lasciandole come impallinate.
-    remedy: Potate i rametti con gemme morte e gommose e raccogliete le foglie cadute. Non dirigete gli irrigatori sulla chioma.
+    remedy: Pota i rametti con gemme morte e gommose e raccogli le foglie cadute. Non dirigere gli irrigatori sulla chioma.
   tr:
     name: Yaprak delen (çil)
     signs: Sert çekirdeklilerin yaprağındaki mor kenarlı lekeler düşer, yaprak saçma yemiş gibi delinir.

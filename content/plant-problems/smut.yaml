@@ -7,7 +7,7 @@ text:
   es:
     name: Carbón
     signs: Granos o espigas enteras se vuelven polvo negro, y el maíz forma agallas plateadas.
-    remedy: Embolse y retire espigas o agallas antes de que revienten. Rote y siembre semilla certificada o tratada en vez de la propia.
+    remedy: Embolsa y retira espigas o agallas antes de que revienten. Rota y siembra semilla certificada o tratada en vez de la propia.
   fr:
     name: Charbon
     signs: Grains ou épis entiers tombent en poussière noire, et le maïs enfle en tumeurs argentées.
@@ -23,7 +23,7 @@ text:
   it:
     name: Carbone
     signs: Chicchi o intere spighe diventano polvere nera, e il mais si gonfia in galle argentee.
-    remedy: Insacchettate e togliete spighe o galle prima che scoppino. Ruotate e usate seme certificato o conciato invece del vostro.
+    remedy: Insacchetta e togli spighe o galle prima che scoppino. Ruota e usa seme certificato o conciato invece del tuo.
   tr:
     name: Rastık
     signs: Taneler veya bütün başak kara toza döner; mısırda gümüşi urlar şişer.

@@ -7,7 +7,7 @@ text:
   es:
     name: Podredumbre blanda
     signs: Tubérculos, bulbos o cogollos se deshacen en una papilla fétida, en el campo o en el almacén.
-    remedy: Evite encharcamientos y coseche sin golpes en tiempo seco. Guarde solo piezas sanas y secas y retire las que se ablanden.
+    remedy: Evita encharcamientos y cosecha sin golpes en tiempo seco. Guarda solo piezas sanas y secas y retira las que se ablanden.
   fr:
     name: Pourriture molle
     signs: Tubercules, bulbes ou cœurs fondent en bouillie puante, en terre ou en cave.
@@ -23,7 +23,7 @@ text:
   it:
     name: Marciume molle
     signs: Tuberi, bulbi o cuori si disfano in una poltiglia fetida, in campo o in magazzino.
-    remedy: Evitate i ristagni e raccogliete senza urti con tempo asciutto. Conservate solo prodotti sani e asciutti e scartate quelli che cedono.
+    remedy: Evita i ristagni e raccogli senza urti con tempo asciutto. Conserva solo prodotti sani e asciutti e scarta quelli che cedono.
   tr:
     name: Yumuşak çürüklük
     signs: Yumru, soğan veya göbek, tarlada ya da depoda pis kokulu bir lapaya döner.

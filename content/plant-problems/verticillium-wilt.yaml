@@ -7,7 +7,7 @@ text:
   es:
     name: Verticilosis
     signs: Las hojas bajas muestran cuñas amarillas y decaen de día, o mueren ramas sueltas con la madera veteada.
-    remedy: Retire plantas enfermas o ramas secas y siga con cereales o cebolla. No ponga fresas ni árboles jóvenes donde hubo patata, tomate o algodón.
+    remedy: Retira plantas enfermas o ramas secas y sigue con cereales o cebolla. No pongas fresas ni árboles jóvenes donde hubo patata, tomate o algodón.
   fr:
     name: Verticilliose
     signs: Les feuilles basses jaunissent en coin et fanent le jour, ou des branches isolées meurent, le bois strié.
@@ -23,7 +23,7 @@ text:
   it:
     name: Verticilliosi
     signs: Le foglie basse ingialliscono a cuneo e cedono di giorno, o singoli rami seccano col legno striato.
-    remedy: Eliminate piante malate e rami morti e fate seguire cereali o cipolle. Evitate fragole e giovani alberi dopo patata, pomodoro o cotone.
+    remedy: Elimina piante malate e rami morti e fai seguire cereali o cipolle. Evita fragole e giovani alberi dopo patata, pomodoro o cotone.
   tr:
     name: Verticillium solgunluğu
     signs: Alt yapraklar kama biçiminde sararır ve gündüz sarkar ya da odunu çizgilenen tek tek dallar kurur.

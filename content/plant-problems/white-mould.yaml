@@ -7,7 +7,7 @@ text:
   es:
     name: Moho blanco
     signs: Los tallos se pudren y blanquean bajo un algodón que esconde granos negros y duros como excrementos de ratón.
-    remedy: Saque las plantas enteras antes de que caigan los granos y no las composte. Abra las hileras y siembre allí cereales varios años.
+    remedy: Saca las plantas enteras antes de que caigan los granos y no las compostes. Abre las hileras y siembra allí cereales varios años.
   fr:
     name: Sclérotiniose
     signs: Les tiges pourrissent et blanchissent sous une ouate cachant des grains noirs et durs comme des crottes de souris.
@@ -23,7 +23,7 @@ text:
   it:
     name: Sclerotinia
     signs: I fusti marciscono e sbiancano sotto un feltro cotonoso che cela granelli neri e duri come escrementi di topo.
-    remedy: Togliete le piante intere prima che i granelli cadano, senza compostarle. Allargate le file e coltivate lì cereali per alcuni anni.
+    remedy: Togli le piante intere prima che i granelli cadano, senza compostarle. Allarga le file e coltiva lì cereali per alcuni anni.
   tr:
     name: Beyaz çürüklük
     signs: Saplar pamuksu küf altında çürüyüp ağarır; içinde fare pisliği gibi sert siyah taneler bulunur.
@@ -31,4 +31,4 @@ text:
   ar:
     name: العفن الأبيض
     signs: تتعفن السوق وتبيضّ تحت نمو قطني يخفي أجسامًا سوداء صلبة كبعر الفأر.
-    remedy: أزل النبات كاملًا قبل سقوط تلك الأجسام ولا تضعه في السماد. وسّع الخطوط وازرع الحبوب هناك عدة سنوات.
+    remedy: أزل النبات كاملًا قبل سقوط تلك الأجسام ولا تضعه في الكمبوست. وسّع الخطوط وازرع الحبوب هناك عدة سنوات.

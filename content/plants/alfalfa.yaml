@@ -48,7 +48,7 @@ text:
     care: Corte nas primeiras flores e vire o feno com orvalho para não perder folha. Dê seis semanas de descanso antes das geadas de outono, para as raízes refazerem reservas.
     sowing: Inocule a semente, semeie em leito firme e passe o rolo. Não ressemeie sobre alfafal velho, que intoxica as próprias plântulas.
     soil: Profundo, corrigido e drenado, repondo fósforo e potássio após os cortes.
-    toxic: Tenra ou molhada, causa timpanismo espumoso fatal em bovinos, ovinos e caprinos, e besouros cantáridas no feno podem matar cavalos.
+    toxic: Tenra ou molhada, causa timpanismo espumoso fatal em bovinos, ovinos e caprinos, e cantáridas no feno podem matar cavalos.
   it:
     name: Erba medica
     synonyms: [Medica, Erba spagna]

@@ -30,7 +30,7 @@ text:
   fr:
     name: Amandier
     synonyms: [Amande]
-    care: Préférez les variétés à floraison tardive en zone gélive et amenez des ruches. Gaulez sur des bâches quand les gousses s'ouvrent, puis écalez et séchez avant les pluies.
+    care: Préférez les variétés à floraison tardive en zone gélive et amenez des ruches. Gaulez sur des bâches quand les enveloppes s'ouvrent, puis écalez et séchez avant les pluies.
     sowing: Plantez en hiver des sujets greffés, autofertiles ou par paires compatibles. Un arbre de semis peut donner des amandes amères.
     soil: Un terrain sec, pierreux et calcaire lui va, mais jamais les pieds mouillés.
     toxic: Amandes amères et feuillage flétri, riches en composés cyanogènes, peuvent tuer ruminants, chevaux, porcs et volailles.

@@ -33,7 +33,7 @@ text:
     care: Il fleurit si tôt que le gel emporte bien des récoltes ; voilez les petits arbres par nuit claire. Taillez peu, en fin d'été, les coupes par temps humide amenant gommose et dépérissement.
     sowing: Plantez un sujet écussonné au repos, sur un coteau d'où l'air froid s'écoule, jamais en fond de vallée.
     soil: Profond et plutôt sec ; calcaire et cailloux lui conviennent, pas l'argile humide.
-    toxic: Les amandes, surtout amères, et les feuilles fanées dégagent assez de cyanure pour tuer moutons, chèvres, bovins et chevaux.
+    toxic: Les amandes des noyaux, surtout amères, et les feuilles fanées dégagent assez de cyanure pour tuer moutons, chèvres, bovins et chevaux.
   de:
     name: Aprikose
     synonyms: [Marille]

@@ -59,7 +59,7 @@ text:
     name: Kuşkonmaz
     synonyms: [Tilkişen]
     care: İlk iki yıl sürgün kesmeyin, sonrasında da yaz başında hasadı bırakın. Yeşil aksam gelecek ürünü besler; sararana dek dokunmayın.
-    sowing: Bir yaşlı pençeleri hendek içindeki sırta yayın ve büyüdükçe toprak ekleyin.
+    sowing: Bir yaşındaki pençeleri hendek içindeki sırta yayın ve büyüdükçe toprak ekleyin.
     soil: Kumlu, derin ve çok yıllık otlardan tümüyle arındırılmış toprak.
     toxic: Kırmızı meyveleri otlayan hayvanlarda sindirim bozukluğu yapar.
   ar:

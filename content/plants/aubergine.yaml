@@ -34,7 +34,7 @@ text:
   fr:
     name: Aubergine
     synonyms: [Bringelle]
-    care: Si l'été est court, ne gardez que cinq ou six fruits par pied et guettez les acariens sous les feuilles. Coupez quand la peau brille, car terne, le fruit devient amer et grainé.
+    care: Si l'été est court, ne gardez que cinq ou six fruits par pied et guettez les acariens sous les feuilles. Coupez quand la peau brille, car terne, le fruit devient amer et plein de graines.
     sowing: Semez à chaud, rempotez avant que les racines tournent et plantez en dernier, au coin le plus abrité.
     soil: Profond, chaud et bien fumé; préférez des plants greffés là où sévit la verticilliose.
     toxic: Des composés proches de la solanine rendent feuilles et tiges toxiques pour le bétail, les porcs, lapins et poules.

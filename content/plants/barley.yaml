@@ -51,7 +51,7 @@ text:
   it:
     name: Orzo
     synonyms: [Orzo distico, Orzo polistico]
-    care: Moderare l'azoto, perché alletta facilmente e le malterie vogliono poche proteine. Matura prima del grano; mietere quando le spighe si piegano, prima che si spezzino.
+    care: Moderare l'azoto, perché si alletta facilmente e le malterie vogliono poche proteine. Matura prima del grano; mietere quando le spighe si piegano, prima che si spezzino.
     sowing: Seminare quello primaverile appena la terra è in tempera, e quello invernale prima del frumento.
     soil: Calcareo e drenato; tollera il sale ma è il cereale che più soffre l'acidità.
     toxic: Troppa granella in una volta dà acidosi e meteorismo ai ruminanti, e le reste possono conficcarsi in bocca e negli occhi.

@@ -33,7 +33,7 @@ text:
     toxic: Las hojas en cantidad pueden intoxicar con oxalatos y nitratos a vacas, ovejas, cerdos y conejos.
   fr:
     name: Betterave
-    synonyms: [Betterave rouge, Carotte rouge]
+    synonyms: [Betterave rouge, Betterave potagère]
     care: Faites-la pousser sans à-coups et arrachez avant qu'elle dépasse le poing, sinon elle devient fibreuse. Tordez les feuilles au lieu de les couper pour que la racine ne saigne pas.
     sowing: Chaque glomérule donne plusieurs plants, n'en gardez qu'un; semée tôt, il lui faut une variété lente à monter.
     soil: Meuble et presque neutre; elle tolère le sel, mais sans bore son cœur noircit.

@@ -33,7 +33,7 @@ text:
     soil: Presque tout terrain, même lourd, mais la fraîcheur estivale grossit les fruits.
   de:
     name: Brombeere
-    synonyms: [Kratzbeere]
+    synonyms: []
     care: Junge Ruten zur einen, tragende zur anderen Seite leiten und diese nach der Ernte entfernen. Am süßesten sind die Beeren, wenn sie matt werden und sich bei Berührung lösen.
     sowing: Im Spätsommer eine Rutenspitze eingraben und im Frühjahr bewurzelt versetzen. Stachellose Sorten sind leichter zu pflegen.
     soil: Fast jeder Boden, auch schwerer, doch Sommerfeuchte bringt größere Beeren.

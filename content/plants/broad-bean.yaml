@@ -30,7 +30,7 @@ text:
     care: Despunta los brotes al cuajar las primeras vainas, y el pulgón negro perderá su sitio favorito. Rodea la hilera con cuerda contra el viento y recoge mientras la uña del grano siga clara.
     sowing: Siembra en líneas dobles en otoño si el invierno es suave; si no, en cuanto se pueda labrar.
     soil: Prefiere tierra fuerte y fresca, incluso arcillosa, siempre que no sea ácida.
-    toxic: La vicina y los taninos del grano perjudican a ponedoras y cerdos si abunda en la ración.
+    toxic: La vicina y los taninos del grano perjudican a ponedoras y cerdos si este abunda en la ración.
   fr:
     name: Fève
     synonyms: [Gourgane]

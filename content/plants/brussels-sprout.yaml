@@ -34,7 +34,7 @@ text:
     synonyms: []
     care: Tuteurez les tiges contre les vents d'automne et ôtez les feuilles jaunes. Cueillez de bas en haut ; le gel adoucit les pommes.
     sowing: "Il lui faut toute la saison : semez au printemps pour récolter en hiver."
-    soil: Très rassis, car une terre soufflée donne des pommes ouvertes.
+    soil: Bien tassé, car une terre soufflée donne des pommes ouvertes.
   de:
     name: Rosenkohl
     synonyms: [Kohlsprossen]

@@ -51,7 +51,7 @@ text:
     name: Grano saraceno
     synonyms: [Fraina, Grano nero]
     care: Batte sul tempo le infestanti e allega meglio con arnie vicine. Mietere con tre quarti dei semi bruni, anche se fiorisce ancora; da sovescio, falciare ai primi fiori o si risemina.
-    sowing: Seminare a spaglio e rastrellare dopo ogni gelata, in modo che la fioritura eviti il gran caldo.
+    sowing: Seminare a spaglio e rastrellare passato ogni rischio di gelate, in modo che la fioritura eviti il gran caldo.
     soil: Gli si addice leggero, povero e acido; su terra ricca si alletta.
     toxic: Foglie, fiori e paglia provocano vesciche al sole in bovini, pecore, capre, suini e cavalli a pelle chiara.
   tr:

@@ -56,7 +56,7 @@ text:
     soil: Di medio impasto, fertile e pronto a scaldarsi, con pacciamatura scura nei climi freschi.
   tr:
     name: Butternut kabağı
-    synonyms: [Armut kabağı, Misk kabağı]
+    synonyms: [Armut kabağı, Misk kabağı, Bal kabağı]
     care: Geç tutan meyveleri koparın ki kalanlar yeşil çizgisiz, düz ten rengine dönsün. İki hafta sıcak ve kuru yerde dinlendirin; eti depoda daha da tatlanır.
     sowing: Öteki kabaklardan daha uzun ve sıcak mevsim ister; yazı serin yerlerde saksıda başlatın.
     soil: Çabuk ısınan verimli tınlı toprak; serin yörelerde koyu renkli malçla örtün.

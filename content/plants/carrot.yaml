@@ -27,7 +27,7 @@ text:
     name: Zanahoria
     synonyms: []
     care: Aclara en una tarde sin viento y cubre con malla fina, porque el olor de la hoja rota atrae a la mosca. Tapa los hombros con tierra para que no verdeen y guarda en arena húmeda.
-    sowing: Siembra rala y de asiento, y mantén húmeda la superficie las tres semanas que puede tardar en nacer.
+    sowing: Siembra ralo y de asiento, y mantén húmeda la superficie las tres semanas que puede tardar en nacer.
     soil: Profundo y arenoso, sin piedras ni estiércol fresco, que bifurcan la raíz.
   fr:
     name: Carotte

@@ -58,7 +58,7 @@ text:
     synonyms: [Karnıbahar]
     care: Susuzluk ya da açlıktan doğan her duraklama tacı küçük bırakır. Beyaz kalması için üstüne birkaç yaprak kıvırın ve dağılmadan kesin.
     sowing: Viyolde yetiştirip gençken dikin; kökü sıkışan fide erken ve küçük taç bağlar.
-    soil: En zengin, nemli ve boru eksik olmayan tarh.
+    soil: En zengin, nemli ve bor eksikliği olmayan tarh.
   ar:
     name: قرنبيط
     synonyms: [زهرة, شفلور]

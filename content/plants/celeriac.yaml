@@ -64,12 +64,12 @@ text:
     synonyms: [Kereviz]
     care: Aslen bataklık bitkisidir; bir kez susuz kalırsa küçük kalır. Yalnızca yatan dış yaprakları alın ve başın en çok irileştiği güze kadar yerinde bırakın.
     sowing: Toz gibi tohumu çok az örtün; üşüyen fide sapa kalktığından soğuklar geçince yüzlek dikin.
-    soil: Bol kompostlu ve potasyumlu, ağır, su tutan besili toprak.
+    soil: Bol kompostlu ve potasyumlu, ağır, su tutan verimli toprak.
     toxic: Yaprakları, özellikle hastalıklıysa, açık derili sığır, at ve domuzları güneşe duyarlı kılabilir.
   ar:
     name: كرفس لفتي
-    synonyms: [جذر الكرفس, كرافس]
+    synonyms: [جذر الكرفس]
     care: أصله من المستنقعات، فيبقى صغيرًا إن عطش ولو مرة. أزل الأوراق الخارجية المتدلية فقط، واتركه إلى الخريف حين يبلغ تضخمه أشده.
-    sowing: غطِّ بذوره الدقيقة تغطية طفيفة واشتله سطحيًا بعد موجات البرد، فالشتلة المبرودة تزهر مبكرًا.
+    sowing: غطِّ بذوره الدقيقة تغطية طفيفة واشتله سطحيًا بعد موجات البرد، فالشتلة التي يصيبها البرد تزهر مبكرًا.
     soil: تربة غنية ثقيلة حافظة للماء، وافرة الكمبوست والبوتاسيوم.
     toxic: أوراقه، ولا سيما المريضة، قد تسبب حساسية للشمس عند الأبقار والخيول والخنازير الفاتحة الجلد.

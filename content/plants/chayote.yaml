@@ -57,7 +57,7 @@ text:
     synonyms: [Şayot]
     care: Tek kök koca bir çardağı örter ama ancak günler kısalınca çiçek açar; uzun, donsuz bir güz ister. Kışın dibini kalınca malçlarsanız yeniden sürer.
     sowing: Bütün bir meyveyi içeride filizlendirin, sonra dar ucu dışarıda kalacak biçimde eğik dikin.
-    soil: Besili, nemli ve hafif tümsek olmalı; yumru kökü durgun suda çürür.
+    soil: Verimli, nemli ve hafif tümsek olmalı; yumru kökü durgun suda çürür.
   ar:
     name: شايوت
     synonyms: [كوسا شائكة, قرع شوكي]

@@ -37,7 +37,7 @@ text:
     care: Rasez toute la touffe après la floraison, elle revient tendre. Mise en pot après la première gelée, elle repousse à l'intérieur en hiver.
     sowing: Semez une bonne pincée par godet, ou éclatez une vieille touffe.
     soil: Limon frais et calcaire, rechargé en compost après les grosses coupes.
-    toxic: Elle partage le poison sanguin de l'oignon ; tenez-en éloignés lapins et chevaux.
+    toxic: Elle provoque la même anémie que l'oignon ; tenez-en éloignés lapins et chevaux.
   de:
     name: Schnittlauch
     synonyms: []
@@ -51,14 +51,14 @@ text:
     care: Corte a touceira inteira bem baixo após a florada e ela volta tenra. Envasada depois da primeira geada, brota dentro de casa no inverno.
     sowing: Semeie uma boa pitada por vaso ou desmanche uma touceira velha.
     soil: Franco, úmido e calcário, com composto após cada corte forte.
-    toxic: Tem o mesmo tóxico sanguíneo da cebola; mantenha longe de coelhos e cavalos.
+    toxic: Causa anemia como a cebola; mantenha longe de coelhos e cavalos.
   it:
     name: Erba cipollina
     synonyms: []
     care: Rasa tutto il ciuffo dopo la fioritura e tornerà tenero. Invasata dopo la prima gelata, ricaccia in casa d'inverno.
     sowing: Semina un bel pizzico per vasetto o dividi un vecchio cespo.
     soil: Franco, umido e calcareo, con compost dopo i tagli forti.
-    toxic: Ha lo stesso veleno del sangue della cipolla; tienila lontana da conigli e cavalli.
+    toxic: Causa anemia come la cipolla; tienila lontana da conigli e cavalli.
   tr:
     name: Frenk soğanı
     synonyms: []

@@ -33,7 +33,7 @@ text:
     care: Fauchez en foin à la formation des premières gousses, avant que le dessous ne pourrisse. En engrais vert, enfouissez-la en fleur, quand elle est le plus riche en azote.
     sowing: Semez avec une avoine ou une orge pour tuteur, en automne si l'hiver est modéré, sinon en début de printemps.
     soil: La plupart des limons et argiles drainés, avec du phosphore mais sans azote.
-    toxic: Les graines contiennent des neurotoxines et des composés cyanés nocifs aux volailles, porcs et chevaux, et le fourrage jeune peut météoriser les ruminants.
+    toxic: Les graines contiennent des neurotoxines et des composés cyanogènes nocifs aux volailles, porcs et chevaux, et le fourrage jeune peut météoriser les ruminants.
   de:
     name: Saatwicke
     synonyms: [Futterwicke, Sommerwicke]

@@ -43,7 +43,7 @@ text:
     care: Sie trägt noch bei Hitze und Dürre, wenn andere Bohnen aufgeben, und liefert Blätter, Hülsen und Korn. Die trockene Ernte einige Tage einfrieren oder luftdicht lagern, sonst durchlöchern sie Samenkäfer.
     sowing: Bei beständigem Sommerwetter oder zu Beginn der Regenzeit säen, allein oder zwischen Mais und Hirse.
     soil: Begnügt sich mit armem Sand und hinterlässt ihn stickstoffreicher.
-    toxic: Üppiger, nasser Aufwuchs kann hungrig aufgetriebene Rinder und Schafe aufblähen.
+    toxic: Üppiger, nasser Aufwuchs kann hungrige Rinder und Schafe aufblähen.
   pt:
     name: Feijão-de-corda
     synonyms: [Feijão-caupi, Feijão-fradinho, Feijão-frade]

@@ -49,7 +49,7 @@ text:
     care: Corte os brotos como verdura antes que os botões os deixem amargos. Para tempero, deixe algumas plantas inteiras uns quatro meses, até as vagens em forma de chifre secarem.
     sowing: A semente demolhada nasce em dias. Semeie no lugar, denso para folhas e mais ralo para vagens.
     soil: Drenado, de neutro a calcário e com pouco nitrogênio, pois fixa o seu.
-    toxic: Muita planta verde pode causar timpanismo em bovinos e ovinos, e a palha dada por longo tempo já provocou manqueira e lesão muscular.
+    toxic: Muita planta verde pode causar timpanismo em bovinos e ovinos, e a palha dada por longo tempo já provocou claudicação e lesão muscular.
   it:
     name: Fieno greco
     synonyms: [Trigonella]

@@ -42,14 +42,14 @@ text:
     sowing: Dicht obenauf streuen, im Beet oder auf nassem Papier am Fenster.
     soil: Fast keiner nötig, nur eine saubere Unterlage, die feucht bleibt.
   pt:
-    name: Agrião-da-terra
-    synonyms: [Mastruço, Agrião-de-jardim]
+    name: Agrião-de-jardim
+    synonyms: [Mastruço, Mastruço-ordinário]
     care: Borrife todo dia e corte com tesoura na altura de um dedo. Não rebrota, então mantenha sempre outra leva a caminho.
     sowing: Espalhe denso na superfície, no canteiro ou em papel molhado na janela.
     soil: "Quase nenhum: basta um suporte limpo que fique úmido."
   it:
     name: Crescione inglese
-    synonyms: [Agretto, Crescione dei giardini]
+    synonyms: [Crescione dei giardini]
     care: Nebulizza ogni giorno e taglia con le forbici quando è alto un dito. Non ricaccia, quindi tieni pronta una nuova semina.
     sowing: Spargi fitto in superficie, all'aperto o su carta bagnata sul davanzale.
     soil: "Quasi non serve: basta un supporto pulito che resti umido."

@@ -33,7 +33,7 @@ text:
     name: Mâche
     synonyms: [Doucette, Rampon]
     care: Coupez les rosettes entières au collet tout l'hiver, mais jamais gelées. Sous abri, aérez à chaque journée douce.
-    sowing: Elle lève lentement et seulement en terre fraîche ; plombez le semis à la planche.
+    sowing: Elle lève lentement et seulement en terre fraîche ; plombez le semis avec une planchette.
     soil: Propre et tassé ; elle vit des restes de la culture d'été.
   de:
     name: Feldsalat
@@ -50,7 +50,7 @@ text:
   it:
     name: Valerianella
     synonyms: [Songino, Soncino]
-    care: Taglia rosette intere al colletto per tutto l'inverno, ma mai da gelate. In serra arieggia in ogni giornata mite.
+    care: Taglia rosette intere al colletto per tutto l'inverno, ma mai quando sono gelate. In serra arieggia in ogni giornata mite.
     sowing: Nasce piano e solo in terra fresca; pressa il seme con una tavola.
     soil: Pulito e assestato; vive di ciò che ha lasciato la coltura estiva.
   tr:
@@ -61,7 +61,7 @@ text:
     soil: Otsuz ve oturmuş toprak; yaz ürününden kalanla yetinir.
   ar:
     name: خس النعجة
-    synonyms: [خس الحمل, ماش]
+    synonyms: [خس الحمل]
     care: تُقطع الوريدات كاملة عند الجذر طوال الشتاء، لكن ليس وهي متجمدة. وتحت الغطاء يُهوّى في كل يوم معتدل.
     sowing: ينبت ببطء وفي الأرض الباردة فقط، وتُكبس بذوره بلوح.
     soil: تربة مستقرة خالية من الأعشاب، ويكفيه ما تركه محصول الصيف.

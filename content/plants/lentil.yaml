@@ -57,7 +57,7 @@ text:
     synonyms: [Kırmızı mercimek, Yeşil mercimek]
     care: Cılız bitkiler her ota yenilir, tarlayı temiz tutun; seyrek ekilen arpa onları ayakta tutar. Alt baklalar kahverengileşince, tane dökmeden sabah çiyinde yolun.
     sowing: İlkbahar başında, kışı yumuşak yerde güzün ekin; alçaktan biçebilmek için merdane çekin.
-    soil: Zayıf, taşlı, kireçli tarla besili topraktan daha çok tane verir.
+    soil: Zayıf, taşlı, kireçli tarla kuvvetli topraktan daha çok tane verir.
   ar:
     name: عدس
     synonyms: [بلسن]

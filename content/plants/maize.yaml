@@ -53,7 +53,7 @@ text:
     name: Mais
     synonyms: [Granoturco, Frumentone]
     care: Sarchiare, concimare e rincalzare ad altezza di ginocchio, senza far mancare l'acqua quando escono le barbe. Raccogliere con le brattee secche e asciugare presto le pannocchie in luogo ventilato.
-    sowing: Seminare in terra calda e a blocchi, perché impollina il vento, lontano dal mais dolce.
+    sowing: Seminare in terra calda e a blocchi, perché è impollinato dal vento, lontano dal mais dolce.
     soil: Profondo e ben letamato, senza suola di lavorazione che fermi le radici.
     toxic: Gli stocchi colpiti da siccità accumulano nitrati, troppa granella dà acidosi ai ruminanti e le pannocchie ammuffite possono uccidere cavalli, suini e pollame.
   tr:

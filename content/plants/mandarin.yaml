@@ -22,7 +22,7 @@ text:
     name: Mandarino
     synonyms: [Mandarina, Clementina, Satsuma]
     care: Aclara pronto los años de mucha carga o el siguiente dará poco. Corta con tijera, porque al tirar se rasga la piel, y no dejes que la fruta se bufe en el árbol.
-    sowing: Planta en primavera; la satsuma sobre trifoliado es la que más frío resiste. Aísla las clementinas para evitar semillas.
+    sowing: Planta en primavera; la satsuma sobre naranjo trifoliado es la que más frío resiste. Aísla las clementinas para evitar semillas.
     soil: Franco ligero y algo ácido, con acolchado sobre las raíces superficiales.
   fr:
     name: Mandarinier

@@ -53,8 +53,8 @@ text:
     toxic: Sementes e cápsulas maduras têm venenos cardíacos que podem matar bovinos, porcos e cavalos.
   it:
     name: Molokhia
-    synonyms: [Corcoro, Malva di iuta]
-    care: Col vero caldo corre, senza resta ferma. Taglia le cime all'altezza del ginocchio e irriga bene, e ramificherà per altri raccolti.
+    synonyms: [Corcoro, Iuta]
+    care: Col vero caldo corre, senza caldo resta ferma. Taglia le cime all'altezza del ginocchio e irriga bene, e ramificherà per altri raccolti.
     sowing: Scotta brevemente il seme duro e aspetta le notti calde.
     soil: Limoso e letamato, da irrigare spesso.
     toxic: Semi e capsule mature contengono veleni cardiaci che possono uccidere bovini, maiali e cavalli.

@@ -48,7 +48,7 @@ text:
     synonyms: [Gelso nero, Moro, Mora di gelso]
     care: Pota solo in pieno inverno, perché i tagli colano molto quando sale la linfa. Le more maturano per settimane; stendi un telo e scuoti i rami ogni pochi giorni.
     sowing: Le grosse talee radicano sul posto. Maneggia con cura le radici carnose e pianta lontano dai vialetti, che i frutti macchiano.
-    soil: Profondo, caldo e fresco negli strati bassi; da adulto non teme la siccità.
+    soil: Profondo, caldo e umido negli strati bassi; da adulto non teme la siccità.
   tr:
     name: Dut
     synonyms: [Karadut, Urmu dutu]

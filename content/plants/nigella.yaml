@@ -22,7 +22,7 @@ text:
     soil: A fine, loamy seedbed that will not crust over the weak seedlings.
   es:
     name: Comino negro
-    synonyms: [Ajenuz, Neguilla, Nigela]
+    synonyms: [Ajenuz, Nigela]
     care: Escarda entre las líneas hasta que cierren y riega durante la floración. Recoge las cápsulas cuando estén pajizas y con la semilla negra, antes de que se abran por arriba.
     sowing: Siembra directa en tierra fresca y bien cubierta, pues germina mejor a oscuras. La arañuela ornamental es otra especie.
     soil: Franco y bien desmenuzado, que no forme costra sobre las débiles plántulas.

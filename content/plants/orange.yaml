@@ -21,7 +21,7 @@ text:
   es:
     name: Naranjo
     synonyms: [Naranja, Naranjo dulce, China]
-    care: Abona de primavera a finales de verano y riega a fondo bajo la copa sin mojar el tronco. Prueba antes de cosechar, pues el color depende del fresco nocturno y cortadas no endulzan.
+    care: Abona de primavera a finales de verano y riega a fondo bajo la copa sin mojar el tronco. Prueba antes de cosechar, pues el color depende del fresco nocturno y la naranja cortada ya no se endulza.
     sowing: Planta un injerto certificado con la tierra ya templada, a la altura de la maceta, y encala el tallo.
     soil: Franco arenoso y aireado, sin capas duras ni agua salobre.
   fr:

@@ -59,7 +59,7 @@ text:
     name: Şeftali
     synonyms: [Nektarin]
     care: Her sürgün bir kez meyve verdiğinden her yıl sert budayın ve meyveleri bir el arayla seyreltin. Kabaran gözleri yağmurdan korumak yaprak kıvırcıklığını büyük ölçüde önler.
-    sowing: Yörenizin kış soğuğuna uygun bir yaşlı fidan seçin; soğuk yerlerde ilkbaharda, güneşli bir duvar önüne dikin.
+    sowing: Yörenizin kış soğuğuna uygun bir yaşında fidan seçin; soğuk yerlerde ilkbaharda, güneşli bir duvar önüne dikin.
     soil: Hafif, sıcak ve süzek olmalı; durgun su kurutur, kireç sarartır.
     toxic: Şeftali çekirdeği ve özellikle budama artıklarındaki solmuş yapraklar geviş getirenleri, atları ve domuzları siyanürle zehirleyebilir.
   ar:

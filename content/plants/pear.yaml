@@ -48,7 +48,7 @@ text:
     synonyms: [Pera]
     care: Piega i rami verticali per anticipare la produzione, prevedi un impollinatore e limita l'azoto, che favorisce il colpo di fuoco. Cogli le pere sode e falle maturare in fruttaio.
     sowing: Metti a dimora l'astone spoglio lontano dai ginepri, che ospitano la ruggine. Si alleva bene a spalliera.
-    soil: Franco, caldo e fresco d'estate; su cotogno ingiallisce se c'è molto calcare.
+    soil: Franco, caldo e umido d'estate; su cotogno ingiallisce se c'è molto calcare.
   tr:
     name: Armut
     synonyms: [Armut ağacı]

@@ -47,7 +47,7 @@ text:
     care: Desbaste cedo e deixe perfilhar as plantas que ficarem. Corte as espigas em várias passadas conforme amadurecem, ou ceife para forragem antes de espigar, deixando resteva alta para a rebrota.
     sowing: Semeie com a primeira chuva forte da estação quente, uma pitada por cova, e firme bem.
     soil: Rende em areia pobre e quente, mas não suporta dias de encharcamento.
-    toxic: Colmos sob seca ou muito adubados podem intoxicar ruminantes por nitrato, e espigas com ergot fazem mal a todo o gado.
+    toxic: Colmos sob seca ou muito adubados podem intoxicar ruminantes por nitrato, e espigas com esporão (ergot) fazem mal a todo o gado.
   it:
     name: Miglio perlato
     synonyms: [Bajra, Miglio africano]

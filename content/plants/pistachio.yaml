@@ -59,7 +59,7 @@ text:
     name: Antep fıstığı
     synonyms: [Şam fıstığı, Siirt fıstığı]
     care: Soğuk kış, uzun ve kurak yaz ister; doğası gereği iki yılda bir bol verir. Dış kabuk sıyrılınca toplayın, zehirli küf oluşmaması için bir gün içinde kavlatıp kurutun.
-    sowing: Tüplü aşılı fidanları, sekiz on dişiye rüzgâr yönünde bir erkek gelecek şekilde dikin. Ürün en az altı yıl sürer.
+    sowing: Tüplü aşılı fidanları, sekiz on dişiye rüzgârın geldiği yanda bir erkek gelecek şekilde dikin. İlk ürün en erken altı yılda alınır.
     soil: Derin, kuru ve kireçli toprak; taşa ve biraz tuza dayanır, rutubete dayanmaz.
     toxic: Küflü fıstık ve kabuklardaki aflatoksin kanatlıların, domuzların ve geviş getirenlerin karaciğerini bozabilir ve süte geçer.
   ar:

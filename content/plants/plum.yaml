@@ -46,7 +46,7 @@ text:
     synonyms: [Ameixa, Ameixoeira, Rainha-cláudia]
     care: Pode só em tempo seco de verão, pois o mal do chumbo entra pelos cortes de inverno. Raleie e escore os galhos carregados, que quebram com o peso.
     sowing: Plante de raiz nua, fora de baixadas com geada. Muitas variedades são autoférteis, mas as rainhas-cláudias preferem companhia.
-    soil: Aguenta mais argila que outras frutas de caroço, desde que não empoce.
+    soil: Aguenta mais argila que outras frutíferas de caroço, desde que não empoce.
     toxic: Folhas murchas e caroços partidos liberam cianeto, capaz de matar depressa bovinos, ovinos, caprinos e cavalos.
   it:
     name: Susino

@@ -30,7 +30,7 @@ text:
     name: Grenadier
     synonyms: [Grenade]
     care: Gardez trois à cinq tiges, ôtez les rejets et arrosez sans à-coups, sinon les fruits éclatent. Il lui faut un long été chaud et un abri contre les fortes gelées.
-    sowing: Bouturez du bois sec, le semis étant infidèle, et plantez au printemps à l'endroit le plus chaud.
+    sowing: Bouturez du bois dormant, le semis étant infidèle, et plantez au printemps à l'endroit le plus chaud.
     soil: Idéal en alluvions profondes, il tolère le calcaire et un peu de sel.
     toxic: L'écorce des racines et des tiges contient des alcaloïdes toxiques en quantité pour ruminants et chevaux.
   de:

@@ -54,7 +54,7 @@ text:
   it:
     name: Patata
     synonyms: []
-    care: Rincalza man mano che gli steli crescono, per riparare i tuberi dalla luce e i getti dalle brinate. Scava le novelle in fioritura, quelle da serbo a pianta secca e buccia ferma.
+    care: Rincalza man mano che gli steli crescono, per riparare i tuberi dalla luce e i getti dalle brinate. Scava le novelle in fioritura, quelle da serbo a pianta secca e buccia ben formata.
     sowing: Fai pregermogliare tuberi certificati in un locale fresco e luminoso, poi posali nei solchi con i germogli in su.
     soil: Sciolto, letamato e un po' acido, perché la calce favorisce la scabbia.
     toxic: Steli, bacche, germogli e tuberi verdi contengono solanina, velenosa per maiali, cavalli, ruminanti, conigli e pollame.

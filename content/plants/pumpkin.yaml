@@ -59,7 +59,7 @@ text:
     synonyms: [Bal kabağı, Kışlık kabak]
     care: Her kolun ucunu meyveden birkaç yaprak sonra alın, çürümesin diye altına kiremit koyun. Sapı mantarlaşınca dondan önce hasat edin ve kabağı asla sapından taşımayın.
     sowing: Her tümseğe üç çekirdek atın, en güçlüsünü bırakın ve kolların yayılacağı geniş yer ayırın.
-    soil: Ne kadar besili olursa o kadar iyi; eski gübrelik yeri idealdir.
+    soil: Ne kadar gübreli olursa o kadar iyi; eski gübrelik yeri idealdir.
   ar:
     name: قرع عسلي
     synonyms: [يقطين, قرع أحمر, كابويا, بوبر]

@@ -42,7 +42,7 @@ text:
     synonyms: [Framboesa, Framboeseiro]
     care: Nas variedades de verão, corte as hastes que já produziram e amarre as novas aos arames. As de outono são mais simples, bastando cortar tudo rente no fim do inverno.
     sowing: Plante as hastes dormentes, rasas e em linha, e encurte à altura do joelho. Rebentos sadios pegam bem.
-    soil: Fresco, fofo, pouco ácido e coberto; em argila úmida, levante um camalhão.
+    soil: Fresco, fofo, levemente ácido e coberto; em argila úmida, levante um camalhão.
   it:
     name: Lampone
     synonyms: [Lampone rosso]

@@ -51,7 +51,7 @@ text:
     synonyms: [Risone]
     care: Mantenere un velo d'acqua che soffochi le infestanti, soprattutto in fioritura. Mettere in asciutta quindici giorni prima del raccolto e mietere quando le pannocchie sono quasi tutte dorate.
     sowing: Ammollare il seme finché germina, allevarlo in semenzaio umido e trapiantare due o tre piantine per cespo.
-    soil: Argilla livellata e intasata che tenga l'acqua; al riso in asciutta basta terra fresca.
+    soil: Argilla livellata e lavorata in acqua che tenga l'acqua; al riso in asciutta basta terra fresca.
   tr:
     name: Çeltik
     synonyms: [Pirinç]

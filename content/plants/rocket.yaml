@@ -28,7 +28,7 @@ text:
     name: Rúcula
     synonyms: [Roqueta, Oruga]
     care: Cuanto más calor y sed pasa, más pica. Siégala por encima del brote para dos o tres cortes; las flores también se comen.
-    sowing: Esparce clara en bandas cortas y cubre enseguida con manta.
+    sowing: Siembra ralo en bandas cortas y cubre enseguida con manta.
     soil: Corriente, pero cuenta como una col en la rotación.
   fr:
     name: Roquette

@@ -35,7 +35,7 @@ text:
   de:
     name: Roggen
     synonyms: [Winterroggen, Korn]
-    care: Das härteste Getreide braucht wenig Dünger und Pflege, wächst aber bei nasser Ernte schnell aus. Als Gründüngung mehrere Wochen vor Feinsämereien einarbeiten, da seine Rückstände deren Keimung hemmen.
+    care: Das winterhärteste Getreide braucht wenig Dünger und Pflege, wächst aber bei nasser Ernte schnell aus. Als Gründüngung mehrere Wochen vor Feinsämereien einarbeiten, da seine Rückstände deren Keimung hemmen.
     sowing: Flach in abgesetzten Boden drillen, so zeitig, dass er sich vor dem Winter bestockt.
     soil: Trägt noch auf sandigem, saurem, armem Land, wo Weizen nicht lohnt.
     toxic: Schwarzes Mutterkorn in Ähren oder Korn verursacht bei allem Vieh absterbende Glieder, Aborte und Milchmangel und vergiftet auch Menschen.

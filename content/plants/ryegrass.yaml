@@ -23,8 +23,8 @@ text:
   es:
     name: Raigrás inglés
     synonyms: [Ballica, Ray-grass, Vallico]
-    care: Pasta cuando cada hijuelo tenga tres hojas y luego retira el ganado para que se recupere. Corta para ensilar antes de espigar, porque después pierde calidad enseguida.
-    sowing: Siembra a voleo en cama fina y rulada a finales de verano o en primavera, y pasta suave cuando resista un tirón.
+    care: Pastorea cuando cada hijuelo tenga tres hojas y luego retira el ganado para que se recupere. Corta para ensilar antes de espigar, porque después pierde calidad enseguida.
+    sowing: Siembra a voleo en cama fina y rulada a finales de verano o en primavera, y pastorea ligeramente cuando resista un tirón.
     soil: Fértil, fresco y más bien pesado; se detiene con la sequía estival.
     toxic: Un hongo interno de algunas variedades causa temblores en ovejas, vacas y caballos, y el brote primaveral puede provocar tetania o laminitis.
   fr:
@@ -51,7 +51,7 @@ text:
   it:
     name: Loietto perenne
     synonyms: [Loglio perenne, Loietto inglese]
-    care: Pascolare quando ogni culmo ha tre foglie, poi spostare gli animali e lasciarlo ricrescere. Tagliare per l'insilato prima della spigatura, perché dopo il valore nutritivo cala in fretta.
+    care: Pascolare quando ogni germoglio ha tre foglie, poi spostare gli animali e lasciarlo ricrescere. Tagliare per l'insilato prima della spigatura, perché dopo il valore nutritivo cala in fretta.
     sowing: Seminare a spaglio su letto fine e rullato a fine estate o in primavera, e pascolare leggero quando resiste allo strappo.
     soil: Fertile, fresco e piuttosto pesante; si ferma con la siccità estiva.
     toxic: Un fungo interno ad alcune varietà fa barcollare pecore, bovini e cavalli, e l'erba primaverile può scatenare tetania o laminite.
@@ -68,4 +68,4 @@ text:
     care: ارعه حين تحمل كل خلفة ثلاث أوراق، ثم انقل القطيع ودعه يتعافى. حشّه للسيلاج قبل طرد السنابل، فقيمته الغذائية تهبط سريعًا بعدها.
     sowing: انثره على مهد ناعم مدحول آخر الصيف أو في الربيع، وارعه خفيفًا حين لا ينقلع بالشد.
     soil: خصبة رطبة مائلة إلى الثقل، ويتوقف نموه في جفاف الصيف.
-    toxic: فطر يعيش داخل بعض سلالاته يسبب الترنح للأغنام والأبقار والخيل، ونمو الربيع الغض قد يسبب كزاز المراعي أو التهاب الحوافر.
+    toxic: فطر يعيش داخل بعض سلالاته يسبب الترنح للأغنام والأبقار والخيل، ونمو الربيع الغض قد يسبب كزاز المراعي أو التهاب صفائح الحافر.

@@ -44,7 +44,7 @@ text:
   pt:
     name: Sálvia
     synonyms: [Salva]
-    care: Encurte os ramos na primavera, nunca no outono, quando a brotação tenra gelaria. Após uns cinco anos a moita se esparrama e é melhor trocá-la.
+    care: Encurte os ramos na primavera, nunca no outono, quando a brotação tenra queimaria com a geada. Após uns cinco anos a moita se esparrama e é melhor trocá-la.
     sowing: Fácil por semente, mas as roxas e variegadas só vêm de estaca.
     soil: Calcário e mais para seco, com ar circulando entre as folhas aveludadas.
   it:

@@ -21,7 +21,7 @@ text:
   es:
     name: Esparceta
     synonyms: [Pipirigallo]
-    care: Da el corte principal a media floración, cuando las abejas ya la han aprovechado, y pasta poco el rebrote. Sus taninos evitan el timpanismo, pero el pastoreo a fondo la aclara pronto.
+    care: Da el corte principal a media floración, cuando las abejas ya la han aprovechado, y pastorea poco el rebrote. Sus taninos evitan el timpanismo, pero el pastoreo a fondo la aclara pronto.
     sowing: Siembra semilla inoculada en tierra limpia, más cantidad si va con vaina, y espera poco el primer año.
     soil: Calizo, seco y pedregoso; desaparece en terreno húmedo o ácido.
   fr:

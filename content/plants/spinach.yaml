@@ -35,7 +35,7 @@ text:
   fr:
     name: Épinard
     synonyms: []
-    care: Cueillez souvent les feuilles du tour et éclaircissez tôt, car la presse et la soif le font monter. Les rangs d'automne hivernent et donnent la première verdure.
+    care: Cueillez souvent les feuilles du tour et éclaircissez tôt, car un semis trop serré et la soif le font monter. Les rangs d'automne hivernent et donnent la première verdure.
     sowing: Il aime les jours courts et frais ; en été, préférez la blette.
     soil: Rassis et frais, jamais acide, sobre en azote.
     toxic: En grande quantité, il charge lapins, moutons et chèvres en oxalates et nitrates.

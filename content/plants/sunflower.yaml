@@ -55,7 +55,7 @@ text:
     synonyms: [Günebakan, Gündöndü]
     care: Su en çok tomurcuktan çiçek dökümüne kadar önemlidir; boylu çeşitler boğaz doldurma ya da herek ister. Tablaları kuşa karşı fileyle örtün, arkaları kahverengileşince kesin.
     sowing: Yerine ekin, filizleri sümüklü böcek ve güvercinden koruyun; aynı tarlaya dört yıl ara verin.
-    soil: Kazık köke yetecek kadar derin, potasyumu ve boru yeterli olmalı.
+    soil: Kazık köke yetecek kadar derin, potasyum ve bor bakımından yeterli olmalı.
   ar:
     name: دوار الشمس
     synonyms: [عباد الشمس, ميال الشمس, نوارة الشمس]

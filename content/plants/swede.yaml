@@ -54,7 +54,7 @@ text:
   it:
     name: Navone
     synonyms: [Rutabaga, Rapa svedese]
-    care: Ingrossa piano con tempo fresco e umido, e la pioggia dopo la siccità lo spacca. Lascia che le prime brine lo addolciscano, poi riponilo prima che indurisca a fine inverno.
+    care: Ingrossa piano con tempo fresco e umido, e la pioggia dopo la siccità lo spacca. Lascia che le prime brinate lo addolciscano, poi riponilo prima che indurisca a fine inverno.
     sowing: Semina da fine primavera nelle zone fresche, più tardi in quelle calde, dove l'oidio colpisce le colture precoci.
     soil: Di medio impasto, sodo e calcitato, con boro sufficiente contro il cuore bruno.
     toxic: Un pascolo prolungato, specie sui ricacci fioriti, può causare anemia e danni al fegato in bovini e pecore.

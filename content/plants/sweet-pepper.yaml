@@ -57,7 +57,7 @@ text:
     synonyms: []
     care: Togli il primo fiore alla biforcazione e sostieni i rami, che si spezzano sotto il carico. Raccogliendo verde si ottengono più peperoni, mentre il colore pieno richiede varie settimane in più.
     sowing: Il seme è lento e vuole un letto caldo; trapianta con notti miti, perché il freddo blocca le piantine.
-    soil: Caldo, fertile e fresco, senza ristagni attorno al colletto.
+    soil: Caldo, fertile e umido, senza ristagni attorno al colletto.
     toxic: Il fogliame ha alcaloidi che disturbano ruminanti, cavalli, conigli e pollame; il peperone maturo è innocuo.
   tr:
     name: Tatlı biber

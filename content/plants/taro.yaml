@@ -65,7 +65,7 @@ text:
     synonyms: [Kolakas, Taro]
     care: Hiç susuz bırakmayın ve yumru büyürken dibine toprak çekin. Yapraklar sararıp küçülünce sökün; çiğken boğazı yaktığı için her yerini iyice pişirin.
     sowing: Yavru yumruları ya da hasat edilen yumrunun saplı tepesini sıcak, ıslak karıklara dikin.
-    soil: Ağır, besili ve ıslak toprak; başka ürünün olmadığı ark kenarı bile uyar.
+    soil: Ağır, verimli ve ıslak toprak; başka ürünün olmadığı ark kenarı bile uyar.
     toxic: Çiğ bitkinin her yerindeki oksalat iğneleri domuz, geviş getiren, at ve tavşanların ağzını yakıp şişirir.
   ar:
     name: قلقاس

@@ -64,7 +64,7 @@ text:
     synonyms: [Meksika domatesi]
     care: En az iki kök dikin, çünkü tek bitki yalnızca boş fener bağlar; yayılan dalları kafese alın. Meyve henüz yeşil ve sertken, kılıfını doldurup yırtınca toplayın.
     sowing: Fideler çabuk boya kaçar, çok erken başlamayın; dökülen meyveler çoğu kez kendiliğinden biter.
-    soil: Sıradan süzek toprak yeter; çok besili yerde yalnızca dal yapar.
+    soil: Sıradan süzek toprak yeter; çok kuvvetli toprakta yalnızca dal yapar.
     toxic: Kılıfı, yaprakları ve ham meyveleri atlar, geviş getirenler ve kanatlılar için zehirlidir.
   ar:
     name: توماتيو

@@ -38,7 +38,7 @@ text:
     care: Éclaircissez tôt, en mangeant les jeunes fanes, et arrosez par temps sec, sinon la chair devient piquante et filandreuse. Au printemps, cueillez à la taille d'un œuf; en automne, laissez grossir davantage.
     sowing: Semez en place au frais du printemps puis en fin d'été, sous voile si les altises rôdent.
     soil: Léger, frais et humifère, jamais après des choux ou leurs cousins.
-    toxic: Donné brusquement ou en excès, il cause météorisation, intoxication aux nitrates ou étouffement chez bovins et moutons, et parfume le lait.
+    toxic: Donné brusquement ou en excès, il cause météorisation, intoxication aux nitrates ou étouffement chez bovins et moutons, et donne un goût au lait.
   de:
     name: Speiserübe
     synonyms: [Mairübe, Herbstrübe, Weiße Rübe, Räbe]
@@ -66,10 +66,10 @@ text:
     care: Erken seyreltip çıkanları yeşillik olarak yiyin; kurakta sulamazsanız eti acı ve lifli olur. Bahar şalgamı yumurta kadarken en iyisidir, güzlükler daha çok büyüyebilir.
     sowing: İlkbahar serinliğinde ve yaz sonunda doğrudan ekin; toprak piresi varsa örtü altına alın.
     soil: Hafif, serin, humuslu toprak; lahanagillerin ardından ekmeyin.
-    toxic: Birden ya da çok yedirilirse sığır ve koyunda şişkinlik, nitrat zehirlenmesi veya boğaz tıkanması yapar, süte koku verir.
+    toxic: Alıştırmadan ya da çok yedirilirse sığır ve koyunda şişkinlik, nitrat zehirlenmesi veya boğaz tıkanması yapar, süte koku verir.
   ar:
     name: لفت
-    synonyms: [شلغم, سلجم]
+    synonyms: [شلغم]
     care: خفّه مبكرًا وكُل ما تقلعه ورقًا، واسقه في الجفاف وإلا صار لبّه حريفًا ليفيًا. لفت الربيع أطيب بحجم البيضة، ولفت الخريف يُترك ليكبر.
     sowing: ابذره مباشرة في برودة الربيع ثم آخر الصيف، تحت غطاء إن وُجدت الخنافس البرغوثية.
     soil: تربة خفيفة باردة غنية بالدبال، لا تلي الملفوف وأقاربه.

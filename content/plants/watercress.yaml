@@ -26,7 +26,7 @@ text:
   es:
     name: Berro
     synonyms: [Berro de agua]
-    care: Pon la maceta en un plato y cambia el agua cada pocos días. Nunca lo comas crudo de arroyos con ganado aguas arriba, pues transmite la duela.
+    care: Pon la maceta en un plato y cambia el agua cada pocos días. Nunca lo comas crudo de arroyos con ganado aguas arriba, pues transmite la duela del hígado.
     sowing: Más rápido que la semilla, una ramita comprada enraíza en un vaso en una semana.
     soil: Siempre empapado y calizo, pero sin agua estancada.
   fr:

@@ -27,7 +27,7 @@ text:
   es:
     name: Sandía
     synonyms: [Patilla, Melón de agua]
-    care: Riega a fondo mientras engorda y afloja las dos últimas semanas. No se endulza una vez cortada, así que espera a que se seque el zarcillo vecino y amarillee la cama.
+    care: Riega a fondo mientras engorda y afloja las dos últimas semanas. No se endulza una vez cortada, así que espera a que se seque el zarcillo vecino y amarillee la mancha de apoyo.
     sowing: Siembra a golpes en tierra caliente; las variedades sin pepitas necesitan al lado otra normal que las polinice.
     soil: Arena profunda o limo de vega donde no haya habido sandías en muchos años.
   fr:

@@ -61,7 +61,7 @@ text:
     care: Kardeşlenmede ve sapa kalkarken gübreleyin, genç ekini otsuz tutun. Tane tırnakla ezilmeyecek kadar sertleşince biçin.
     sowing: Kışlık çeşitler başak için soğuk ister; güzün ekilir, ertesi yaz biçilir. Yazlıkları ilkbaharın başında ekin.
     soil: Oturmuş, verimli killi tın; tahıl ardına değil, baklagil ardına ekin.
-    toxic: Birden çok tane yemek sığır, koyun ve keçide asidoza, atta sancı ya da arpalamaya yol açar.
+    toxic: Bir kerede fazla tane yemek sığır, koyun ve keçide asidoza, atta sancı ya da arpalamaya yol açar.
   ar:
     name: قمح
     synonyms: [حنطة, قمح طري, بُرّ]

@@ -30,7 +30,7 @@ text:
   fr:
     name: Moutarde blanche
     synonyms: [Sénevé blanc]
-    care: Broyez-la aux premières fleurs, avant qu'elle ne durcisse, et enfouissez aussitôt en sol humide. Elle partage la hernie avec les choux, écartez-la de leurs planches ; pour le condiment, laissez sécher les siliques.
+    care: Broyez-la aux premières fleurs, avant qu'elle ne durcisse, et enfouissez aussitôt en sol humide. Elle est sensible à la hernie comme les choux, écartez-la de leurs planches ; pour le condiment, laissez sécher les siliques.
     sowing: Semez sur chaume ou planche libérée sitôt la récolte faite ; elle lève en quelques jours et couvre en un mois.
     soil: Tout sol non acide ; elle piège l'azote laissé par la culture précédente.
     toxic: Graines et plantes en siliques irritent l'intestin des bovins, moutons et chevaux, et le feuillage luxuriant peut être riche en nitrates.
@@ -44,7 +44,7 @@ text:
   pt:
     name: Mostarda-branca
     synonyms: [Mostarda-amarela]
-    care: Triture nas primeiras flores, antes que endureça, e enterre logo em terra úmida. Partilha a hérnia com as couves, então evite os canteiros delas; para condimento, deixe as vagens secarem.
+    care: Triture nas primeiras flores, antes que endureça, e enterre logo em terra úmida. Pega a hérnia das crucíferas como as couves, então evite os canteiros delas; para condimento, deixe as vagens secarem.
     sowing: Espalhe sobre a resteva logo após a colheita; nasce em dias e cobre o chão em um mês.
     soil: Qualquer um que não seja ácido; recolhe o nitrogênio deixado pela cultura anterior.
     toxic: Sementes e plantas com vagem inflamam o intestino de bovinos, ovinos e cavalos, e as folhas viçosas podem acumular nitrato.

@@ -27,7 +27,7 @@ text:
     name: Ñame
     synonyms: [Ñame de agua, Ñame morado]
     care: Pon a cada bejuco una vara alta y acolcha el montículo para refrescarlo. Cava de lado cuando se seque el follaje, porque el tubérculo golpeado no dura, y guárdalo en sombra ventilada.
-    sowing: Corta la semilla en trozos con piel, cúbrelos de ceniza y déjalos orear antes de plantar, poco antes de las lluvias.
+    sowing: Corta los tubérculos de siembra en trozos con piel, cúbrelos de ceniza y déjalos orear antes de plantar, poco antes de las lluvias.
     soil: Hondo, fértil y sin piedras, amontonado bien alto para que crezca el tubérculo.
     toxic: El tubérculo crudo y su cáscara tienen oxalatos y saponinas que irritan el intestino de cerdos y aves.
   fr:
@@ -49,7 +49,7 @@ text:
     synonyms: [Inhame, Inhame-da-costa, Cará-roxo]
     care: Dê a cada rama uma vara alta e cubra o montículo para mantê-lo fresco. Cave pelo lado quando a folhagem secar, pois túbera ferida não dura, e guarde em sombra ventilada.
     sowing: Corte as túberas-semente em pedaços com casca, passe em cinza e deixe secar antes de plantar, pouco antes das chuvas.
-    soil: Fundo, fértil e sem pedras, erguido em covas altas para a túbera crescer.
+    soil: Fundo, fértil e sem pedras, erguido em montículos altos para a túbera crescer.
     toxic: Túberas e cascas cruas têm oxalatos e saponinas que irritam o intestino de porcos e aves.
   it:
     name: Igname
