@@ -1,11 +1,10 @@
 import { msg } from '@lingui/core/macro';
 import { fold, sortKey } from '../text';
 import { text } from './field';
-import { defineKind, type EntryOf } from './kind';
+import { defineKind } from './kind';
 
 export const animalGroup = defineKind({
   title: msg`Groups`,
   fields: { name: text(60) },
   keys: ({ name }) => ({ sortKey: sortKey(name), nameKey: fold(name) }),
 });
-export type AnimalGroup = EntryOf<typeof animalGroup>;

@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { day, link } from './field';
-import { defineKind, notInFuture, type EntryOf } from './kind';
+import { defineKind, notInFuture } from './kind';
 
 /** A dose of a course that was really given, after the first. */
 export const dose = defineKind({
@@ -8,4 +8,3 @@ export const dose = defineKind({
   fields: { healthEventId: link('healthEvent'), date: day },
   rules: ({ date }, today) => [notInFuture('date', date, today)],
 });
-export type Dose = EntryOf<typeof dose>;

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { isTime, type Time } from '../days';
 import { batchId, coded, flag, link, positive, text } from './field';
-import { defineKind, type EntryOf } from './kind';
+import { defineKind } from './kind';
 
 export const splitTimes = (times: string): Time[] => times.split(' ');
 export const joinTimes = (times: Time[]): string => [...new Set(times)].sort().join(' ');
@@ -19,4 +19,3 @@ export const feeding = defineKind({
     batchId,
   },
 });
-export type Feeding = EntryOf<typeof feeding>;

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { searchKey } from '../text';
 import { day, link, notes, optional, photo } from './field';
-import { defineKind, notInFuture, type EntryOf } from './kind';
+import { defineKind, notInFuture } from './kind';
 
 export const journalEntry = defineKind({
   title: msg`Journal`,
@@ -18,4 +18,3 @@ export const journalEntry = defineKind({
   ],
   keys: (it) => ({ notesKey: searchKey(it.notes) }),
 });
-export type JournalEntry = EntryOf<typeof journalEntry>;

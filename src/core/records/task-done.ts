@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { day, link } from './field';
-import { defineKind, notInFuture, type EntryOf } from './kind';
+import { defineKind, notInFuture } from './kind';
 
 /** One time that a custom task was done. */
 export const taskDone = defineKind({
@@ -8,4 +8,3 @@ export const taskDone = defineKind({
   fields: { customTaskId: link('customTask'), date: day },
   rules: ({ date }, today) => [notInFuture('date', date, today)],
 });
-export type TaskDone = EntryOf<typeof taskDone>;

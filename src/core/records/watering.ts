@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { day, flag, link, optional, positive, time } from './field';
-import { defineKind, notInFuture, type EntryOf } from './kind';
+import { defineKind, notInFuture } from './kind';
 
 export const watering = defineKind({
   title: msg`Waterings`,
@@ -13,4 +13,3 @@ export const watering = defineKind({
   },
   rules: ({ date }, today) => [notInFuture('date', date, today)],
 });
-export type Watering = EntryOf<typeof watering>;

@@ -47,7 +47,6 @@ export const reminderSchema = v.object({ ...noticeEntries, when: whenSchema });
 export type Notice = v.InferOutput<typeof noticeSchema>;
 /** A notice for later. */
 export type Reminder = v.InferOutput<typeof reminderSchema>;
-export type When = Reminder['when'];
 
 /** The device's time zone. */
 export interface Zone {
