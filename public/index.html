@@ -39,6 +39,16 @@
         outline-width: 2px;
         outline-offset: -1px;
       }
+      /*
+       * A covered screen keeps its layout and is skipped. The router would take it off the page,
+       * and its list would then measure itself again on the way out and on the way back.
+       */
+      div[aria-hidden='true'][style*='display: none'],
+      div[aria-hidden='true'] main {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
     </style>
     <script src="/install.js" defer></script>
   </head>

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import type { Day } from '@/core/days';
+import { addDays, type Day } from '@/core/days';
 import type { Status } from '@/core/records/animal';
 import type { Breeding, BreedingType } from '@/core/records/breeding';
 import type { Db } from './connection';
 import { beyond, PAGE_SIZE } from './page';
 import { listOf } from './records';
+import { LAPSES_WITHIN_DAYS } from './tasks/source';
 
 const sireLabel = sql<string | null>`coalesce(sire.name, sire.tag, sireName)`.as('sire');
 
@@ -43,6 +44,7 @@ export async function listExpected(
     select refId as id, kind, dueOn, animalId, coalesce(name, tag) as label
     from task cross join animal on animal.id = animalId
     where kind in ('birth', 'hatch') and endsOn > ${today} and showOn is not null
+      and dueOn >= ${addDays(today, -LAPSES_WITHIN_DAYS)}
       and ${animalId ? sql`ownerId = ${animalId}` : true}
       and ${after ? beyond(['dueOn', 'refId'], [after.dueOn, after.id]) : true}
     order by dueOn, refId limit ${PAGE_SIZE}`.execute(db);

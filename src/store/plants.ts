@@ -87,14 +87,16 @@ export const listPlants = (
 ): Promise<PlantRow[]> =>
   query?.trim() ? search(db, query, gone, after) : listByBed(db, gone, after);
 
-export const countPlants = (db: Db) =>
-  db
-    .selectFrom('plant')
-    .select([
-      sql<number>`count(*) - count(archivedOn)`.as('growing'),
-      sql<number>`count(archivedOn)`.as('archived'),
+/** A bare `count(*)` counts pages rather than rows. */
+export async function countPlants(db: Db) {
+  const { total, archived } = await db
+    .selectNoFrom([
+      sql<number>`(select count(*) from plant)`.as('total'),
+      sql<number>`(select count(*) from plant where archivedOn is not null)`.as('archived'),
     ])
     .executeTakeFirstOrThrow();
+  return { growing: total - archived, archived };
+}
 
 /** The plants that stand in a bed now. Null is those without one. */
 export async function plantsStandingIn(db: Db, bedId: string | null, today: Day) {

@@ -8,34 +8,43 @@ import { localState } from './local-state';
 
 export const weatherLog = localState('weatherNotifications', weatherLogSchema);
 
-/** Counts of the open tasks, from their index alone. All that are overdue count as yesterday's. */
+/** Counts of the open tasks. All that are overdue count as yesterday's, unless they lapse. */
 export async function countTasks(db: Db, today: Day): Promise<TaskCount[]> {
+  const yesterday = addDays(today, -1);
   const { rows } = await sql<Omit<TaskCount, 'lapses'> & { lapses: number }>`
-    select max(showOn, ${addDays(today, -1)}) as showOn, iif(showOn < ${today}, '', time) as time,
-      kind, lapses, count(*) as count
-    from (
-      select showOn, time, kind, min(endsOn is not null) as lapses from task
-      where showOn is not null and (endsOn is null or endsOn > showOn)
-      group by showOn, time, kind, batchKey)
-    group by 1, 2, 3, 4 order by 1, 2, 3, 4`.execute(db);
+    select ${yesterday} as showOn, '' as time, kind, lapses, sum(batches) as count from taskCount
+    where lapses = 0 and showOn < ${today} group by kind
+    union all select showOn, time, kind, lapses, batches from taskCount
+    where lapses in (0, 1) and showOn >= ${today}
+    order by 1, 2, 3, 4`.execute(db);
   return rows.map((row) => ({ ...row, lapses: row.lapses === 1 }));
 }
 
 export async function listFeedingTimes(db: Db): Promise<Time[]> {
-  const rows = await db.selectFrom('feedingTime').select('time').distinct().execute();
+  const rows = await db.selectFrom('feedingCount').select('time').orderBy('time').execute();
   return rows.map((row) => row.time);
 }
+
+const FEW_FED = 100;
 
 /** How many animals are fed in a round, and the first few by name. */
 export async function fedIn(db: Db, { from, to }: FeedingRound, limit: number) {
   const fed = db.selectFrom('feedingTime').where('time', '>=', from).where('time', '<=', to);
-  const { count } = await fed
-    .select((eb) => eb.fn.count<number>('animalId').distinct().as('count'))
-    .executeTakeFirstOrThrow();
+  const counting =
+    from === to
+      ? db.selectFrom('feedingCount').select('animals').where('time', '=', from)
+      : fed.select((eb) => eb.fn.count<number>('animalId').distinct().as('animals'));
+  const count = (await counting.executeTakeFirst())?.animals ?? 0;
   const first = await db
     .selectFrom('animal')
     .select(sql<string>`coalesce(name, tag)`.as('name'))
-    .where('id', 'in', fed.select('animalId'))
+    // Among many, the first few are soon met in the order of names. A few are quicker sorted.
+    .where((eb) =>
+      count > FEW_FED
+        ? sql<boolean>`exists (select 1 from feedingTime
+            where animalId = animal.id and +time between ${from} and ${to})`
+        : eb('id', 'in', fed.select('animalId')),
+    )
     .orderBy('sortKey')
     .orderBy('id')
     .limit(limit)

@@ -1,7 +1,8 @@
 import type { Entry, KindName, kinds } from '@/core/records/registry';
 import type { HerdCountRow } from './livestock/counts';
 import type { MedicineUseRow, WithdrawalRow } from './medicine/withdrawal-table';
-import type { FeedingTimeRow } from './tasks/feeding-times';
+import type { FeedingCountRow, FeedingTimeRow } from './tasks/feeding-times';
+import type { TaskCountRow } from './tasks/task-counts';
 import type { TaskRow } from './tasks/task-table';
 import type { DayTotalRow, SourceTotalRow } from './totals/tables';
 
@@ -19,6 +20,8 @@ export interface Tables extends RecordTables {
   dayTotal: DayTotalRow;
   sourceTotal: SourceTotalRow;
   task: TaskRow;
+  taskCount: TaskCountRow;
+  feedingCount: FeedingCountRow;
   herdCount: HerdCountRow;
   withdrawal: WithdrawalRow;
   medicineUse: MedicineUseRow;

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { Button } from './button';
 import { Empty } from './empty';
 import { FAB_ROOM } from './fab';
@@ -37,6 +37,25 @@ interface ListProps<Item> {
   follow?: number;
 }
 
+const AHEAD_PX = 400;
+const AHEAD_AFTER_MS = 150;
+const ROWS_IN_VIEW = { initialDrawBatchSize: 12 };
+
+/** New rows at the top of a list are drawn as far as the fold first, and beyond it a moment later. */
+function useDrawDistance(data: unknown) {
+  const [drawn, setDrawn] = useState<unknown>();
+  const [isScrolled, setScrolled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(data), AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [data]);
+  return {
+    drawDistance: isScrolled || drawn === data ? AHEAD_PX : 0,
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      setScrolled(nativeEvent.contentOffset.y > 0),
+  };
+}
+
 export function List<Item extends { id: string }>({
   source,
   row,
@@ -54,13 +73,28 @@ export function List<Item extends { id: string }>({
   const scrollToFollowed = (index?: number) =>
     void (index && list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
   useEffect(() => scrollToFollowed(followed), [followed]);
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => {
+      const startsRun = (other?: Item) => !other || section?.(other) !== section?.(item);
+      const first = startsRun(data?.[index - 1]);
+      return (
+        <RowPlace value={{ first, last: startsRun(data?.[index + 1]) }}>
+          {first && section && (heading?.(item) ?? <Heading>{section(item)}</Heading>)}
+          {row(item, index)}
+        </RowPlace>
+      );
+    },
+    [data, section, heading, row],
+  );
+  const ahead = useDrawDistance(data);
   return (
     <FlashList
+      {...ahead}
+      overrideProps={ROWS_IN_VIEW}
       ref={list}
       onLoad={() => scrollToFollowed(followed)}
       data={data ?? []}
       keyExtractor={(item) => item.id}
-      extraData={data}
       onEndReached={loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -73,16 +107,7 @@ export function List<Item extends { id: string }>({
       }
       ListEmptyComponent={data && !error ? <Empty icon={emptyIcon}>{empty}</Empty> : null}
       ListFooterComponent={footer}
-      renderItem={({ item, index }) => {
-        const startsRun = (other?: Item) => !other || section?.(other) !== section?.(item);
-        const first = startsRun(data?.[index - 1]);
-        return (
-          <RowPlace value={{ first, last: startsRun(data?.[index + 1]) }}>
-            {first && section && (heading?.(item) ?? <Heading>{section(item)}</Heading>)}
-            {row(item, index)}
-          </RowPlace>
-        );
-      }}
+      renderItem={renderItem}
     />
   );
 }

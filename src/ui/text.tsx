@@ -1,4 +1,10 @@
-import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { isRtl } from '@/i18n/language';
 import { textSize } from './text-size';
 import { useTheme, type Tone } from './theme';
@@ -39,6 +45,15 @@ const aligned = StyleSheet.create({
   end: { ...shrinks, textAlign: Platform.OS === 'web' ? ('end' as 'right') : 'right' },
 });
 
+const inks = new Map<string, TextStyle>();
+
+/** In a browser a registered style is a class, which costs far less than one written in place. */
+function inkOf(color: string, writingDirection: 'ltr' | 'rtl') {
+  const key = color + writingDirection;
+  if (!inks.has(key)) inks.set(key, StyleSheet.create({ ink: { color, writingDirection } }).ink);
+  return inks.get(key);
+}
+
 interface Look {
   variant?: keyof typeof variants;
   tone?: Tone;
@@ -66,7 +81,7 @@ export function Text({
       style={[
         variants[variant],
         aligned[align],
-        { color, writingDirection },
+        inkOf(color, writingDirection),
         most ? { fontSize: textSize(sizes[variant], most) } : null,
         style,
       ]}

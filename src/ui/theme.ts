@@ -1,3 +1,4 @@
+import { createContext, createElement, use, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 /** `fill` is for the bars of charts. */
@@ -46,4 +47,12 @@ export const PAGE_WIDTH = 720;
 
 export type Tone = 'leaf' | 'water' | 'harvest' | 'alarm' | 'plum' | 'neutral';
 
-export const useTheme = () => (useColorScheme() === 'dark' ? dark : light);
+const ThemeContext = createContext(light);
+
+/** Listens to the system once, where each text and icon would otherwise do so itself. */
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const value = useColorScheme() === 'dark' ? dark : light;
+  return createElement(ThemeContext, { value }, children);
+}
+
+export const useTheme = () => use(ThemeContext);

@@ -1,1 +1,4 @@
-export { TodayScreen as default } from '@/screens/today/today-screen';
+import { memo } from 'react';
+import { TodayScreen } from '@/screens/today/today-screen';
+
+export default memo(TodayScreen);

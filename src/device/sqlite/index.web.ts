@@ -9,7 +9,13 @@ const QUIET_WAIT_MS = 700;
 let held: Promise<void> | undefined;
 
 export const sqlite: Sqlite = {
-  open: openExpoConnection,
+  async open(name) {
+    const connection = await openExpoConnection(name);
+    // The lock below already keeps others out. Knowing so, SQLite neither looks at the file before
+    // each read nor makes a new journal for each write. The journal is still emptied each time.
+    await connection.script('pragma locking_mode = exclusive; pragma journal_size_limit = 0');
+    return connection;
+  },
   remove: (name) => deleteDatabaseAsync(name),
   acquire: (onWait) =>
     (held ??= new Promise((resolve, reject) => {

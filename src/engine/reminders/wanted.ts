@@ -12,7 +12,7 @@ import { feedingWords, pleaseOpen, runsOutWords, taskWords } from './wording';
 
 const NAMES = 4;
 /** Seen from here, every task that lapses by itself has gone. */
-const END_OF_DAYS = '9999';
+const END_OF_DAYS = '9999-12-31';
 
 export interface Wanted {
   reminders: Reminder[];

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,
   use,
@@ -10,15 +10,9 @@ import {
 import type { Day } from '@/core/days';
 import type { Settings } from '@/core/settings';
 import type { Engine } from '@/engine/engine';
+import { createClient } from './query-client';
 
 const EngineContext = createContext<Engine | null>(null);
-
-const createClient = () =>
-  new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false },
-    },
-  });
 
 export function EngineProvider({ engine, children }: { engine: Engine; children: ReactNode }) {
   const [, client] = useMemo(() => [engine, createClient()] as const, [engine]);

@@ -1,9 +1,15 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useEffectEvent, useMemo } from 'react';
 import type { Db } from '@/store/connection';
 import { PAGE_SIZE } from '@/store/page';
 import { useEngine } from './engine-context';
+import { counted } from './query-client';
 
 const readIds = new WeakMap<object, number>();
 let lastReadId = 0;
@@ -12,6 +18,18 @@ let lastReadId = 0;
 function idOf(read: object): number {
   if (!readIds.has(read)) readIds.set(read, ++lastReadId);
   return readIds.get(read) ?? 0;
+}
+
+/** Asks rather than renders: a screen that is only covered or uncovered has nothing new to draw. */
+function useIsInFront(): () => boolean {
+  const navigation = use(NavigationContext);
+  return () => navigation?.isFocused() ?? true;
+}
+
+function useOnReturn(listener: () => void) {
+  const navigation = use(NavigationContext);
+  const onFocus = useEffectEvent(listener);
+  useEffect(() => navigation?.addListener('focus', () => onFocus()), [navigation]);
 }
 
 export interface Live<Data> {
@@ -35,10 +53,11 @@ export function useLive<Args extends unknown[], Data>(
   const { data, isFetchedAfterMount, error, refetch } = useQuery({
     refetchOnMount: 'always',
     queryKey: [idOf(read), ...args],
-    queryFn: async () => ({ value: await read(db, ...args) }),
+    queryFn: async () => ({ value: await counted(() => read(db, ...args)) }),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: useIsInFront(),
   });
+  useOnReturn(() => void refetch({ cancelRefetch: false }));
   return { data: data?.value, isLoading: !isFetchedAfterMount, error, retry: refetch };
 }
 
@@ -53,13 +72,20 @@ export function usePaged<Params, Row>(
   params: Params,
 ): Paged<Row> {
   const { db } = useEngine();
+  const client = useQueryClient();
+  const queryKey = [idOf(read), 'paged', params];
   const { data, isPlaceholderData, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [idOf(read), 'paged', params],
-    queryFn: ({ pageParam }) => read(db, params, (pageParam as Row | null) ?? undefined),
+    queryKey,
+    queryFn: ({ pageParam }) =>
+      counted(() => read(db, params, (pageParam as Row | null) ?? undefined)),
     initialPageParam: null as unknown,
     getNextPageParam: (page) => (page.length < PAGE_SIZE ? null : page.at(-1)),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: useIsInFront(),
+  });
+  useOnReturn(() => {
+    const state = client.getQueryState(queryKey);
+    if (!state?.data || state.isInvalidated) void refetch({ cancelRefetch: false });
   });
   return {
     data: useMemo(() => data?.pages.flat(), [data]),

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { memo, useEffect, useState, type ComponentType } from 'react';
 import { LoadFailure } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 
@@ -34,5 +34,5 @@ export function later<Name extends string>(
       </Screen>
     );
   }
-  return Object.assign(Later, { preload });
+  return Object.assign(memo(Later), { preload });
 }

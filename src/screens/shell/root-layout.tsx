@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { device } from '@/device';
 import type { Engine } from '@/engine/engine';
 import { Overlays } from '@/ui/overlays';
-import { useTheme } from '@/ui/theme';
+import { ThemeProvider, useTheme } from '@/ui/theme';
 import { WindowFrame } from '@/ui/window-frame';
 import { EngineProvider, useSettings } from '../shared/engine-context';
 import { FormRecovery } from '../shared/recovered-form';
@@ -57,7 +57,7 @@ function Farm({ own }: { own: Engine }) {
   );
 }
 
-export function RootLayout() {
+function Shell() {
   const { engine, trouble, reopen } = useFarm(device);
   return (
     <WindowFrame color={useTheme().paper}>
@@ -70,3 +70,9 @@ export function RootLayout() {
     </WindowFrame>
   );
 }
+
+export const RootLayout = () => (
+  <ThemeProvider>
+    <Shell />
+  </ThemeProvider>
+);

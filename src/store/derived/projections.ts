@@ -1,6 +1,7 @@
 import { herdCounts } from '../livestock/counts';
 import { withdrawalTable } from '../medicine/withdrawal-table';
 import { feedingTimes } from '../tasks/feeding-times';
+import { taskCounts } from '../tasks/task-counts';
 import { taskTable } from '../tasks/task-table';
 import { productionTotals } from '../totals/tables';
 import type { Projection } from './projection';
@@ -10,6 +11,7 @@ export const projections: Projection[] = [
   withdrawalTable,
   productionTotals,
   taskTable,
+  taskCounts,
   feedingTimes,
   herdCounts,
 ];

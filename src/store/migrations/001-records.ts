@@ -26,6 +26,7 @@ create table plant (
 create index plantInOrder on plant (sortKey, id, searchKey, archivedOn);
 create index plantByBed on plant (bedId, sortKey);
 create index plantBySpecies on plant (speciesId) where speciesId is not null and archivedOn is null;
+create index plantArchived on plant (archivedOn) where archivedOn is not null;
 create index plantPhotos on plant (photo) where photo is not null;
 
 create table watering (
@@ -134,7 +135,8 @@ create table production (
   sourceName text, milking text, withheld integer not null, note text, notesKey text
 ) without rowid;
 create index productionByDate on production (date);
-create index productionByAnimal on production (animalId, date) where animalId is not null;
+create index productionByAnimal on production (animalId, date, id, type, quantity, unit, milking, withheld)
+  where animalId is not null;
 create index productionByPlant on production (plantId, date) where plantId is not null;
 create index productionByGroup on production (groupId, date) where groupId is not null;
 

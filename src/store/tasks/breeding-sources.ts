@@ -1,9 +1,9 @@
 import { breedingFigures, type BreedingFigures } from '@/core/animals/species';
 import { watch } from '../derived/projection';
-import { isPresent, plusDays, watchPresence, type TaskSource } from './source';
+import { isPresent, LAPSES_WITHIN_DAYS, plusDays, watchPresence, type TaskSource } from './source';
 
 const HEAT_SHOWN_DAYS = 7;
-const BIRTH_SHOWN_DAYS = 60;
+const BIRTH_SHOWN_DAYS = LAPSES_WITHIN_DAYS;
 /** A hatch this much before a clutch's date is taken for that clutch's. */
 const EARLY_HATCH_DAYS = 3;
 

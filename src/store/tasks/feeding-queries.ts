@@ -8,20 +8,18 @@ const animalLabel = sql<string>`coalesce(animal.name, animal.tag)`;
 
 /** Today's feeding, a task for each time of day that is not yet ticked off. */
 export async function listFeedingTasks(db: Db, today: Day): Promise<Task[]> {
-  const times = db
-    .selectFrom('feedingTime')
-    .select((eb) => [
-      'time',
-      eb.fn.count<number>('animalId').distinct().as('count'),
-      eb.fn.countAll<number>().as('feeds'),
-      'feedingId',
-    ])
-    .groupBy('time');
   const rows = await db
-    .selectFrom(times.as('times'))
-    .innerJoin('feeding', 'feeding.id', 'times.feedingId')
+    .selectFrom('feedingCount')
+    .crossJoin('feeding')
     .innerJoin('animal', 'animal.id', 'feeding.animalId')
-    .select(['time', 'count', 'animalId', animalLabel.as('subject')])
+    .where('feeding.id', '=', (eb) =>
+      eb
+        .selectFrom('feedingTime')
+        .select('feedingId')
+        .whereRef('feedingTime.time', '=', 'feedingCount.time')
+        .limit(1),
+    )
+    .select(['time', 'animals as count', 'animalId', animalLabel.as('subject')])
     .select(sql<string | null>`iif(feeds = 1, feed, null)`.as('detail'))
     .where(
       sql<boolean>`not exists (

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import type { Day } from '@/core/days';
+import { addDays, laterDay, type Day } from '@/core/days';
 import type { Task, TaskKind, TaskRef } from '@/core/tasks/task';
 import type { Db } from '../connection';
 import { beyond, PAGE_SIZE } from '../page';
 import { listOf } from '../records';
+import { LAPSES_WITHIN_DAYS } from './source';
 
 export interface TaskWindow {
   today: Day;
@@ -34,13 +35,31 @@ export function listTasks(
   after?: Task,
   limit = PAGE_SIZE,
 ): Promise<Task[]> {
-  const rows = inWindow(db, window)
-    .select((eb) => ['kind', eb.fn.min('refId').as('refId'), eb.fn.countAll<number>().as('count')])
-    .orderBy(sql.raw(order.join(', ')))
-    .limit(limit);
-  const page = after
-    ? rows.where(beyond([...order], [after.showOn, after.time ?? '', after.kind, after.batchKey]))
-    : rows;
+  const from = laterDay(window.from ?? '', after?.showOn ?? '');
+  const pageOf = (part: Partial<TaskWindow>) =>
+    inWindow(db, { ...window, from, ...part })
+      .select((eb) => [
+        'kind',
+        eb.fn.min('refId').as('refId'),
+        eb.fn.countAll<number>().as('count'),
+      ])
+      .$if(after !== undefined, (it) =>
+        it.where(
+          beyond([...order], [after?.showOn, after?.time ?? '', after?.kind, after?.batchKey]),
+        ),
+      )
+      .orderBy(sql.raw(order.join(', ')))
+      .limit(limit);
+  // Years of tasks that lapsed by themselves lie before this day. Those that last have an index.
+  const recentFrom = addDays(window.today, -LAPSES_WITHIN_DAYS);
+  const recent = pageOf({ from: laterDay(from, recentFrom) });
+  const oldTo = window.to < recentFrom ? window.to : addDays(recentFrom, -1);
+  const page = sql<{ kind: TaskKind; refId: string; count: number }>`${
+    from < recentFrom
+      ? sql`(select * from ${pageOf({ to: oldTo }).where('endsOn', 'is', null)}
+          union all select * from ${recent} limit ${limit})`
+      : recent
+  }`;
   return db
     .selectFrom(page.as('page'))
     .innerJoin('task', (on) =>

@@ -23,6 +23,9 @@ export interface TaskSource {
   watches: Watch[];
 }
 
+/** No task has an `endsOn` further than this from its due date. */
+export const LAPSES_WITHIN_DAYS = 60;
+
 export const plusDays = (day: string, days: string | number): string =>
   `date(${day}, (${days}) || ' days')`;
 
