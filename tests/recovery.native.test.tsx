@@ -6,8 +6,13 @@ import { saveSettings } from '@/engine/records';
 
 jest.mock('@/device', () => ({ device: jest.requireActual('@/device/fake').fakeDevice() }));
 jest.mock('@/i18n/polyfills', () => ({}));
+jest.mock('@/screens/data/backup-screen', () => ({
+  BackupScreen() {
+    throw new Error('broken');
+  },
+}));
 
-const found = (text) => screen.findByText(text, {}, { timeout: 30_000 });
+const found = (text) => screen.findByText(text, {}, { timeout: 5000 });
 
 test('a photo taken while Android ended the app comes back in its form, with what was typed', async () => {
   const engine = await openEngine(device);
@@ -20,7 +25,7 @@ test('a photo taken while Android ended the app comes back in its form, with wha
   await cameraOpens;
 
   renderRouter('src/app');
-  expect(await screen.findByDisplayValue('Basil', {}, { timeout: 30_000 })).toBeTruthy();
+  expect(await screen.findByDisplayValue('Basil', {}, { timeout: 5000 })).toBeTruthy();
   fireEvent.press(screen.getByText('Save'));
   const saved = () => engine.db.selectFrom('plant').selectAll().executeTakeFirstOrThrow();
   const { name, photo } = await waitFor(saved);
@@ -39,9 +44,16 @@ test('what was typed comes back also if the camera was then left without a photo
   await cameraOpens;
 
   renderRouter('src/app');
-  expect(await screen.findByDisplayValue('Dill', {}, { timeout: 30_000 })).toBeTruthy();
+  expect(await screen.findByDisplayValue('Dill', {}, { timeout: 5000 })).toBeTruthy();
   expect(screen.queryByText(/Your photo is back/)).toBeNull();
   expect(await recoverForm(engine)).toBeNull();
+});
+
+test('a screen that throws does not close the app, and trying again leads to Today', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  renderRouter('src/app', { initialUrl: '/backup' });
+  fireEvent.press(await found('Try again'));
+  expect(Boolean(await found('No tasks today'))).toBe(true);
 });
 
 test('a lost database leads to the recovery screen, and from there to a fresh start', async () => {

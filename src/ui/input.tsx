@@ -52,6 +52,8 @@ export function Input({ label, value, onChange, onNext, ...extras }: InputProps<
   const submits = Platform.OS === 'web' && onEnter && !extras.multiline;
   return (
     <TextInput
+      // A phone would respell tags, breeds and the names of medicines as Save is tapped.
+      autoCorrect={Boolean(extras.multiline)}
       {...extras}
       {...(submits && { onSubmitEditing: onEnter, blurOnSubmit: false })}
       {...(onNext && { onSubmitEditing: onNext, enterKeyHint: nextKey, blurOnSubmit: false })}

@@ -1,5 +1,5 @@
-import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Children, useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Text } from './text';
 import { useTextScale } from './text-size';
 import { RADIUS, useTheme } from './theme';
@@ -65,9 +65,15 @@ export const Heading = ({ children }: Parent) => (
   </Text>
 );
 
-export const ErrorText = ({ children }: Parent) =>
-  children ? (
+export function ErrorText({ children }: Parent) {
+  // Only a browser's screen reader speaks an alert by itself.
+  useEffect(() => {
+    if (children && typeof children === 'string')
+      AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
+  return children ? (
     <Text role="alert" tone="alarm">
       {children}
     </Text>
   ) : null;
+}

@@ -37,8 +37,8 @@ export const choose = (text: string, answers: string[]) =>
 export const confirm = async (text: string, answer: string) => (await choose(text, [answer])) === 0;
 
 export function toast(text: string, undo?: () => void) {
-  // A phone's screen reader takes no notice of the role `status`.
-  AccessibilityInfo.announceForAccessibility(text);
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   host.toast({ text, undo });
 }
 
