@@ -100,7 +100,7 @@ export default [
             '^[^A-Z ][^ ]*$',
             '^[^a-z]*$',
             '^[Mm][0-9 .,-]',
-            '^(0 |matrix|translate|pragma |PRODID:|UID:)',
+            '^(0 |matrix|translate|min\\(|-apple-system|pragma |PRODID:|UID:)',
             '^(Id|Name|Tag|Sco|Mac|[A-Za-z]+Error)$',
           ],
           ignoreFunctions: [

@@ -19,8 +19,8 @@ text:
     sowing: Set a grafted plant by a sheltered, sunny wall after the frosts. Trees from pips take many years to bear.
     soil: Loose and fertile; in pots use a gritty mix and rainwater.
   es:
-    name: Limonero
-    synonyms: [Limón, Limón amarillo]
+    name: Limón
+    synonyms: [Limonero, Limón amarillo]
     care: Florece y fructifica casi todo el año, así que abona a menudo y acorta los chupones espinosos. Donde hiela con frecuencia, cultívalo en macetón y guárdalo en un sitio fresco y luminoso.
     sowing: Pon un injerto junto a un muro soleado, pasadas las heladas. De pepita tarda muchos años en producir.
     soil: Suelto y fértil; en maceta, mezcla con gravilla y agua de lluvia.

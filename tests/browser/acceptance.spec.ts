@@ -25,11 +25,10 @@ test('acceptance 1: Fresh install', async ({ page }) => {
   }
 });
 
-test('acceptance 4: Pedigree, and 5: Offspring', async ({ page }) => {
+test('acceptance 4: Pedigree', async ({ page }) => {
   await openTab(page, 'Animals');
   await addDoe(page, 'Alma');
   await addDoe(page, 'Berta', 'Alma');
-  await addDoe(page, 'Cora', 'Alma');
   await press(page, /^Alma/);
   await press(page, 'Edit');
   await chooseMother(page, 'Berta');
@@ -39,6 +38,16 @@ test('acceptance 4: Pedigree, and 5: Offspring', async ({ page }) => {
   await press(page, 'Discard changes');
   await pick(page, 'Family');
   await expect(page.getByRole('button', { name: 'Mother: Unknown' })).toBeVisible();
+});
+
+test('acceptance 5: Offspring', async ({ page }) => {
+  await openTab(page, 'Animals');
+  await addDoe(page, 'Alma');
+  await addDoe(page, 'Berta', 'Alma');
+  await addDoe(page, 'Cora', 'Alma');
+  await press(page, /^Alma/);
+  await pick(page, 'Family');
+  await expect(shown(page, 'Berta')).toBeVisible();
   await expect(shown(page, 'Cora')).toBeVisible();
   await press(page, /^Berta/);
   await pick(page, 'Family');

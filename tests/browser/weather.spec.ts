@@ -19,7 +19,7 @@ async function refreshAt(page, weather, instant, outlook?) {
   await answered;
 }
 
-test('8. Offline weather', async ({ page, context, weather }) => {
+test('acceptance 8: Offline weather', async ({ page, context, weather }) => {
   await expect(strip(page)).toBeHidden();
   await setLocation(page);
   await expect(strip(page)).toContainText('Updated just now · Based on data from MET Norway');
@@ -38,7 +38,7 @@ test('8. Offline weather', async ({ page, context, weather }) => {
   expect(weather.met.requests).toHaveLength(1);
 });
 
-test('9. Frost alert', async ({ page, weather }) => {
+test('acceptance 9: Frost alert', async ({ page, weather }) => {
   const titles = [];
   await page.exposeFunction('onNotification', (title, body) => titles.push([title, body]));
   await page.addInitScript(() => {
