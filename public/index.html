@@ -39,13 +39,8 @@
         outline-width: 2px;
         outline-offset: -1px;
       }
-      /*
-       * A covered screen keeps its layout and is skipped. The router would take it off the page,
-       * and its list would then measure itself again on the way out and on the way back.
-       */
-      div[aria-hidden='true'][style*='display: none'],
+      /* A tab behind the one in front is neither drawn nor reached by keyboard. */
       div[aria-hidden='true'] main {
-        display: flex !important;
         visibility: hidden;
         content-visibility: hidden;
       }

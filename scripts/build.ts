@@ -24,7 +24,7 @@ async function build() {
     stdio: ['inherit', process.stderr, 'inherit'],
     env: { ...process.env, ...offline },
   });
-  deferSharedChunk('dist/index.html');
+  deferSharedChunk('dist');
   await generateSW({
     swDest: WORKER,
     globDirectory: 'dist',

@@ -66,3 +66,11 @@ export function chartsOf(sums: Sum[], starts: Day[], system: UnitSystem): Chart[
     };
   });
 }
+
+/** As a share of the earlier period. Today is not over, so a range of days leaves its last one out. */
+export function changeOn(chart: Chart, earlier: Chart, range: Range): number | null {
+  const [now = 0, before = 0] = [chart, earlier].map(({ total, values }) =>
+    range === 'year' ? total : values.slice(0, -1).reduce((sum, it) => sum + it, 0),
+  );
+  return before > 0 ? now / before - 1 : null;
+}

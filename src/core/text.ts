@@ -23,6 +23,9 @@ export const fold = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** DE 09 123 45680 and DE0912345680 are one ear tag. */
+export const tagKey = (tag: string): string => fold(tag).replaceAll(' ', '');
+
 /** Sorts naturally as plain text, because each number is led by its length: Cow 2, Cow 10. */
 export const sortKey = (text: string): string =>
   fold(text).replace(
@@ -32,7 +35,7 @@ export const sortKey = (text: string): string =>
 
 /** Each folded text stands between line breaks, so a match can be told to be whole or a start. */
 export function searchKey(...texts: (string | null | undefined)[]): string | null {
-  const parts = texts.flatMap((text) => (text ? [fold(text)] : []));
+  const parts = [...new Set(texts.flatMap((text) => (text ? [fold(text)] : [])))];
   return parts.length > 0 ? `\n${parts.join('\n')}\n` : null;
 }
 

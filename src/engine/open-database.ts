@@ -35,9 +35,8 @@ export async function openDatabase(
     const db = await openStore(sqlite, async (db, version, migrate) => {
       if (farm !== OWN_FARM) return migrate();
       if (version > 0) {
-        const { withSafetyCopy } = await import('./backup');
-        const photos = photosOf(device, farm);
-        return withSafetyCopy({ device, farm, db, photos }, 'update', migrate);
+        const { updateSafely } = await import('./backup/before-update');
+        return updateSafely({ device, farm, db, photos: photosOf(device, farm) }, migrate);
       }
       if (await kept.open(EXISTS_MARK)) throw new DamagedDatabaseError('The database is empty');
       await migrate();

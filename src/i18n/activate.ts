@@ -1,8 +1,9 @@
 import './polyfills';
 import { i18n, type Messages } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { isLanguage, type Language } from '@/core/languages';
+import { regionHabits } from './region';
 
 /** English stands beside its code and needs no catalog. */
 const catalogs: Record<Language, () => Promise<{ messages: Messages }>> = {
@@ -24,7 +25,7 @@ const deviceLanguage = (): Language =>
 /** The words are the language's; digits, date order and the clock are the device's region's. */
 function formatLocale(language: Language): string {
   const { regionCode } = getLocales()[0];
-  const { uses24hourClock } = getCalendars()[0];
+  const { uses24hourClock } = regionHabits();
   const clock = uses24hourClock === null ? '' : `-hc-${uses24hourClock ? 'h23' : 'h12'}`;
   // Some regions default to another calendar, but stored days are Gregorian.
   return `${language}${regionCode ? `-${regionCode}` : ''}-u-ca-gregory${clock}`;

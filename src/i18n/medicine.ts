@@ -13,7 +13,8 @@ import {
   type Withdrawal,
 } from '@/core/medicine/withdrawal';
 import type { HealthEvent } from '@/core/records/health-event';
-import { formatDay, formatNumber, joinFacts } from './format';
+import type { Unit } from '@/core/units';
+import { formatDay, formatNumber, formatQuantity, joinFacts } from './format';
 
 type Periods = Partial<Pick<HealthEvent, ReturnType<typeof periodField>>>;
 
@@ -70,3 +71,8 @@ export function withholdText({ produce, throughOn }: Omit<Withdrawal, 'entered'>
 
 export const formatInbreeding = (fraction: number): string =>
   i18n.number(fraction, { style: 'percent', maximumFractionDigits: 2 });
+
+export function withheldText(quantity: number, unit: Unit): string {
+  const withheld = formatQuantity(quantity, unit);
+  return t`${withheld} withheld`;
+}

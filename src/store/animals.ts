@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Animal } from '@/core/records/animal';
-import { fold } from '@/core/text';
+import { tagKey } from '@/core/text';
 import type { Db } from './connection';
 import { getRecords } from './records';
 
@@ -22,9 +22,14 @@ export const otherWithTag = async (db: Db, tag: string, id: string) =>
   db
     .selectFrom('animal')
     .select('id')
-    .where('tagKey', '=', fold(tag))
+    .where('tagKey', '=', tagKey(tag))
     .where('id', '<>', id)
     .executeTakeFirst();
+
+/** Of the animal that was added last. */
+export const lastSpecies = async (db: Db) =>
+  (await db.selectFrom('animal').select('species').orderBy('id', 'desc').limit(1).execute())[0]
+    ?.species;
 
 /** The animal and three generations of its ancestors, by id. */
 export async function readPedigree(db: Db, id: string): Promise<Record<string, Animal>> {

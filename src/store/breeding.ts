@@ -2,12 +2,15 @@ import { sql } from 'kysely';
 import { addDays, type Day } from '@/core/days';
 import type { Status } from '@/core/records/animal';
 import type { Breeding, BreedingType } from '@/core/records/breeding';
+import { animalLabelSql, shownAs } from './animal-label';
 import type { Db } from './connection';
 import { beyond, PAGE_SIZE } from './page';
 import { listOf } from './records';
 import { LAPSES_WITHIN_DAYS } from './tasks/source';
 
-const sireLabel = sql<string | null>`coalesce(sire.name, sire.tag, sireName)`.as('sire');
+const sireLabel = sql<string | null>`coalesce(${sql.raw(animalLabelSql('sire'))}, sireName)`.as(
+  'sire',
+);
 
 /** One dam's steps, latest first. */
 export const listBreeding = (db: Db, animalId: string, after?: Breeding) =>
@@ -41,7 +44,7 @@ export async function listExpected(
   after?: Expected,
 ) {
   const { rows } = await sql<Expected>`
-    select refId as id, kind, dueOn, animalId, coalesce(name, tag) as label
+    select refId as id, kind, dueOn, animalId, ${shownAs} as label
     from task cross join animal on animal.id = animalId
     where kind in ('birth', 'hatch') and endsOn > ${today} and showOn is not null
       and dueOn >= ${addDays(today, -LAPSES_WITHIN_DAYS)}

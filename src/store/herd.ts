@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type { Species } from '@/core/animals/species';
 import type { Db } from './connection';
 import { localState } from './local-state';
+import { labelOf } from './named';
 import { listOf } from './records';
 
 /** How a route names the animals that a form is for. One of these is given. */
@@ -53,7 +54,7 @@ async function idsOf(db: Db, { animalId, groupId, selection, after }: Who): Prom
 export async function describeAnimals(db: Db, ids: readonly string[]): Promise<Animals> {
   const rows = await db
     .selectFrom('animal')
-    .select(['id', 'species', sql<string>`coalesce(name, tag)`.as('label')])
+    .select(['id', 'species'])
     .where('id', 'in', listOf(ids))
     .orderBy('sortKey')
     .orderBy('id')
@@ -61,7 +62,7 @@ export async function describeAnimals(db: Db, ids: readonly string[]): Promise<A
   return {
     ids: rows.map((it) => it.id),
     species: [...new Set(rows.map((it) => it.species))],
-    label: rows.length === 1 ? (rows[0]?.label ?? null) : null,
+    label: rows.length === 1 ? await labelOf(db, 'animal', rows[0]?.id ?? '') : null,
   };
 }
 

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
+import { poultry } from '@/core/animals/species';
 import type { Animal } from '@/core/records/animal';
+import { shownAs } from './animal-label';
 import type { Db } from './connection';
 import { headCountOf } from './livestock/flocks';
 import { beyond, matches, matchRank, PAGE_SIZE } from './page';
@@ -11,6 +13,8 @@ export interface NamedFilter {
   /** Archived plants, and sold or dead animals. Without it the list holds both sorts. */
   gone?: boolean;
   species?: string | null;
+  /** Only birds, or none. */
+  isPoultry?: boolean;
   sex?: string;
   status?: string | null;
   parentId?: string;
@@ -40,10 +44,12 @@ const isGone = {
 };
 
 function conditionOf(filter: NamedFilter) {
-  const { kind, query, gone, parentId, ids } = filter;
+  const { kind, query, gone, parentId, ids, isPoultry } = filter;
   const conditions = [
     query && matches('searchKey', query),
     gone !== undefined && !filter.status && sql`${isGone[kind]} = ${gone}`,
+    isPoultry !== undefined &&
+      sql`(species = 'other' or (species in ${listOf(poultry)}) = ${isPoultry})`,
     ids && sql`id in ${listOf(ids)}`,
     parentId && sql`(motherId = ${parentId} or fatherId = ${parentId})`,
     ...(['species', 'sex', 'status', 'groupId'] as const).map(
@@ -102,6 +108,6 @@ export async function labelOf(
 ): Promise<string | null> {
   const query = sql<{
     label: string;
-  }>`select ${label[kind]} as label from ${sql.table(kind)} where id = ${id}`;
+  }>`select ${kind === 'animal' ? shownAs : label.plant} as label from ${sql.table(kind)} where id = ${id}`;
   return (await query.execute(db)).rows[0]?.label ?? null;
 }

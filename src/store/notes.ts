@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { Day } from '@/core/days';
+import { animalLabelSql } from './animal-label';
 import type { Db } from './connection';
 import { matches, PAGE_SIZE } from './page';
 
-const animal = (id: string) => `(select coalesce(name, tag) from animal where id = ${id})`;
+const animal = (id: string) => `(select ${animalLabelSql()} from animal where id = ${id})`;
 const plant = (id: string) => `(select name from plant where id = ${id})`;
 const kept = `coalesce(${animal('animalId')}, animalName, animalTag)`;
 const either = `coalesce(${animal('animalId')}, ${plant('plantId')})`;
@@ -11,7 +12,7 @@ const either = `coalesce(${animal('animalId')}, ${plant('plantId')})`;
 /** For each kind that holds free text: what it is about, the text, and its day. */
 const noted = {
   plant: ['name', `concat_ws(' ', notes, soilNotes)`, 'null'],
-  animal: ['coalesce(name, tag)', 'notes', 'null'],
+  animal: [animalLabelSql(), `concat_ws(' · ', breed, notes)`, 'null'],
   journalEntry: [either, 'notes', 'date'],
   healthEvent: [kept, 'notes', 'date'],
   vetVisit: [animal('animalId'), 'reason', 'date'],

@@ -114,3 +114,14 @@ export const wateringsAt = (db: Db, plantIds: string[], date: Day, time: Time) =
     .where('date', '=', date)
     .where('time', '=', time)
     .execute();
+
+/** Of the plants that are not archived. It steps from species to species, never through the plants. */
+export async function speciesGrowing(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with recursive grown (id) as (
+      select '' union all
+      select (select min(speciesId) from plant where speciesId > grown.id and archivedOn is null)
+      from grown where id is not null)
+    select id from grown where id <> ''`.execute(db);
+  return rows.map((it) => it.id);
+}

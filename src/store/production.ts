@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
+import { poultry } from '@/core/animals/species';
 import type { Day } from '@/core/days';
+import { shownAs } from './animal-label';
 import type { Db } from './connection';
 import { beyond, PAGE_SIZE } from './page';
+import { listOf } from './records';
 
 const withSources = (db: Db) =>
   db
@@ -12,11 +15,21 @@ const withSources = (db: Db) =>
 
 const source = sql<
   string | null
->`coalesce(animal.name, animal.tag, plant.name, animalGroup.name, sourceName)`.as('source');
+>`coalesce(${shownAs}, plant.name, animalGroup.name, sourceName)`.as('source');
 
 export function listProduction(db: Db, _all: null, after?: { date: Day; id: string }) {
   const entries = withSources(db)
-    .select(['production.id', 'date', 'type', 'quantity', 'unit', 'note', 'withheld', source])
+    .select([
+      'production.id',
+      'date',
+      'type',
+      'quantity',
+      'unit',
+      'milking',
+      'note',
+      'withheld',
+      source,
+    ])
     .orderBy('date', 'desc')
     .orderBy('production.id', 'desc')
     .limit(PAGE_SIZE);
@@ -27,15 +40,41 @@ export function listProduction(db: Db, _all: null, after?: { date: Day; id: stri
   ).execute();
 }
 
-/** The unit last used for each type that is among the latest entries. */
-export async function lastUnits(db: Db) {
-  const latest = await db
+/** Far enough back for a form's defaults. */
+const latestEntries = (db: Db) =>
+  db
     .selectFrom('production')
-    .select(['type', 'unit'])
+    .select(['id', 'date', 'type', 'unit', 'milking', 'animalId'])
+    .orderBy('date', 'desc')
     .orderBy('id', 'desc')
-    .limit(200)
+    .limit(200);
+
+/** The last entry of each type that is among the latest, the very last first. */
+export const lastEntries = (db: Db) =>
+  db
+    .selectFrom(latestEntries(db).as('latest'))
+    .select(['type', 'unit', 'milking', 'animalId', sql`max(date || id)`.as('position')])
+    .groupBy('type')
+    .orderBy('position', 'desc')
     .execute();
-  return Object.fromEntries(latest.reverse().map((it) => [it.type, it.unit]));
+
+export async function isGardenOnly(db: Db): Promise<boolean> {
+  const { rows } = await sql`
+    select 1 where exists (select 1 from plant) and not exists (select 1 from animal)
+      and not exists (select 1 from dayTotal where type in ('milk', 'eggs'))`.execute(db);
+  return rows.length > 0;
+}
+
+/** Where eggs most likely come from: the birds of the last entry, or the only ones on the farm. */
+export async function usualLayer(db: Db, lastId: string | null | undefined) {
+  const layers = await db
+    .selectFrom('animal')
+    .select('id')
+    .where(sql<boolean>`(status in ('sold', 'deceased')) = 0 and +sex <> 'male'`)
+    .where(lastId ? sql<boolean>`id = ${lastId}` : sql<boolean>`species in ${listOf(poultry)}`)
+    .limit(2)
+    .execute();
+  return layers.length === 1 ? layers[0]?.id : undefined;
 }
 
 export const leaveNameOnProduction = (
@@ -44,19 +83,3 @@ export const leaveNameOnProduction = (
   id: string,
   name: string,
 ) => db.updateTable('production').set({ sourceName: name }).where(link, '=', id).execute();
-
-export async function milksByRound(db: Db): Promise<boolean> {
-  const latest = db
-    .selectFrom('production')
-    .select(['id', 'type', 'milking'])
-    .orderBy('id', 'desc')
-    .limit(200);
-  const last = await db
-    .selectFrom(latest.as('latest'))
-    .select('milking')
-    .where('type', '=', 'milk')
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return Boolean(last?.milking);
-}

@@ -3,6 +3,7 @@ import { addDays, type Day, type Time } from '@/core/days';
 import type { FeedingRound } from '@/core/reminders/feeding';
 import type { TaskCount } from '@/core/reminders/plan';
 import { weatherLogSchema } from '@/core/reminders/weather';
+import { shownAs } from './animal-label';
 import type { Db } from './connection';
 import { localState } from './local-state';
 
@@ -37,7 +38,7 @@ export async function fedIn(db: Db, { from, to }: FeedingRound, limit: number) {
   const count = (await counting.executeTakeFirst())?.animals ?? 0;
   const first = await db
     .selectFrom('animal')
-    .select(sql<string>`coalesce(name, tag)`.as('name'))
+    .select(shownAs.as('name'))
     // Among many, the first few are soon met in the order of names. A few are quicker sorted.
     .where((eb) =>
       count > FEW_FED

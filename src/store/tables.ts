@@ -1,5 +1,6 @@
 import type { Entry, KindName, kinds } from '@/core/records/registry';
 import type { HerdCountRow } from './livestock/counts';
+import type { LastMilkedRow } from './livestock/milkers';
 import type { MedicineUseRow, WithdrawalRow } from './medicine/withdrawal-table';
 import type { FeedingCountRow, FeedingTimeRow } from './tasks/feeding-times';
 import type { TaskCountRow } from './tasks/task-counts';
@@ -23,6 +24,7 @@ export interface Tables extends RecordTables {
   taskCount: TaskCountRow;
   feedingCount: FeedingCountRow;
   herdCount: HerdCountRow;
+  lastMilked: LastMilkedRow;
   withdrawal: WithdrawalRow;
   medicineUse: MedicineUseRow;
   feedingTime: FeedingTimeRow;

@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from './button';
 import { Empty } from './empty';
 import { FAB_ROOM } from './fab';
 import type { IconName } from './icon-paths';
 import { Card, ErrorText, Heading } from './layout';
+import { LongList } from './long-list';
 import { RowPlace } from './row';
 
 export const LoadFailure = ({ retry }: { retry: () => void }) => (
@@ -37,24 +37,7 @@ interface ListProps<Item> {
   follow?: number;
 }
 
-const AHEAD_PX = 400;
-const AHEAD_AFTER_MS = 150;
-const ROWS_IN_VIEW = { initialDrawBatchSize: 12 };
-
-/** New rows at the top of a list are drawn as far as the fold first, and beyond it a moment later. */
-function useDrawDistance(data: unknown) {
-  const [drawn, setDrawn] = useState<unknown>();
-  const [isScrolled, setScrolled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(data), AHEAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [data]);
-  return {
-    drawDistance: isScrolled || drawn === data ? AHEAD_PX : 0,
-    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrolled(nativeEvent.contentOffset.y > 0),
-  };
-}
+const NONE: never[] = [];
 
 export function List<Item extends { id: string }>({
   source,
@@ -68,46 +51,41 @@ export function List<Item extends { id: string }>({
   follow,
 }: ListProps<Item>) {
   const { data, error, retry, loadMore } = source;
-  const list = useRef<FlashListRef<Item>>(null);
-  const followed = follow && Math.min(follow, (data?.length ?? 1) - 1);
-  const scrollToFollowed = (index?: number) =>
-    void (index && list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
-  useEffect(() => scrollToFollowed(followed), [followed]);
-  const renderItem = useCallback<ListRenderItem<Item>>(
-    ({ item, index }) => {
-      const startsRun = (other?: Item) => !other || section?.(other) !== section?.(item);
-      const first = startsRun(data?.[index - 1]);
-      return (
-        <RowPlace value={{ first, last: startsRun(data?.[index + 1]) }}>
-          {first && section && (heading?.(item) ?? <Heading>{section(item)}</Heading>)}
-          {row(item, index)}
-        </RowPlace>
-      );
-    },
-    [data, section, heading, row],
-  );
-  const ahead = useDrawDistance(data);
+  const items = data ?? NONE;
+  function draw(item: Item, index: number) {
+    const startsRun = (other?: Item) => !other || section?.(other) !== section?.(item);
+    const first = startsRun(items[index - 1]);
+    return (
+      <RowPlace value={{ first, last: startsRun(items[index + 1]) }}>
+        {first && section && (heading?.(item) ?? <Heading>{section(item)}</Heading>)}
+        {row(item, index)}
+      </RowPlace>
+    );
+  }
   return (
-    <FlashList
-      {...ahead}
-      overrideProps={ROWS_IN_VIEW}
-      ref={list}
-      onLoad={() => scrollToFollowed(followed)}
-      data={data ?? []}
-      keyExtractor={(item) => item.id}
-      onEndReached={loadMore}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FAB_ROOM }}
-      ListHeaderComponent={
-        <View style={{ gap: 12, paddingBottom: 8 }}>
+    <LongList
+      items={items}
+      draw={draw}
+      follow={follow && Math.min(follow, items.length - 1)}
+      onNearEnd={loadMore}
+      style={styles.content}
+      header={
+        <View style={styles.header}>
           {header}
           {error && <LoadFailure retry={retry} />}
         </View>
       }
-      ListEmptyComponent={data && !error ? <Empty icon={emptyIcon}>{empty}</Empty> : null}
-      ListFooterComponent={footer}
-      renderItem={renderItem}
+      footer={
+        <>
+          {data?.length === 0 && !error && <Empty icon={emptyIcon}>{empty}</Empty>}
+          {footer}
+        </>
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 16, paddingBottom: FAB_ROOM },
+  header: { gap: 12, paddingBottom: 8 },
+});

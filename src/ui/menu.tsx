@@ -36,8 +36,8 @@ export function Menu({ title, items, opener }: MenuProps) {
   function pick(item: MenuItem) {
     chosen.current = item;
     close();
-    // iOS shows no dialog while another is still leaving.
-    if (Platform.OS !== 'ios') runChosen();
+    // A dialog can follow only once the sheet has left, which Android does not report.
+    if (Platform.OS === 'android') runChosen();
   }
   return (
     <>

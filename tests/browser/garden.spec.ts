@@ -6,7 +6,7 @@ const row = (page: Page, name: RegExp) => page.getByRole('button', { name });
 
 async function chooseSpecies(page: Page, name: string) {
   await press(page, /^Species:/);
-  await fill(page, { Search: name });
+  await page.getByRole('textbox', { name: 'Search' }).fill(name);
   await row(page, new RegExp(`^${name}`))
     .first()
     .click();

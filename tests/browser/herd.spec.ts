@@ -127,7 +127,7 @@ test('the round takes one key for each animal, survives a restart and doubts a s
   await press(page, 'Correct it');
   await expect(page.getByRole('textbox', { name: 'Ivy' })).toBeFocused();
   await enter(page, '1.5');
-  await expect(shown(page, '3 of 3 · 5.5 L')).toBeVisible();
+  await expect(shown(page, '3 of 3 · 3.6 L · 1.9 L withheld')).toBeVisible();
 
   await pick(page, 'Evening');
   await expect(page.getByRole('textbox', { name: 'Clover' })).toBeFocused();

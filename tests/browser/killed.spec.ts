@@ -68,12 +68,10 @@ test('killing the browser in mid-write loses no confirmed save', async ({
       await press(page, 'Eggs');
       await page.getByLabel('Quantity').fill(String(++quantity));
       if (saves === 1)
-        await page
-          .workers()[0]
-          .evaluate(stallAfterWrites, {
-            count: 1 + Math.floor(round / 2),
-            inJournal: round % 2 === 0,
-          });
+        await page.workers()[0].evaluate(stallAfterWrites, {
+          count: 1 + Math.floor(round / 2),
+          inJournal: round % 2 === 0,
+        });
       await press(page, 'Save');
       const saved = page
         .getByLabel('Quantity')

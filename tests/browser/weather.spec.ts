@@ -12,9 +12,11 @@ async function addPlant(page, speciesId, values = {}) {
 }
 
 async function refreshAt(page, weather, instant, outlook?) {
-  await weather.setTime(page, instant);
-  if (outlook) weather.met.forecast(outlook);
+  // The app may notice the new time by itself, before it is brought to the front.
   const answered = page.waitForResponse(/\/weather\?/);
+  const clockSet = weather.setTime(page, instant);
+  if (outlook) weather.met.forecast(outlook);
+  await clockSet;
   await returnToForeground(page);
   await answered;
 }

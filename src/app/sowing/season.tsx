@@ -1,3 +1,3 @@
 import { later } from '@/screens/shell/later';
 
-export default later(() => import('@/screens/sowing/season-form'), 'SeasonScreen');
+export default later(() => import('@/screens/sowing/season-screen'), 'SeasonScreen');

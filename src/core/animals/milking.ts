@@ -15,6 +15,8 @@ export const milkingAt = (time: Time): Milking => (time < '14:00' ? 'morning' : 
 
 /** An animal with no milk for longer than this has been dried off. */
 export const IN_MILK_DAYS = 14;
+/** No goat or ewe, the earliest of the dairy species, gives milk at a lower age. */
+export const FIRST_MILK_DAYS = 270;
 /** How far back the rules below look. */
 export const HISTORY_DAYS = 28;
 

@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { species } from '../animals/species';
-import { fold, searchKey, sortKey } from '../text';
+import { searchKey, sortKey, tagKey } from '../text';
 import { choice, day, dayOrYear, flag, instant, link, notes, optional, photo, text } from './field';
 import { defineKind, notInFuture, type EntryOf } from './kind';
 
@@ -35,6 +35,8 @@ export const animalLabel = (it: { name: string | null; tag: string | null }): st
 export const bornAfter = (a: string | null, b: string | null): boolean =>
   a !== null && b !== null && a.slice(0, b.length) > b.slice(0, a.length);
 
+export const beforeBirth = (name: string) => msg`This is before ${name} was born.`;
+
 export const animal = defineKind({
   title: msg`Animals`,
   fields: {
@@ -61,12 +63,16 @@ export const animal = defineKind({
     animalLabel(it) === '' && { field: 'name', message: msg`Enter a name or a tag.` },
     notInFuture('birthDate', it.birthDate, today),
     notInFuture('leftOn', it.leftOn, today),
+    bornAfter(it.birthDate, it.leftOn) && {
+      field: 'leftOn',
+      message: beforeBirth(animalLabel(it)),
+    },
   ],
   keys: (it) => ({
     sortKey: sortKey(animalLabel(it)),
-    searchKey: searchKey(it.name, it.tag),
-    tagKey: it.tag && fold(it.tag),
-    notesKey: searchKey(it.notes),
+    searchKey: searchKey(it.name, it.tag, it.tag && tagKey(it.tag)),
+    tagKey: it.tag && tagKey(it.tag),
+    notesKey: searchKey(it.notes, it.breed),
   }),
 });
 export type Animal = EntryOf<typeof animal>;

@@ -15,6 +15,8 @@ export const productionLabels: Record<ProductionType, MessageDescriptor> = {
   crop: msg({ message: 'Crop', context: 'harvested produce' }),
 };
 
+export const milkingLabels = { morning: msg`Morning`, evening: msg`Evening` };
+
 export const unitsByType: Record<ProductionType, readonly Unit[]> = {
   milk: ['L', 'gal', 'kg', 'lb'],
   eggs: ['count'],

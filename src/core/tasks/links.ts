@@ -21,7 +21,7 @@ export function pageOf({
 
 /** The form that closes a task which one tick cannot. */
 export function formOf({ kind, refId, count }: Task): string {
-  if (kind === 'harvest') return `/production/new?type=crop&plantId=${refId}`;
+  if (kind === 'harvest') return `/production/new?type=crop&plantId=${refId}&task=yes`;
   if (kind === 'birth' || kind === 'hatch')
     return count > 1 ? '/breeding' : `/birth?after=${refId}`;
   return `/health/new?after=${refId}`;

@@ -31,6 +31,8 @@ export type TaskKind = keyof typeof taskTraits;
 export const taskKinds = Object.keys(taskTraits) as TaskKind[];
 
 export const VACCINATION_NOTICE_DAYS = 3;
+/** A picking this near to the expected day is the harvest. An earlier one is only a taste of it. */
+export const EARLY_HARVEST_DAYS = 14;
 
 /** Enough to find a task again, from a notification or a link. */
 export interface TaskRef {
@@ -63,3 +65,7 @@ export const taskKey = ({ kind, batchKey, showOn }: TaskRef): string =>
 
 export const snoozedTo = (task: TaskRef, today: Day): Day =>
   addDays(laterDay(task.showOn, today), 1);
+
+/** Work can be done early, but a withdrawal period cannot be ended early. */
+export const canTick = ({ kind, showOn }: TaskRef, today: Day): boolean =>
+  showOn <= today || !kind.endsWith('Clears');

@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
-import { animalLabel, hasLeft, type Animal } from '@/core/records/animal';
+import { animalLabel, beforeBirth, hasLeft, type Animal } from '@/core/records/animal';
 import type { Draft } from '@/core/records/registry';
 import { refuse } from '@/core/refusal';
 import { getRecord, getRecords } from '@/store/records';
@@ -10,7 +10,7 @@ import { needAnimals } from './batch';
 export function checkBorn(animals: Animal[], date: Day) {
   const unborn = animals.find((it) => it.birthDate !== null && it.birthDate > date);
   const name = unborn && animalLabel(unborn);
-  if (name) refuse('date', msg`This is before ${name} was born.`);
+  if (name) refuse('date', beforeBirth(name));
 }
 
 export type MovementValues = Draft<'movement'> & {

@@ -5,7 +5,7 @@ import { remembered } from '@/core/import/vocabulary';
 import type { Field } from '@/core/records/field';
 import { kinds, type Entry, type KindName } from '@/core/records/registry';
 import { refuse } from '@/core/refusal';
-import { fold, sortKey } from '@/core/text';
+import { fold, sortKey, tagKey } from '@/core/text';
 import {
   findNamed,
   namedKinds,
@@ -19,7 +19,7 @@ const folded = remembered(fold);
 const isNamedKind = (kind: KindName): kind is NamedKind => namedKinds.some((it) => it === kind);
 
 /** Milk recording writes FR1735138368 where the herd register has 1735138368. */
-const tagKeysOf = (tag: string) => [folded(tag), folded(tag).replace(/^[a-z]{2} ?(?=\d{8})/, '')];
+const tagKeysOf = remembered((tag) => [tagKey(tag), tagKey(tag).replace(/^[a-z]{2}(?=\d{8})/, '')]);
 
 export interface NewSources {
   create: boolean;
@@ -66,7 +66,7 @@ export class Mentions {
   private list(kind: NamedKind, record: NamedRecord) {
     const keys = [
       `name/${folded(record.label)}`,
-      ...(record.tag ? [`tag/${folded(record.tag)}`] : []),
+      ...(record.tag ? [`tag/${tagKey(record.tag)}`] : []),
     ];
     for (const key of keys.map((it) => `${kind}/${it}`)) {
       const listed = this.byKey.get(key) ?? [];

@@ -3,8 +3,9 @@ import { fingerprintOf } from '@/core/import/fingerprint';
 import type { Candidate, Note } from '@/core/import/reading';
 import { orNote } from '@/core/import/rows';
 import type { Animal } from '@/core/records/animal';
+import type { Production } from '@/core/records/production';
 import type { Entry, KindName } from '@/core/records/registry';
-import { fold } from '@/core/text';
+import { fold, tagKey } from '@/core/text';
 import { putRefs, putYoung } from '@/store/import/family';
 import { animalsTagged, storedIds, type KnownAnimal } from '@/store/import/lookup';
 import type { Twins } from '@/store/import/twins';
@@ -59,7 +60,8 @@ export class Writer {
     const storedAs = await this.matchTwins(kind, valid, mentions);
     if (kind === 'animal') await this.matchTagged(valid, storedAs);
 
-    const fresh = valid.filter((it) => !storedAs.has(it));
+    const unknown = valid.filter((it) => !storedAs.has(it));
+    const fresh = kind === 'production' ? await this.dropRivalMilkings(unknown) : unknown;
     const entries = fresh.map((it) => it.entry);
     await mentions.saveFor(entries);
     await ledger.add(
@@ -98,23 +100,36 @@ export class Writer {
     });
   }
 
+  /** An animal has one yield for each milking, so a corrected figure must not be added to the first. */
+  private async dropRivalMilkings(valid: Valid[]): Promise<Valid[]> {
+    const rivals = await this.twins.rivalMilkings(valid.map((it) => it.entry as Production));
+    const reason = msg`This milking is already recorded, with another quantity.`;
+    return this.keep(
+      valid.map((it, place): Valid | Note =>
+        it.fingerprint && rivals.has(place)
+          ? { row: it.candidate.row, outcome: 'skipped', reason }
+          : it,
+      ),
+    );
+  }
+
   /** An animal with a tag is one animal, however often a file lists it. */
   private async matchTagged(valid: Valid[], storedAs: Map<Valid, string>) {
-    const tagKey = (animal: KnownAnimal) => fold(animal.tag ?? '');
+    const keyOf = (animal: KnownAnimal) => tagKey(animal.tag ?? '');
     const tagged = valid.filter(
       (it) => it.fingerprint && !storedAs.has(it) && (it.entry as Animal).tag,
     );
     const byTag = new Map<string, KnownAnimal[]>();
-    const list = (it: KnownAnimal) => byTag.set(tagKey(it), [...(byTag.get(tagKey(it)) ?? []), it]);
+    const list = (it: KnownAnimal) => byTag.set(keyOf(it), [...(byTag.get(keyOf(it)) ?? []), it]);
     (
       await animalsTagged(
         this.ledger.db,
-        tagged.map((it) => tagKey(it.entry as Animal)),
+        tagged.map((it) => keyOf(it.entry as Animal)),
       )
     ).forEach(list);
     for (const it of tagged) {
       const animal = it.entry as Animal;
-      const same = byTag.get(tagKey(animal))?.find((other) => isSameAnimal(animal, other));
+      const same = byTag.get(keyOf(animal))?.find((other) => isSameAnimal(animal, other));
       if (same) storedAs.set(it, same.id);
       else list(animal);
     }

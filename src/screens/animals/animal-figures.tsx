@@ -6,7 +6,8 @@ import { weekDrop } from '@/core/animals/milking';
 import type { Day } from '@/core/days';
 import { hasLeft, type Animal } from '@/core/records/animal';
 import { productionLabels } from '@/core/records/production';
-import { formatDay, formatNumber, formatQuantity } from '@/i18n/format';
+import { formatDay, formatNumber, formatQuantity, joinFacts } from '@/i18n/format';
+import { withheldText } from '@/i18n/medicine';
 import type { Db } from '@/store/connection';
 import { readFlock } from '@/store/livestock/flocks';
 import { readWeekYield, recentYields } from '@/store/livestock/rounds';
@@ -67,7 +68,10 @@ export function AnimalFigures({ animal: { id, isFlock } }: { animal: Animal }) {
         week && {
           label: i18n._(productionLabels[week.type]),
           value: formatQuantity(week.quantity, week.unit),
-          detail: t`Last 7 days`,
+          detail: joinFacts(
+            t`Last 7 days`,
+            week.withheld > 0 && withheldText(week.withheld, week.unit),
+          ),
           onPress: open('production'),
         },
         weight && {

@@ -3,9 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useController, useWatch } from 'react-hook-form';
 import { species as allSpecies, speciesLabels } from '@/core/animals/species';
 import { hasLeft, sexLabels, statusLabels, type Animal } from '@/core/records/animal';
+import { fold } from '@/core/text';
 import { saveAnimal, type AnimalValues } from '@/engine/animals/actions';
 import type { Engine } from '@/engine/engine';
-import { otherWithTag } from '@/store/animals';
+import { lastSpecies, otherWithTag } from '@/store/animals';
 import type { Db } from '@/store/connection';
 import { getRecord } from '@/store/records';
 import { Chips } from '@/ui/chips';
@@ -34,7 +35,7 @@ const BirthField = () => (
               label={t`Or only the year`}
               placeholder={t`Or only the year`}
               inputMode="numeric"
-              onChange={(year) => input.onChange(year?.replaceAll('-', '') ?? null)}
+              onChange={(year) => input.onChange(year && fold(year).replaceAll('-', ''))}
             />
           )}
         </>
@@ -106,8 +107,8 @@ function FlockSwitch() {
 
 function AnimalForm({ stored }: { stored: Partial<Animal> }) {
   const params = useLocalSearchParams<{ species?: string; groupId?: string }>();
+  const species = allSpecies.find((it) => it === params.species);
   const start = {
-    species: allSpecies.find((it) => it === params.species),
     sex: 'unknown',
     status: 'healthy',
     isFlock: false,
@@ -121,12 +122,12 @@ function AnimalForm({ stored }: { stored: Partial<Animal> }) {
     return saveAnimal(engine, values);
   }
   return (
-    <Loaded live={useLive(readGroupName, stored.groupId ?? params.groupId ?? '')}>
-      {(groupName) => (
+    <Loaded live={useLive(readDefaults, stored.groupId ?? params.groupId ?? '')}>
+      {(defaults) => (
         <RecordForm<'animal', AnimalValues>
           kind="animal"
           title={stored.id ? t`Edit animal` : t`New animal`}
-          initial={{ ...start, groupName, ...stored }}
+          initial={{ ...start, ...defaults, ...(species && { species }), ...stored }}
           save={save}
           deletable={false}
         >
@@ -137,8 +138,10 @@ function AnimalForm({ stored }: { stored: Partial<Animal> }) {
   );
 }
 
-const readGroupName = async (db: Db, id: string) =>
-  (await getRecord(db, 'animalGroup', id))?.name ?? '';
+const readDefaults = async (db: Db, groupId: string) => ({
+  groupName: (await getRecord(db, 'animalGroup', groupId))?.name ?? '',
+  species: await lastSpecies(db),
+});
 
 export const AnimalFormScreen = () => (
   <WithDraft kind="animal">{(stored) => <AnimalForm stored={stored} />}</WithDraft>

@@ -33,7 +33,7 @@ export function AnimalHeader({ animal }: { animal: Animal }) {
           i18n._(speciesLabels[species]),
           animal.breed,
           sex !== 'unknown' && i18n._(sexLabels[sex]),
-          bornOn && !hasLeft(status) && i18n._(ageOn(bornOn, today)),
+          bornOn && bornOn < today && !hasLeft(status) && i18n._(ageOn(bornOn, today)),
           animal.name && tag && t`Tag ${tag}`,
         )}
       </Text>

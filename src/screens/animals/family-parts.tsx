@@ -45,9 +45,7 @@ export function Pedigree({ animal }: { animal: Animal }) {
       {error && <LoadFailure retry={retry} />}
       {data && (
         <Card>
-          <View>
-            <PedigreeTree animal={data[animal.id]} pedigree={data} />
-          </View>
+          <PedigreeTree animal={data[animal.id] ?? animal} pedigree={data} />
         </Card>
       )}
     </View>

@@ -6,6 +6,7 @@ import type { Day } from '@/core/days';
 import { animalLabel, sexLabels, type Animal } from '@/core/records/animal';
 import { LARGEST_LITTER, recordBirth, youngLabel, type BirthValues } from '@/engine/breeding/birth';
 import type { Engine } from '@/engine/engine';
+import { formatNumber } from '@/i18n/format';
 import { lastService, listExpected } from '@/store/breeding';
 import type { Db } from '@/store/connection';
 import { getRecord } from '@/store/records';
@@ -41,7 +42,7 @@ async function readBirth(db: Db, today: Day, animalId = '', after = '') {
 }
 
 function YoungFields({ index, placeholder }: { index: number; placeholder: string }) {
-  const number = index + 1;
+  const number = formatNumber(index + 1);
   const title = t({ message: `Young ${number}`, context: 'one newborn animal' });
   const named = (label: string) => `${title}: ${label}`;
   return (

@@ -17,11 +17,37 @@ function Glance({ animal }: { animal: AnimalEntry }) {
     <Card>
       <Facts
         facts={[
-          { wide: true, icon: 'thermometer', tone: 'alarm', label: t`Normal temperature`, value: formatBodyTemperature(animal.temperatureC, units) },
-          !!termDays && { icon: lays ? 'eggs' : 'birth', tone: 'plum', label: lays ? t`Incubation` : t`Gestation`, value: formatDays(termDays) },
-          !!cycleDays && { icon: 'repeat', tone: 'plum', label: t`Heat cycle`, value: formatDays(cycleDays) },
-          { icon: 'breeding', tone: 'harvest', label: lays ? t`First eggs` : t`Puberty`, value: formatMonthRange(animal.pubertyMonths) },
-          animal.weaningDays && { icon: 'milk', tone: 'water', label: t`Weaning`, value: formatDayRange(animal.weaningDays) },
+          {
+            wide: true,
+            icon: 'thermometer',
+            tone: 'alarm',
+            label: t`Normal temperature`,
+            value: formatBodyTemperature(animal.temperatureC, units),
+          },
+          !!termDays && {
+            icon: lays ? 'eggs' : 'birth',
+            tone: 'plum',
+            label: lays ? t`Incubation` : t`Gestation`,
+            value: formatDays(termDays),
+          },
+          !!cycleDays && {
+            icon: 'repeat',
+            tone: 'plum',
+            label: t`Heat cycle`,
+            value: formatDays(cycleDays),
+          },
+          {
+            icon: 'breeding',
+            tone: 'harvest',
+            label: lays ? t`First eggs` : t`Puberty`,
+            value: formatMonthRange(animal.pubertyMonths),
+          },
+          animal.weaningDays && {
+            icon: 'milk',
+            tone: 'water',
+            label: t`Weaning`,
+            value: formatDayRange(animal.weaningDays),
+          },
         ]}
       />
     </Card>
@@ -58,7 +84,12 @@ function AnimalPage({ book, animal }: { book: Encyclopedia; animal: AnimalEntry 
         {animal.diseases
           .flatMap((id) => book.diseases.get(id) ?? [])
           .map(({ id, name, signs, vet }) => (
-            <Ailment key={id} name={name} signs={signs} response={{ label: t`When to call the vet`, text: vet, tone: 'alarm' }} />
+            <Ailment
+              key={id}
+              name={name}
+              signs={signs}
+              response={{ label: t`When to call the vet`, text: vet, tone: 'alarm' }}
+            />
           ))}
       </Section>
     </EntryPage>

@@ -10,8 +10,16 @@ test.each([
 });
 
 test('figures follow the user’s units', () => {
-  expect([0.5, 60, 450].map((cm) => formatLength(cm, 'metric'))).toEqual(['0.5 cm', '60 cm', '4.5 m']);
-  expect([0.5, 60, 450].map((cm) => formatLength(cm, 'imperial'))).toEqual(['0.2 in', '24 in', '15 ft']);
+  expect([0.5, 60, 450].map((cm) => formatLength(cm, 'metric'))).toEqual([
+    '0.5 cm',
+    '60 cm',
+    '4.5 m',
+  ]);
+  expect([0.5, 60, 450].map((cm) => formatLength(cm, 'imperial'))).toEqual([
+    '0.2 in',
+    '24 in',
+    '15 ft',
+  ]);
   expect(formatBodyTemperature([38.6, 40], 'metric')).toBe('38.6–40.0\u00a0°C');
   expect(formatBodyTemperature([38.6, 40], 'imperial')).toBe('101.5–104.0\u00a0°F');
   expect(formatMonthRange([1.5, 2])).toBe('1.5–2 months');

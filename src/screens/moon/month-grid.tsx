@@ -1,10 +1,10 @@
 import { i18n } from '@lingui/core';
-import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays, addMonths, dayToUtc, eachDay, weekdayOf, type Day } from '@/core/days';
 import { moonAdvice, phaseLabels } from '@/core/moon';
 import { formatDay, joinFacts } from '@/i18n/format';
+import { regionHabits } from '@/i18n/region';
 import { Touchable } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
@@ -53,10 +53,7 @@ function DayCell({ day, tag, isChosen, inWords, onPress }: DayCellProps) {
       style={styles.cell}
     >
       {isChosen && <View style={[styles.ring, { borderColor: leaf.ink }]} />}
-      <Text
-        variant="detail"
-        style={isToday ? [styles.today, { color: leaf.ink }] : { color: ink }}
-      >
+      <Text variant="detail" style={isToday ? [styles.today, { color: leaf.ink }] : { color: ink }}>
         {i18n.number(Number(day.slice(8)))}
       </Text>
       <MoonIcon cycle={cycle} size={24} />
@@ -79,26 +76,41 @@ export function MonthGrid({ first, chosen, onChoose, tags, tagOn }: MonthGridPro
   const [gridWidth, setGridWidth] = useState(Infinity);
   const [tagWidth, setTagWidth] = useState(0);
   const inWords = tagWidth <= gridWidth / 7;
-  // The device counts weekdays from 1 for Sunday.
-  const start = addDays(first, -((weekdayOf(first) + 8 - (getCalendars()[0].firstWeekday ?? 2)) % 7));
+  const start = addDays(first, -((weekdayOf(first) + 7 - regionHabits().firstWeekday) % 7));
   return (
     <>
-      <View style={styles.grid} onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}>
-        <View aria-hidden style={styles.gauge} onLayout={({ nativeEvent }) => setTagWidth(nativeEvent.layout.width)}>
+      <View
+        style={styles.grid}
+        onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
+      >
+        <View
+          aria-hidden
+          style={styles.gauge}
+          onLayout={({ nativeEvent }) => setTagWidth(nativeEvent.layout.width)}
+        >
           {tags.map(({ label, tone }) => (
             <Badge small key={label} label={label} tone={tone} />
           ))}
         </View>
         {eachDay(start, addDays(start, 6)).map((day) => (
           <View aria-hidden key={`weekday ${day}`} style={styles.cell}>
-            <Text variant="detail">{i18n.date(dayToUtc(day), { weekday: 'narrow', timeZone: 'UTC' })}</Text>
+            <Text variant="detail">
+              {i18n.date(dayToUtc(day), { weekday: 'narrow', timeZone: 'UTC' })}
+            </Text>
           </View>
         ))}
         {eachDay(start, addDays(addMonths(first, 1), -1)).map((day) =>
           day < first ? (
             <View key={day} style={styles.cell} />
           ) : (
-            <DayCell key={day} day={day} tag={tagOn(day)} inWords={inWords} isChosen={day === chosen} onPress={() => onChoose(day)} />
+            <DayCell
+              key={day}
+              day={day}
+              tag={tagOn(day)}
+              inWords={inWords}
+              isChosen={day === chosen}
+              onPress={() => onChoose(day)}
+            />
           ),
         )}
       </View>
@@ -120,7 +132,15 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8 },
   gauge: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
   cell: { width: '14.28%', alignItems: 'center', gap: 3, paddingVertical: 5 },
-  ring: { position: 'absolute', top: 0, bottom: 0, start: -1, end: -1, borderWidth: 2, borderRadius: 12 },
+  ring: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: -1,
+    end: -1,
+    borderWidth: 2,
+    borderRadius: 12,
+  },
   today: { fontWeight: '800', textDecorationLine: 'underline' },
   tagIcon: { borderRadius: 10, paddingHorizontal: 8, paddingVertical: 2 },
   key: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingEnd: 4 },

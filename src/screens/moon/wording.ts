@@ -31,7 +31,16 @@ export const quarterLabels = {
 };
 
 export const zodiacLabels = {
-  Ari: msg`Aries`, Tau: msg`Taurus`, Gem: msg`Gemini`, Cnc: msg({ message: 'Cancer', context: 'constellation' }),
-  Leo: msg`Leo`, Vir: msg`Virgo`, Lib: msg`Libra`, Sco: msg`Scorpius`, Sgr: msg`Sagittarius`,
-  Cap: msg`Capricornus`, Aqr: msg`Aquarius`, Psc: msg`Pisces`,
+  Ari: msg`Aries`,
+  Tau: msg`Taurus`,
+  Gem: msg`Gemini`,
+  Cnc: msg({ message: 'Cancer', context: 'constellation' }),
+  Leo: msg`Leo`,
+  Vir: msg`Virgo`,
+  Lib: msg`Libra`,
+  Sco: msg`Scorpius`,
+  Sgr: msg`Sagittarius`,
+  Cap: msg`Capricornus`,
+  Aqr: msg`Aquarius`,
+  Psc: msg`Pisces`,
 };

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { addMonths, daysBetween, type Day } from '@/core/days';
 import type { PlantEntry } from '@/core/encyclopedia/entries';
 import { harvestDate, isPlantingDay, plantingOf, type Method } from '@/core/garden/planting';
@@ -29,6 +29,8 @@ function LastWateredField() {
   const today = useToday();
   const { plantedOn, waterEveryDays } = useWatch<PlantValues>();
   const isOld = plantedOn && waterEveryDays && daysBetween(plantedOn, today) > waterEveryDays;
+  const { setValue } = useFormContext<PlantValues>();
+  useEffect(() => void (isOld || setValue('lastWateredOn', undefined)), [isOld, setValue]);
   return isOld ? <DateField name="lastWateredOn" label={t`Last watered`} /> : null;
 }
 

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Day } from '@/core/days';
 import type { PlantEntry } from '@/core/encyclopedia/entries';
+import { plantNamed } from '@/core/encyclopedia/search';
 import {
   harvestDate,
   isPlantingDay,
@@ -12,17 +13,21 @@ import {
 } from '@/core/garden/planting';
 import type { PlantValues } from '@/engine/plants/actions';
 import { formatDay } from '@/i18n/format';
+import { Button } from '@/ui/button';
 import { ToggleChips } from '@/ui/chips';
 import { useSettings } from '../shared/engine-context';
 import { Field } from '../shared/fields';
 import { SpeciesField } from '../shared/species-field';
-import { usePlantEntry } from '../shared/use-encyclopedia';
+import { useEncyclopedia, usePlantEntry } from '../shared/use-encyclopedia';
 
 /** A species fills what is empty or came from the species before, and leaves what the user typed. */
 export function SpeciesChoice({ method }: { method: Method | null }) {
   const { getValues, setValue } = useFormContext<PlantValues>();
-  const { speciesId, plantedOn } = useWatch<PlantValues>();
+  const { id, name, speciesId, plantedOn } = useWatch<PlantValues>();
   const entry = usePlantEntry(speciesId);
+  const mayOffer = Boolean(name) && !speciesId && !id;
+  const book = useEncyclopedia(mayOffer).data;
+  const offered = mayOffer && book && plantNamed(book, name ?? '');
 
   const expected = harvestDate(entry, plantedOn, method);
   const followed = useRef(expected);
@@ -35,12 +40,27 @@ export function SpeciesChoice({ method }: { method: Method | null }) {
   function fillFrom(chosen: PlantEntry | null) {
     if (!chosen) return;
     const [before, after] = [entry && speciesDefaults(entry), speciesDefaults(chosen)];
-    for (const name of ['name', 'waterEveryDays', 'soilPhTarget'] as const) {
-      const value = getValues(name);
-      if (!value || value === before?.[name]) setValue(name, after[name]);
+    for (const field of ['name', 'waterEveryDays', 'soilPhTarget'] as const) {
+      const value = getValues(field);
+      if (!value || value === before?.[field]) setValue(field, after[field]);
     }
   }
-  return <SpeciesField onChoose={fillFrom} />;
+  function take(chosen: PlantEntry) {
+    setValue('speciesId', chosen.id);
+    fillFrom(chosen);
+  }
+  return (
+    <>
+      <SpeciesField onChoose={fillFrom} />
+      {offered && (
+        <Button
+          icon="book"
+          label={t`Fill in from the encyclopedia`}
+          onPress={() => take(offered)}
+        />
+      )}
+    </>
+  );
 }
 
 /** For crops that are sown little and often. */

@@ -9,8 +9,9 @@ import {
 } from '@/core/records/production';
 import { displayUnits, unitLabels, type Unit } from '@/core/units';
 import type { ProductionValues } from '@/engine/production';
+import type { Db } from '@/store/connection';
 import { listGroups } from '@/store/livestock/groups';
-import { lastUnits } from '@/store/production';
+import { lastEntries, usualLayer } from '@/store/production';
 import { Chips } from '@/ui/chips';
 import { useSettings, useToday } from '../shared/engine-context';
 import {
@@ -48,9 +49,24 @@ function GroupSource() {
   );
 }
 
-function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
+async function readDefaults(db: Db) {
+  const last = await lastEntries(db);
+  return { last, layerId: await usualLayer(db, last.find((it) => it.type === 'eggs')?.animalId) };
+}
+
+type Defaults = (type: ProductionType) => { unit: Unit; animalId: string | undefined };
+
+function EntryFields({ defaultsFor }: { defaultsFor: Defaults }) {
   const { setValue } = useFormContext<ProductionValues>();
-  const { id, type, animalId, plantId } = useWatch<ProductionValues>();
+  const { id, type, unit, animalId, plantId, sourceName } = useWatch<ProductionValues>();
+  const source = { label: t`Source`, keptName: sourceName };
+
+  /** A stored quantity keeps its unit wherever it can, and a chosen source stays. */
+  function followType(from: ProductionType, to: ProductionType) {
+    if (!(id && unit && unitsByType[to].includes(unit))) setValue('unit', defaultsFor(to).unit);
+    if (!id && (animalId ?? undefined) === defaultsFor(from).animalId)
+      setValue('animalId', defaultsFor(to).animalId ?? null);
+  }
   return (
     <>
       <Field<ProductionType> name="type" label={t`Type`}>
@@ -59,7 +75,7 @@ function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
             {...input}
             options={optionsOf(productionLabels)}
             onChange={(chosen) => {
-              if (chosen !== type) setValue('unit', unitFor(chosen));
+              if (type && chosen !== type) followType(type, chosen);
               input.onChange(chosen);
             }}
           />
@@ -75,13 +91,13 @@ function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
       )}
       <DateField name="date" label={t`Date`} />
       {type === 'crop' ? (
-        <RecordField key="plant" name="plantId" label={t`Source`} filter={{ kind: 'plant' }} />
+        <RecordField key="plant" name="plantId" {...source} filter={{ kind: 'plant' }} />
       ) : (
         <RecordField
           key="animal"
           name="animalId"
-          label={t`Source`}
-          filter={{ kind: 'animal', gone: false }}
+          {...source}
+          filter={{ kind: 'animal', gone: false, isPoultry: type === 'eggs' }}
         />
       )}
       {type !== 'crop' && !animalId && <GroupSource />}
@@ -97,30 +113,33 @@ function EntryFields({ unitFor }: { unitFor: (type: ProductionType) => Unit }) {
 }
 
 export function ProductionFormScreen() {
-  const params = useLocalSearchParams<{ type?: string; plantId?: string }>();
-  const type = productionTypes.find((it) => it === params.type) ?? 'milk';
+  const params = useLocalSearchParams<{ type?: string; plantId?: string; task?: string }>();
   const { volume, mass } = displayUnits[useSettings().units];
   const usual = { milk: volume, eggs: 'count', wool: mass, crop: mass } as const;
   const prefill = {
-    type,
     date: useToday(),
     plantId: params.plantId,
     finished: params.plantId ? false : undefined,
+    closesTask: Boolean(params.task),
   };
   return (
-    <Loaded live={useLive(lastUnits)}>
-      {(last) => {
-        const unitFor = (it: ProductionType) => last[it] ?? usual[it];
+    <Loaded live={useLive(readDefaults)}>
+      {({ last, layerId }) => {
+        const type = productionTypes.find((it) => it === params.type) ?? last[0]?.type ?? 'milk';
+        const defaultsFor: Defaults = (chosen) => ({
+          unit: last.find((it) => it.type === chosen)?.unit ?? usual[chosen],
+          animalId: chosen === 'eggs' ? layerId : undefined,
+        });
         return (
           <WithDraft kind="production">
             {(stored) => (
               <RecordForm
                 kind="production"
                 title={t`Production entry`}
-                initial={{ ...prefill, unit: unitFor(type), ...stored }}
+                initial={{ ...prefill, type, ...defaultsFor(type), ...stored }}
                 save={saveAskingIfWithheld}
               >
-                <EntryFields unitFor={unitFor} />
+                <EntryFields defaultsFor={defaultsFor} />
               </RecordForm>
             )}
           </WithDraft>

@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { productionLabels } from '@/core/records/production';
+import { milkingLabels, productionLabels } from '@/core/records/production';
 import { formatDay, formatQuantity, joinFacts } from '@/i18n/format';
 import { listProduction } from '@/store/production';
 import { IconButton } from '@/ui/button';
@@ -30,7 +30,12 @@ const Entries = ({ header, entries }: { header: ReactNode; entries: Paged<Entry>
     row={(it) => (
       <Row
         title={i18n._(productionLabels[it.type])}
-        detail={joinFacts(it.withheld && t`Withheld`, it.source, it.note)}
+        detail={joinFacts(
+          it.withheld && t`Withheld`,
+          it.source,
+          it.milking && i18n._(milkingLabels[it.milking]),
+          it.note,
+        )}
         detailTone={it.withheld ? 'alarm' : undefined}
         leading={<Tile {...productionLooks[it.type]} />}
         onPress={() => router.push(`/production/${it.id}`)}

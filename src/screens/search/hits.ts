@@ -32,6 +32,12 @@ export const animalHit = (it: Awaited<ReturnType<typeof listAnimals>>[number]): 
   look: { icon: animalPicture(it.species), tone: 'harvest', photo: it.photo },
 });
 
+export const bedHit = ({ id, name }: { id: string; name: string }): Hit => ({
+  title: name,
+  path: `/beds/${id}`,
+  look: { icon: 'place', tone: 'leaf' },
+});
+
 const folders: Record<FoundNote['kind'], string> = {
   plant: 'plants',
   animal: 'animals',

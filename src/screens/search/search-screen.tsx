@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { searchEncyclopedia } from '@/core/encyclopedia/search';
+import { listBeds } from '@/store/beds';
 import type { Db } from '@/store/connection';
 import { listAnimals, listNamed, type NamedRow } from '@/store/named';
 import { searchNotes, type FoundNote } from '@/store/notes';
@@ -14,7 +15,7 @@ import { SectionHeader } from '@/ui/section-header';
 import { PhotoTile } from '../shared/photo';
 import { useEncyclopedia } from '../shared/use-encyclopedia';
 import { usePaged } from '../shared/use-live';
-import { animalHit, entryHit, noteHit, plantHit } from './hits';
+import { animalHit, bedHit, entryHit, noteHit, plantHit } from './hits';
 
 /** How many of each sort show before "Show all". */
 const FIRST = 4;
@@ -23,6 +24,8 @@ const findPlants = async (db: Db, query: string, after?: NamedRow) =>
   query ? listNamed(db, { kind: 'plant', query }, after) : [];
 const findAnimals = async (db: Db, query: string, after?: NamedRow) =>
   query ? listAnimals(db, { query }, after) : [];
+const findBeds = async (db: Db, query: string, after?: Parameters<typeof listBeds>[2]) =>
+  query ? listBeds(db, { query }, after) : [];
 const findNotes = async (db: Db, query: string, after?: FoundNote) =>
   query ? searchNotes(db, query, after) : [];
 
@@ -32,12 +35,14 @@ export function SearchScreen() {
   const query = typed?.trim() ?? '';
   const plants = usePaged(findPlants, query);
   const animals = usePaged(findAnimals, query);
+  const beds = usePaged(findBeds, query);
   const notes = usePaged(findNotes, query);
   const book = useEncyclopedia();
   const entries = book.data && query ? searchEncyclopedia(book.data, query) : [];
   const sorts = [
     { ...plants, title: t`Plants`, hits: plants.data?.map(plantHit) },
     { ...animals, title: t`Animals`, hits: animals.data?.map(animalHit) },
+    { ...beds, title: t`Locations`, hits: beds.data?.map(bedHit) },
     { ...notes, title: t`Notes`, hits: notes.data?.map((it) => noteHit(it, query)) },
     { ...book, title: t`Encyclopedia`, hits: entries.map(entryHit), loadMore: undefined },
   ].filter(({ title }) => only === null || title === only);

@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import type { UnitSystem } from '@/core/settings';
+import { parseNumber } from '@/core/numbers';
+import type { Settings, UnitSystem } from '@/core/settings';
 import { saveSettings } from '@/engine/records';
 import { formatNumber, joinFacts } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
-import { NumberInput } from '@/ui/input';
+import { Input } from '@/ui/input';
 import { Card, Columns, ErrorText, Heading, Inline, Labelled, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings } from './engine-context';
@@ -29,30 +30,44 @@ export const UnitsChoice = (props: {
   </Stack>
 );
 
-const isWithin = (value: number | null, limit: number): value is number =>
-  value !== null && Math.abs(value) <= limit;
+/** A coordinate has no thousands, so either mark is the decimal one. */
+function readDegrees(text: string, limit: number): number | null {
+  const degrees = parseNumber(text.replace(',', '.'), '.');
+  return degrees !== null && Math.abs(degrees) <= limit ? degrees : null;
+}
+
+interface Typed {
+  lat: string;
+  lon: string;
+  /** The location from before the typing. */
+  before: Settings['location'];
+}
 
 export function LocationChoice() {
   const engine = useEngine();
   const run = useAction();
   const { location } = useSettings();
-  const [lat, setLat] = useState<number | null>(null);
-  const [lon, setLon] = useState<number | null>(null);
+  const [typed, setTyped] = useState<Typed | null>(null);
   const [error, setError] = useState('');
 
   async function locate() {
     const found = await engine.device.locate();
     setError(found ? '' : t`Your location is not available. You can type it instead.`);
-    if (found) await saveSettings(engine, { location: found });
+    if (found) await replace(found);
   }
-  /** Kept as soon as both are valid, so that going on never drops them. */
-  function keepTyped(lat: number | null, lon: number | null) {
-    setLat(lat);
-    setLon(lon);
-    if (!isWithin(lat, 90)) return setError(t`Enter a latitude from -90 to 90.`);
-    if (!isWithin(lon, 180)) return setError(t`Enter a longitude from -180 to 180.`);
-    setError('');
-    saveSettings(engine, { location: { lat, lon } }).catch(() => setError(saveFailed()));
+  /** Kept as soon as both are valid, so that going on never drops them. Half of a number is not. */
+  function type(change: Partial<Typed>) {
+    const now = { lat: '', lon: '', before: location, ...typed, ...change };
+    setTyped(now);
+    const [lat, lon] = [readDegrees(now.lat, 90), readDegrees(now.lon, 180)];
+    if (lat === null) setError(t`Enter a latitude from -90 to 90.`);
+    else setError(lon === null ? t`Enter a longitude from -180 to 180.` : '');
+    const kept = lat !== null && lon !== null ? { lat, lon } : now.before;
+    saveSettings(engine, { location: kept }).catch(() => setError(saveFailed()));
+  }
+  async function replace(found: Settings['location']) {
+    await saveSettings(engine, { location: found });
+    setTyped(null);
   }
 
   return (
@@ -69,26 +84,24 @@ export function LocationChoice() {
               quiet
               tone="alarm"
               label={t`Remove location`}
-              onPress={() => run(() => saveSettings(engine, { location: null }))}
+              onPress={() => run(() => replace(null))}
             />
           </Inline>
         )}
         <Button icon="place" label={t`Use my location`} onPress={() => run(locate)} />
         <Columns>
           <Labelled label={t`Latitude`}>
-            <NumberInput
-              inputMode="text"
+            <Input
               label={t`Latitude`}
-              value={lat}
-              onChange={(it) => keepTyped(it, lon)}
+              value={typed?.lat}
+              onChange={(text) => type({ lat: text ?? '' })}
             />
           </Labelled>
           <Labelled label={t`Longitude`}>
-            <NumberInput
-              inputMode="text"
+            <Input
               label={t`Longitude`}
-              value={lon}
-              onChange={(it) => keepTyped(lat, it)}
+              value={typed?.lon}
+              onChange={(text) => type({ lon: text ?? '' })}
             />
           </Labelled>
         </Columns>

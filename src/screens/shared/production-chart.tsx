@@ -1,9 +1,10 @@
 import { i18n } from '@lingui/core';
-import { msg, t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { addDays, type Day } from '@/core/days';
 import {
   barStarts,
+  changeOn,
   chartsOf,
   periodOf,
   yearBefore,
@@ -14,6 +15,7 @@ import { productionLabels, type ProductionType } from '@/core/records/production
 import type { UnitSystem } from '@/core/settings';
 import { formatDay, formatQuantity, formatSigned, joinFacts } from '@/i18n/format';
 import { isRtl } from '@/i18n/language';
+import { withheldText } from '@/i18n/medicine';
 import type { Db } from '@/store/connection';
 import { sumBars, sumYield, type Source } from '@/store/totals/queries';
 import { BarChart } from '@/ui/bar-chart';
@@ -28,7 +30,14 @@ import { optionsOf } from './fields';
 import { productionLooks } from './production-look';
 import { useLive } from './use-live';
 
-const rangeLabels = { week: msg`7 days`, month: msg`30 days`, year: msg`12 months` };
+const days = (days: number) => plural(days, { one: '# day', other: '# days' });
+const months = (months: number) => plural(months, { one: '# month', other: '# months' });
+
+const rangeOptions = (): { value: Range; label: string }[] => [
+  { value: 'week', label: days(7) },
+  { value: 'month', label: days(30) },
+  { value: 'year', label: months(12) },
+];
 
 interface Choice {
   type: ProductionType;
@@ -47,8 +56,8 @@ async function readCharts(db: Db, { type, range, source }: Choice, today: Day, u
   return { type, range, today, charts, lastYear, previous };
 }
 
-function changeText(total: number, before: number, against: Range) {
-  const change = formatSigned(total / before - 1, { style: 'percent' });
+function changeText(share: number, against: Range) {
+  const change = formatSigned(share, { style: 'percent' });
   if (against === 'year') return t`${change} on the year before`;
   return against === 'week' ? t`${change} on the week before` : t`${change} on the 30 days before`;
 }
@@ -63,9 +72,9 @@ function Totals({ read: { type, range, today, lastYear, previous }, chart, byYea
   const { measure, unit, total, values } = chart;
   const against = byYear || range === 'year' ? 'year' : range;
   const before = (against === 'year' ? lastYear : previous).find((it) => it.measure === measure);
+  const change = before ? changeOn(chart, before, range) : null;
   const dayStyle = range === 'year' ? 'date' : 'short';
   const [from, to] = [formatDay(periodOf(range, today)[0], dayStyle), formatDay(today, dayStyle)];
-  const withheld = formatQuantity(chart.withheld, unit);
   // Arabic has no short names for weekdays.
   const labelStyle = (
     { week: isRtl() ? 'initial' : 'weekday', month: 'short', year: 'month' } as const
@@ -78,7 +87,9 @@ function Totals({ read: { type, range, today, lastYear, previous }, chart, byYea
       value,
       earlier,
       label: formatDay(start, labelStyle),
-      valueText: i18n.number(value, { maximumFractionDigits: value < 100 ? 1 : 0 }),
+      valueText: i18n.number(value, {
+        maximumFractionDigits: value < 10 ? 2 : value < 100 ? 1 : 0,
+      }),
       description: joinFacts(
         formatDay(start, range === 'year' ? 'monthYear' : 'short'),
         formatQuantity(value, unit),
@@ -93,12 +104,12 @@ function Totals({ read: { type, range, today, lastYear, previous }, chart, byYea
         <Text variant="title" testID="chart-total">
           {formatQuantity(total, unit)}
         </Text>
-        {before?.total ? (
-          <Text variant="detail" tone={total < before.total ? 'harvest' : 'leaf'}>
-            {changeText(total, before.total, against)}
+        {change !== null && (
+          <Text variant="detail" tone={change < 0 ? 'harvest' : 'leaf'}>
+            {changeText(change, against)}
           </Text>
-        ) : null}
-        {chart.withheld > 0 && <Badge tone="alarm" label={t`${withheld} withheld`} />}
+        )}
+        {chart.withheld > 0 && <Badge tone="alarm" label={withheldText(chart.withheld, unit)} />}
       </Inline>
       <BarChart bars={bars} tone={productionLooks[type].tone} />
     </Stack>
@@ -123,7 +134,7 @@ export function ProductionChart({
         label={t`Range`}
         value={choice.range}
         onChange={onRange}
-        options={optionsOf(rangeLabels)}
+        options={rangeOptions()}
       />
       {read?.lastYear.length && read.charts.length ? (
         <Button

@@ -27,15 +27,23 @@ function Choices({
           <Row title={t`None`} onPress={() => onChoose(null)} />
         </>
       }
-      row={(it) => <Row title={it.label} onPress={() => onChoose(it.id)} />}
+      row={(it) => (
+        <Row title={it.label} detail={it.aside ?? undefined} onPress={() => onChoose(it.id)} />
+      )}
     />
   );
 }
 
-function Picker({ filter, label, value, onChange }: InputProps<string> & { filter: NamedFilter }) {
+interface PickerProps {
+  filter: NamedFilter;
+  /** Shown while no record is chosen: the name that a deleted one left behind. */
+  keptName?: string | null;
+}
+
+function Picker({ filter, keptName, label, value, onChange }: InputProps<string> & PickerProps) {
   const chosen = useLive(labelOf, filter.kind, value ?? '').data;
   return (
-    <PickerInput label={label} chosen={chosen}>
+    <PickerInput label={label} chosen={chosen ?? keptName}>
       {(close) => (
         <Choices
           filter={filter}
@@ -49,6 +57,6 @@ function Picker({ filter, label, value, onChange }: InputProps<string> & { filte
   );
 }
 
-export const RecordField = ({ filter, ...named }: Named & { filter: NamedFilter }) => (
-  <Field<string> {...named}>{(input) => <Picker {...input} filter={filter} />}</Field>
+export const RecordField = ({ name, label, ...picker }: Named & PickerProps) => (
+  <Field<string> {...{ name, label }}>{(input) => <Picker {...input} {...picker} />}</Field>
 );

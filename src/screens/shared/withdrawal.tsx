@@ -1,10 +1,12 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import { produceLabels, type Produce, type Withdrawal } from '@/core/medicine/withdrawal';
 import { joinFacts } from '@/i18n/format';
 import { withholdText } from '@/i18n/medicine';
-import { withdrawalOf } from '@/store/medicine/withdrawals';
+import { medicineWithBlank, withdrawalOf } from '@/store/medicine/withdrawals';
 import { Banner } from '@/ui/banner';
+import { Touchable } from '@/ui/button';
 import { LoadFailure } from '@/ui/list';
 import { Badge } from '@/ui/row';
 import { useToday } from './engine-context';
@@ -27,6 +29,21 @@ export function WithdrawalBadge({
   return relevant.length > 0 ? <Badge tone="harvest" label={t`Withdrawal not entered`} /> : null;
 }
 
+/** Names the medicine, and opens it so that its periods can be filled in. */
+function BlankBanner({ animalId, blank }: { animalId: string; blank: string[] }) {
+  const medicine = useLive(medicineWithBlank, animalId, useToday()).data;
+  return (
+    <Touchable onPress={() => medicine && router.push(`/health/${medicine.id}`)}>
+      <Banner
+        icon="medicine"
+        tone="harvest"
+        title={t`Withdrawal not entered`}
+        detail={joinFacts(medicine?.name, ...blank)}
+      />
+    </Touchable>
+  );
+}
+
 export function WithdrawalBanner({ animal }: { animal: { id: string } }) {
   const today = useToday();
   const { data = [], error, retry } = useLive(withdrawalOf, animal.id, today);
@@ -38,14 +55,7 @@ export function WithdrawalBanner({ animal }: { animal: { id: string } }) {
       {first ? (
         <Banner icon="withhold" tone="alarm" title={first} detail={others.join('\n')} />
       ) : null}
-      {blank.length > 0 && (
-        <Banner
-          icon="medicine"
-          tone="harvest"
-          title={t`Withdrawal not entered`}
-          detail={joinFacts(...blank)}
-        />
-      )}
+      {blank.length > 0 && <BlankBanner animalId={animal.id} blank={blank} />}
     </>
   );
 }

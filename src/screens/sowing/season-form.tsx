@@ -5,7 +5,7 @@ import { seasonIn } from '@/core/garden/season';
 import { Refusal } from '@/core/refusal';
 import { saveSeason, type SeasonValues } from '@/engine/plants/season';
 import { Button } from '@/ui/button';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings, useToday } from '../shared/engine-context';
 import { DateField, YesNoField } from '../shared/fields';
@@ -59,5 +59,3 @@ export function SeasonForm({ onSaved }: { onSaved?: () => void }) {
     </Screen>
   );
 }
-
-export const SeasonScreen = () => <SeasonForm onSaved={goBack} />;

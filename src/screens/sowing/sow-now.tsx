@@ -9,13 +9,15 @@ import { starts, startsThisWeek, type Start, type Window } from '@/core/garden/s
 import { addPlant } from '@/engine/plants/actions';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { firstIndoorBed } from '@/store/beds';
+import { speciesGrowing } from '@/store/plants';
 import { IconButton } from '@/ui/button';
 import { Tile } from '@/ui/icon';
 import { List } from '@/ui/list';
-import { Row } from '@/ui/row';
+import { Badge, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings, useToday } from '../shared/engine-context';
 import { plantLook } from '../shared/plant-look';
+import { onceOnly } from '../shared/second-tap';
 import { useAction } from '../shared/use-action';
 import { useAlmanac } from '../shared/use-almanac';
 import { useLive } from '../shared/use-live';
@@ -23,24 +25,16 @@ import { stages } from './stages';
 import type { ViewProps } from './view-props';
 
 const MOON_DAYS_SHOWN = 2;
-const DOUBLE_TAP_MS = 1000;
-let lastAdded = { key: '', at: -Infinity };
-
-/** Adding is quicker than a finger, so a double tap would otherwise plant two. */
-function isSecondTap(key: string): boolean {
-  const before = lastAdded;
-  lastAdded = { key, at: performance.now() };
-  return before.key === key && lastAdded.at - before.at < DOUBLE_TAP_MS;
-}
 
 interface CropRowProps {
   crop: PlantEntry;
   window: Window<Start>;
   /** Where seedlings go, so that no frost alert names them. */
   indoors: string;
+  isGrowing: boolean;
 }
 
-function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
+function CropRow({ crop, window: { stage, from, to }, indoors, isGrowing }: CropRowProps) {
   const engine = useEngine();
   const today = useToday();
   const { season } = useSettings();
@@ -61,9 +55,9 @@ function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
       addPlant(engine, { ...plantingOf(crop, day, { start: stage, season }), ...place });
     return {
       label: day === today ? t`Plant today: ${name}` : t`Plan for ${date}: ${name}`,
-      onPress: () =>
-        isSecondTap(crop.id + day) ||
+      onPress: onceOnly(() =>
         run(add, day === today ? t`Planted: ${name}` : t`Planned for ${date}: ${name}`),
+      ),
     };
   }
   const date = formatDay(from > today ? from : to, 'short');
@@ -81,6 +75,7 @@ function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
     <Row
       title={name}
       detail={[span, dates && t`Moon days: ${dates}`].filter(Boolean).join('\n')}
+      below={isGrowing && <Badge tone="leaf" label={t`In your garden`} />}
       leading={<Tile {...plantLook(crop)} />}
       onPress={() => router.push({ pathname: '/plants/new', params })}
     >
@@ -93,6 +88,7 @@ function CropRow({ crop, window: { stage, from, to }, indoors }: CropRowProps) {
 export function SowNow({ season, crops, isSearch, header }: ViewProps) {
   const today = useToday();
   const indoors = useLive(firstIndoorBed).data?.name ?? t`Indoors`;
+  const growing = useLive(speciesGrowing).data ?? [];
   const data = useMemo(
     () =>
       crops.data
@@ -110,7 +106,9 @@ export function SowNow({ season, crops, isSearch, header }: ViewProps) {
     <List
       source={{ ...crops, data }}
       section={(it) => i18n._(stages[it.window.stage].label)}
-      row={({ crop, window }) => <CropRow {...{ crop, window, indoors }} />}
+      row={({ crop, window }) => (
+        <CropRow {...{ crop, window, indoors }} isGrowing={growing.includes(crop.id)} />
+      )}
       empty={
         isSearch
           ? t`Nothing by that name is sown this week. The whole year shows when it is.`

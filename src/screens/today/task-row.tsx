@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { Day } from '@/core/days';
 import { formOf, pageOf } from '@/core/tasks/links';
-import { taskTraits, type Task, type TaskKind } from '@/core/tasks/task';
+import { canTick, taskTraits, type Task, type TaskKind } from '@/core/tasks/task';
 import { taskTitle } from '@/core/tasks/title';
 import { closesWithOneTick, completeTask, snoozeTask } from '@/engine/tasks/actions';
 import { formatDue, formatTime, joinFacts } from '@/i18n/format';
@@ -13,6 +13,7 @@ import type { IconName } from '@/ui/icon-paths';
 import { Row } from '@/ui/row';
 import type { Tone } from '@/ui/theme';
 import { useEngine } from '../shared/engine-context';
+import { onceOnly } from '../shared/second-tap';
 import { useAction } from '../shared/use-action';
 
 const looks: Record<TaskKind, [IconName, Tone]> = {
@@ -33,16 +34,6 @@ const looks: Record<TaskKind, [IconName, Tone]> = {
   hatch: ['eggs', 'harvest'],
   custom: ['task', 'neutral'],
 };
-
-const DOUBLE_TAP_MS = 400;
-let lastTickAt = -Infinity;
-
-/** A ticked row leaves at once, so the second half of a double tap would tick the next one. */
-function isSecondTap(): boolean {
-  const before = lastTickAt;
-  lastTickAt = performance.now();
-  return lastTickAt - before < DOUBLE_TAP_MS;
-}
 
 export function TaskRow({ task, today, hint }: { task: Task; today: Day; hint?: string | false }) {
   const engine = useEngine();
@@ -72,15 +63,12 @@ export function TaskRow({ task, today, hint }: { task: Task; today: Day; hint?: 
         <IconButton
           icon="snooze"
           label={t`Snooze: ${title}`}
-          onPress={() => run(() => snoozeTask(engine, task), t`Snoozed for a day`)}
+          onPress={onceOnly(() => run(() => snoozeTask(engine, task), t`Snoozed for a day`))}
         />
       )}
-      <IconButton
-        ringed
-        icon="check"
-        label={t`Done: ${title}`}
-        onPress={() => isSecondTap() || tick()}
-      />
+      {canTick(task, today) && (
+        <IconButton ringed icon="check" label={t`Done: ${title}`} onPress={onceOnly(tick)} />
+      )}
     </Row>
   );
 }

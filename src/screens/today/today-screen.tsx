@@ -8,15 +8,14 @@ import { formatDay } from '@/i18n/format';
 import { listFeedingTasks } from '@/store/tasks/feeding-queries';
 import { listTasks } from '@/store/tasks/queries';
 import { Button, IconButton } from '@/ui/button';
-import { Inline } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { useToday } from '../shared/engine-context';
-import { useLogMilk } from '../shared/use-log-milk';
 import { useLive, usePaged } from '../shared/use-live';
 import { BackupMention } from './backup-mention';
 import { MoonCard } from './moon-card';
 import { NoTasks } from './no-tasks';
+import { QuickLog } from './quick-log';
 import { ReminderBanner } from './reminder-banner';
 import { TaskRow } from './task-row';
 import { RainOffer, rainHint } from './weather/rain-offer';
@@ -27,7 +26,6 @@ import { WithheldToday } from './withheld-today';
 const UPCOMING_DAYS = 14;
 
 export function TodayScreen() {
-  const logMilk = useLogMilk();
   const today = useToday();
   const weather = useWeather();
   const [daysAhead, setDaysAhead] = useState(UPCOMING_DAYS);
@@ -79,20 +77,7 @@ export function TodayScreen() {
             <MoonCard today={today} />
             {weather && <WeatherStrip weather={weather} />}
             <WithheldToday today={today} />
-            <Inline>
-              <Button
-                icon="eggs"
-                tone="harvest"
-                label={t`Eggs`}
-                onPress={() => router.push('/production/new?type=eggs')}
-              />
-              <Button icon="milk" tone="water" label={t`Milk`} onPress={logMilk} />
-              <Button
-                icon="harvest"
-                label={t`Harvest`}
-                onPress={() => router.push('/production/new?type=crop')}
-              />
-            </Inline>
+            <QuickLog />
             {weather && <RainOffer weather={weather} />}
             <BackupMention today={today} />
             {tasks?.every((task) => task.showOn > today) && <NoTasks />}

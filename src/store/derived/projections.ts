@@ -1,4 +1,5 @@
 import { herdCounts } from '../livestock/counts';
+import { lastMilked } from '../livestock/milkers';
 import { withdrawalTable } from '../medicine/withdrawal-table';
 import { feedingTimes } from '../tasks/feeding-times';
 import { taskCounts } from '../tasks/task-counts';
@@ -14,4 +15,5 @@ export const projections: Projection[] = [
   taskCounts,
   feedingTimes,
   herdCounts,
+  lastMilked,
 ];

@@ -69,7 +69,7 @@ export async function matchParents(
     found (asked, rank, id) as (
       select asked, 0, id from asking cross join importRef on key = folded
       union all select asked, 1, id from asking cross join animal on id = text
-      union all select asked, 2, id from asking cross join animal on tagKey = folded
+      union all select asked, 2, id from asking cross join animal on tagKey = replace(folded, ' ', '')
       union all select asked, 3, id from asking cross join animal on sortKey = sorted
         where instr(searchKey, char(10) || folded || char(10)) = 1)
     select asked, rank, ${animalColumns}, place

@@ -1,4 +1,5 @@
 import { CompiledQuery } from 'kysely';
+import type { Production } from '@/core/records/production';
 import { fieldsOf, type KindName } from '@/core/records/registry';
 import { runAll, type Db } from '../connection';
 import { listSpans, spanOf, type PageSpan } from './history';
@@ -125,5 +126,18 @@ export class Twins {
     const used = JSON.stringify([...taken]);
     await run(this.db, 'delete from importTwin where id in (select value from json_each(?))', used);
     return ids;
+  }
+
+  /** After `match`: the places of the entries whose milking the farm held before the import. */
+  async rivalMilkings(entries: Production[]): Promise<Set<number>> {
+    if (this.isEmpty) return new Set();
+    const found = await run<{ place: number }>(
+      this.db,
+      `select asked.key as place from json_each(?) asked where exists (
+         select 1 from production cross join importTwin using (id)
+         where (animalId, date, milking) = (asked.value ->> 0, asked.value ->> 1, asked.value ->> 2))`,
+      JSON.stringify(entries.map((it) => [it.milking && it.animalId, it.date, it.milking])),
+    );
+    return new Set(found.map((it) => it.place));
   }
 }

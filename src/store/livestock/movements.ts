@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Day } from '@/core/days';
+import { shownAs } from '../animal-label';
 import type { Db } from '../connection';
 import { beyond, PAGE_SIZE } from '../page';
 
@@ -9,7 +10,7 @@ export function listMovements(db: Db, animalId: string | null, after?: { date: D
     .selectFrom('movement')
     .leftJoin('animal', 'animal.id', 'movement.animalId')
     .select(['movement.id', 'direction', 'date', 'holding', 'movement.notes'])
-    .select(sql<string | null>`coalesce(name, tag, animalName, animalTag)`.as('label'))
+    .select(sql<string | null>`coalesce(${shownAs}, animalName, animalTag)`.as('label'))
     .$if(animalId !== null, (it) => it.where('animalId', '=', animalId))
     .orderBy('date', 'desc')
     .orderBy('movement.id', 'desc')

@@ -1,11 +1,19 @@
 import { sql, type RawBuilder } from 'kysely';
 import * as v from 'valibot';
-import { HISTORY_DAYS, IN_MILK_DAYS, type Slot, type Yield } from '@/core/animals/milking';
+import {
+  FIRST_MILK_DAYS,
+  HISTORY_DAYS,
+  IN_MILK_DAYS,
+  type Slot,
+  type Yield,
+} from '@/core/animals/milking';
 import { dairySpecies, poultry } from '@/core/animals/species';
 import { addDays, type Day } from '@/core/days';
 import { unitFacts, units, type Unit } from '@/core/units';
+import { shownAs } from '../animal-label';
 import type { Db } from '../connection';
 import { localState } from '../local-state';
+import { withheldOn } from '../medicine/withdrawals';
 import { listOf } from '../records';
 
 /** An animal of a round, in the order of names. Its history is read only once it is on screen. */
@@ -31,19 +39,23 @@ const factorTo = (target: Unit) =>
       .join(' ')} end`,
   );
 
-async function stops(db: Db, kept: RawBuilder<unknown>, condition: RawBuilder<unknown>) {
-  const { rows } = await sql<Stop>`
-    select id, coalesce(name, tag) as label, ${kept} as kept
-    from animal where ${condition} order by sortKey, id`.execute(db);
-  return rows;
+/** Thousands come as one text, which crosses from the database far quicker than as many rows. */
+async function stops(db: Db, condition: RawBuilder<unknown>, kept: RawBuilder<unknown>) {
+  const { rows } = await sql<{ animals: string; kept: string }>`select
+    (select json_group_array(json_array(id, ${shownAs}) order by sortKey, id)
+     from animal where ${condition}) as animals,
+    (select json_group_object(animalId, amount) from (${kept})) as kept`.execute(db);
+  const amounts = new Map(Object.entries<number | null>(JSON.parse(rows[0]?.kept ?? '{}')));
+  const animals: [id: string, label: string][] = JSON.parse(rows[0]?.animals ?? '[]');
+  return animals.map(([id, label]): Stop => ({ id, label, kept: amounts.get(id) ?? null }));
 }
 
 export const weighingStops = (db: Db, ids: string[], date: Day, unit: Unit) =>
   stops(
     db,
-    sql`(select weight * ${factorTo(unit)} from weighing
-         where animalId = animal.id and date = ${date} order by id desc limit 1)`,
     sql`id in ${listOf(ids)}`,
+    sql`select animalId, weight * ${factorTo(unit)} as amount, max(id) from weighing
+        where animalId in ${listOf(ids)} and date = ${date} group by animalId`,
   );
 
 export interface MilkerFilter {
@@ -55,24 +67,29 @@ export interface MilkerFilter {
 /** Until the first day with milk has passed, nothing tells who is in milk, so all are listed. */
 export async function milkingStops(db: Db, filter: MilkerFilter, slot: Slot, unit: Unit) {
   const from = addDays(slot.date, -IN_MILK_DAYS);
-  const milked = (to: Day) => sql`exists (select 1 from production
-    where animalId = animal.id and date between ${from} and ${to} and type = 'milk')`;
-  const among = sql`(status in ('sold', 'deceased')) = 0 and sex <> 'male'
+  const among = sql`(status in ('sold', 'deceased')) = 0 and +sex <> 'male'
     and +species not in ${listOf(poultry)}
     and ${filter.groupId ? sql`groupId = ${filter.groupId}` : true}`;
+  const inMilk = sql`select animalId from lastMilked where date >= ${from}`;
   const known = await sql`
-    select 1 from animal where ${among} and ${milked(addDays(slot.date, -1))} limit 1`.execute(db);
-  const hasNewYoung = sql`exists (select 1 from animal young
-    where young.motherId = animal.id and young.birthDate >= ${from} and length(young.birthDate) > 4)`;
+    select 1 from (${inMilk}) milker cross join animal on id = milker.animalId
+    where ${among} and exists (select 1 from production where animalId = animal.id
+      and date >= ${from} and date < ${slot.date} and type = 'milk') limit 1`.execute(db);
   const isAllListed = filter.everyFemale || known.rows.length === 0;
-  const mayMilk = sql`species in ${listOf(dairySpecies)} and ${isAllListed || hasNewYoung}`;
+  const isGrown = sql`coalesce(birthDate, '') <= ${addDays(slot.date, -FIRST_MILK_DAYS)}`;
+  const dams = sql`select motherId from animal
+    where birthDate >= ${from} and motherId is not null and length(birthDate) > 4`;
+  const mayMilk = sql`species in ${listOf(dairySpecies)} and ${isAllListed ? isGrown : sql`+id in (${dams})`}`;
+  const withheld = await withheldOn(db, { produce: 'milk', day: slot.date });
   return {
     isAllListed,
+    withheldIds: withheld.map((it) => it.id),
     stops: await stops(
       db,
-      sql`(select sum(quantity * ${factorTo(unit)}) from production where animalId = animal.id
-           and date = ${slot.date} and type = 'milk' and milking = ${slot.milking})`,
-      sql`${among} and (${milked(slot.date)} or ${mayMilk})`,
+      sql`${among} and (+id in (${inMilk}) or ${mayMilk})`,
+      sql`select animalId, sum(quantity * ${factorTo(unit)}) as amount from production
+          where date = ${slot.date} and type = 'milk' and milking = ${slot.milking}
+            and +animalId is not null group by +animalId`,
     ),
   };
 }
@@ -101,11 +118,12 @@ export async function readWeekYield(db: Db, animalId: string, day: Day) {
     .limit(1)
     .executeTakeFirst();
   if (!latest) return null;
-  const { quantity } = await own
-    .select(sql<number>`total(quantity * ${factorTo(latest.unit)})`.as('quantity'))
+  const sumOf = (withheld: boolean) =>
+    sql<number>`total(quantity * ${factorTo(latest.unit)}) filter (where withheld = ${withheld})`;
+  const sums = await own
+    .select([sumOf(false).as('quantity'), sumOf(true).as('withheld')])
     .where('date', '>', addDays(day, -7))
     .where('type', '=', latest.type)
-    .where('withheld', '=', false)
     .executeTakeFirstOrThrow();
-  return { ...latest, quantity };
+  return { ...latest, ...sums };
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Day } from '@/core/days';
 import { produces, type Produce, type Withdrawal } from '@/core/medicine/withdrawal';
+import { shownAs } from '../animal-label';
 import type { Db } from '../connection';
 import { listOf } from '../records';
 
@@ -30,6 +31,18 @@ export async function withdrawalsOf(
 export const withdrawalOf = async (db: Db, animalId: string, day: Day): Promise<Withdrawal[]> =>
   (await withdrawalsOf(db, [animalId], day))[animalId] ?? [];
 
+/** The latest of an animal's medicines that still lacks a period. */
+export const medicineWithBlank = (db: Db, animalId: string, day: Day) =>
+  db
+    .selectFrom('withdrawal')
+    .innerJoin('healthEvent', 'healthEvent.id', 'eventId')
+    .select(['id', 'name'])
+    .where('withdrawal.animalId', '=', animalId)
+    .where('entered', '=', 0)
+    .where('throughOn', '>=', day)
+    .orderBy('startsOn', 'desc')
+    .executeTakeFirst();
+
 export interface WithheldFilter {
   produce: Produce;
   day: Day;
@@ -51,7 +64,7 @@ const withheld = (db: Db, { produce, day, groupId }: WithheldFilter) =>
     .select((eb) => [
       'animal.id',
       'sortKey',
-      sql<string>`coalesce(name, tag)`.as('label'),
+      shownAs.as('label'),
       eb.fn.max('throughOn').as('throughOn'),
     ])
     .groupBy(sql`+withdrawal.animalId`);

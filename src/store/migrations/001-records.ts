@@ -58,6 +58,7 @@ create index animalBySex on animal (species, sex, sortKey, id, searchKey, status
 create index animalByStatus on animal (status, sortKey, id, searchKey, species);
 create index animalByMother on animal (motherId) where motherId is not null;
 create index animalByFather on animal (fatherId) where fatherId is not null;
+create index animalByBirth on animal (birthDate, motherId) where motherId is not null;
 create index animalByGroup on animal (groupId, status in ('sold', 'deceased'), sortKey, id, searchKey) where groupId is not null;
 create index animalByTag on animal (tagKey) where tagKey is not null;
 create index animalPhotos on animal (photo) where photo is not null;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Day } from '@/core/days';
+import { shownAs } from '../animal-label';
 import type { Db } from '../connection';
 import { beyond, PAGE_SIZE } from '../page';
 
@@ -21,9 +22,7 @@ export function listCustomTasks(
     .leftJoin('bed', 'bed.id', 'customTask.bedId')
     .leftJoin('animal', 'animal.id', 'customTask.animalId')
     .select(['customTask.id', 'title', 'dueOn', 'repeatEvery', 'repeatUnit'])
-    .select(
-      sql<string | null>`coalesce(plant.name, bed.name, animal.name, animal.tag)`.as('subject'),
-    )
+    .select(sql<string | null>`coalesce(plant.name, bed.name, ${shownAs})`.as('subject'))
     // The plus keeps a subject's few tasks on their own index.
     .where(subject ? sql`+done` : sql`done`, '=', done)
     .where((eb) => (subject ? eb(`customTask.${subject.link}`, '=', subject.id) : eb.lit(true)))

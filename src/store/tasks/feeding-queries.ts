@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 import type { Day, Time } from '@/core/days';
 import type { Task } from '@/core/tasks/task';
+import { shownAs } from '../animal-label';
 import type { Db } from '../connection';
 import { beyond, PAGE_SIZE } from '../page';
-
-const animalLabel = sql<string>`coalesce(animal.name, animal.tag)`;
 
 /** Today's feeding, a task for each time of day that is not yet ticked off. */
 export async function listFeedingTasks(db: Db, today: Day): Promise<Task[]> {
@@ -19,7 +18,7 @@ export async function listFeedingTasks(db: Db, today: Day): Promise<Task[]> {
         .whereRef('feedingTime.time', '=', 'feedingCount.time')
         .limit(1),
     )
-    .select(['time', 'animals as count', 'animalId', animalLabel.as('subject')])
+    .select(['time', 'animals as count', 'animalId', shownAs.as('subject')])
     .select(sql<string | null>`iif(feeds = 1, feed, null)`.as('detail'))
     .where(
       sql<boolean>`not exists (
@@ -46,7 +45,7 @@ export function listRations(db: Db, time: Time, after?: { sortKey: string; id: s
     .crossJoin('feedingTime')
     .innerJoin('feeding', 'feeding.id', 'feedingTime.feedingId')
     .select(['feeding.id', 'feeding.animalId', 'feed', 'amount', 'unit', 'species', 'sortKey'])
-    .select(animalLabel.as('name'))
+    .select(shownAs.as('name'))
     .whereRef('feedingTime.animalId', '=', 'animal.id')
     .where('time', '=', time)
     .orderBy('sortKey')

@@ -1,5 +1,6 @@
+import { EARLY_HARVEST_DAYS } from '@/core/tasks/task';
 import { watch } from '../derived/projection';
-import type { TaskSource } from './source';
+import { plusDays, type TaskSource } from './source';
 import { watchHemisphere, wateringDueOn } from './watering-due';
 
 const ofPlant = { ownerId: 'plant.id', refId: 'plant.id', plantId: 'plant.id' };
@@ -23,7 +24,13 @@ export const plantSources: TaskSource[] = [
     from: 'plant where archivedOn is null',
     dueOn: wateringDueOn,
     watches: [
-      watch('plant', 'id', ['plantedOn', 'waterEveryDays', 'winterWaterEveryDays', 'archivedOn']),
+      watch('plant', 'id', [
+        'plantedOn',
+        'planned',
+        'waterEveryDays',
+        'winterWaterEveryDays',
+        'archivedOn',
+      ]),
       watch('watering', 'plantId', ['date']),
       watchHemisphere,
     ],
@@ -32,7 +39,8 @@ export const plantSources: TaskSource[] = [
     kind: 'harvest',
     ...ofPlant,
     from: `plant where archivedOn is null and not exists (
-      select 1 from production where plantId = plant.id and date >= plant.harvestOn)`,
+      select 1 from production where plantId = plant.id 
+        and date >= ${plusDays('plant.harvestOn', -EARLY_HARVEST_DAYS)})`,
     dueOn: 'plant.harvestOn',
     watches: [
       watch('plant', 'id', ['harvestOn', 'archivedOn']),

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { addDays, laterDay, type Day } from '@/core/days';
 import type { Task, TaskKind, TaskRef } from '@/core/tasks/task';
+import { shownAs } from '../animal-label';
 import type { Db } from '../connection';
 import { beyond, PAGE_SIZE } from '../page';
 import { listOf } from '../records';
@@ -75,7 +76,7 @@ export function listTasks(
       'bed.cover',
       sql<Day>`showOn`.as('showOn'),
       sql<string | null>`nullif(time, '')`.as('time'),
-      sql<string | null>`coalesce(plant.name, animal.name, animal.tag)`.as('subject'),
+      sql<string | null>`coalesce(plant.name, ${shownAs})`.as('subject'),
     ])
     .orderBy(sql.raw(order.map((column) => `task.${column}`).join(', ')))
     .execute();

@@ -10,9 +10,11 @@ const isSouthern = `coalesce(
 const monthsIntoWinter = `(strftime('%m', day) + 12 -
   iif(${isSouthern}, ${WINTER_STARTS.south}, ${WINTER_STARTS.north})) % 12`;
 
+/** A watering from before the planting is not counted, unless it shows that a plan was carried out. */
 const after = (days: string) =>
   plusDays(
-    `coalesce((select max(date) from watering where plantId = plant.id), plant.plantedOn)`,
+    `coalesce((select max(date) from watering where plantId = plant.id
+      and (plant.planned or date >= plant.plantedOn)), plant.plantedOn)`,
     days,
   );
 

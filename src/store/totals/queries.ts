@@ -3,6 +3,7 @@ import type { Day } from '@/core/days';
 import { periodOf, type Range, type Sum } from '@/core/production-chart';
 import type { ProductionType } from '@/core/records/production';
 import type { Measure } from '@/core/units';
+import { shownAs } from '../animal-label';
 import type { Db } from '../connection';
 import { beyond, PAGE_SIZE } from '../page';
 import { slideTotals } from './periods';
@@ -70,7 +71,7 @@ export async function listSourceTotals(
       ...order,
       sql<string>`measure || source`.as('id'),
       sql<number>`parts / ${PARTS}`.as('amount'),
-      sql<string | null>`coalesce(animal.name, animal.tag, plant.name, animalGroup.name,
+      sql<string | null>`coalesce(${shownAs}, plant.name, animalGroup.name,
         nullif(substr(source, 2), ''))`.as('name'),
       sql<Source['kind'] | null>`case when animal.id is not null then 'animal'
         when plant.id is not null then 'plant' when animalGroup.id is not null then 'animalGroup' end`.as(

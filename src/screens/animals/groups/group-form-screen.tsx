@@ -40,7 +40,9 @@ export const GroupFormScreen = () => (
               <Button
                 icon="add"
                 label={t`Add animals`}
-                onPress={() => router.push({ pathname: '/groups/move', params: { groupName: name } })}
+                onPress={() =>
+                  router.push({ pathname: '/groups/move', params: { groupName: name } })
+                }
               />
             </Inline>
             <SourceChart source={{ kind: 'animalGroup', id }} />

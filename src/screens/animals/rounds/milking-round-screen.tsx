@@ -10,20 +10,22 @@ import {
   type Slot,
 } from '@/core/animals/milking';
 import type { Day } from '@/core/days';
-import { unitsByType } from '@/core/records/production';
+import { milkingLabels, unitsByType } from '@/core/records/production';
 import { displayUnits, type Unit } from '@/core/units';
 import { keepMilk } from '@/engine/animals/rounds';
 import { formatQuantity, joinFacts } from '@/i18n/format';
+import { withheldText } from '@/i18n/medicine';
 import type { Db } from '@/store/connection';
 import { listGroups } from '@/store/livestock/groups';
 import { milkingStops, recentYields, type MilkerFilter, type Stop } from '@/store/livestock/rounds';
 import { withdrawalsOf } from '@/store/medicine/withdrawals';
-import { lastUnits } from '@/store/production';
+import { lastEntries } from '@/store/production';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Inline } from '@/ui/layout';
 import { Badge } from '@/ui/row';
 import { useEngine } from '../../shared/engine-context';
+import { optionsOf } from '../../shared/fields';
 import { useLive, usePaged } from '../../shared/use-live';
 import { Loaded } from '../../shared/with-record';
 import { WithdrawalBadge } from '../../shared/withdrawal';
@@ -32,6 +34,8 @@ import { Round, type StopProps } from './round';
 import { RoundOptions } from './round-options';
 
 type Choice = Slot & MilkerFilter & { unit: Unit };
+
+type Roster = Awaited<ReturnType<typeof milkingStops>>;
 
 const ChoiceContext = createContext<Choice>({} as Choice);
 
@@ -51,9 +55,17 @@ function AboutMilker({ stop, near, children }: StopProps) {
   const [before, rest] = [lastYield(yields, slot, unit), restOfDay(yields, slot, unit)];
   const last = before !== null && formatQuantity(before, unit);
   const total = rest > 0 && formatQuantity(rest + (stop.kept ?? 0), unit);
+  // Litres and kilograms do not convert, yet the keeper must see that this milking is entered.
+  const other =
+    stop.kept === null && yields.find((it) => it.date === slot.date && it.milking === slot.milking);
+  const entered = other && formatQuantity(other.quantity, other.unit);
   const drop = weekDrop(yields, slot.date);
   return children(
-    joinFacts(last && t`Last ${last}`, total && t`Day's total ${total}`),
+    joinFacts(
+      entered && t`Entered as ${entered}`,
+      last && t`Last ${last}`,
+      total && t`Day's total ${total}`,
+    ),
     (withdrawals.length > 0 || drop !== null) && (
       <Inline>
         <WithdrawalBadge withdrawals={withdrawals} produce="milk" />
@@ -88,10 +100,18 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
     return t`${name} usually gives ${usual}. Is ${typed} a typing slip?`;
   }
 
-  function header(
-    settled: (change: () => void) => void,
-    { isAllListed }: Awaited<ReturnType<typeof milkingStops>>,
-  ) {
+  function total(kept: Stop[], { withheldIds }: Roster) {
+    const isWithheld = new Set(withheldIds);
+    const [good = 0, withheld = 0] = [false, true].map((sort) =>
+      kept.reduce((sum, it) => sum + (isWithheld.has(it.id) === sort ? (it.kept ?? 0) : 0), 0),
+    );
+    return joinFacts(
+      good > 0 && formatQuantity(good, unit),
+      withheld > 0 && withheldText(withheld, unit),
+    );
+  }
+
+  function header(settled: (change: () => void) => void, { isAllListed }: Roster) {
     const change = (part: Partial<Choice>) => settled(() => setChoice({ ...choice, ...part }));
     return (
       <>
@@ -100,10 +120,7 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
           label={t`Milking`}
           value={milking}
           onChange={(chosen) => change({ milking: chosen })}
-          options={[
-            { value: 'morning' as const, label: t`Morning` },
-            { value: 'evening' as const, label: t`Evening` },
-          ]}
+          options={optionsOf(milkingLabels)}
         />
         <RoundOptions
           {...{ date, unit }}
@@ -141,8 +158,7 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
           load: (db) => milkingStops(db, choice, slot, unit),
           keep: keepMilk(slot, unit),
           About: AboutMilker,
-          showTotal: true,
-          ...{ unit, doubt, header },
+          ...{ unit, doubt, header, total },
         }}
       />
     </ChoiceContext>
@@ -150,5 +166,7 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
 }
 
 export const MilkingRoundScreen = () => (
-  <Loaded live={useLive(lastUnits)}>{(last) => <MilkingRound lastUnit={last.milk} />}</Loaded>
+  <Loaded live={useLive(lastEntries)}>
+    {(last) => <MilkingRound lastUnit={last.find((it) => it.type === 'milk')?.unit} />}
+  </Loaded>
 );

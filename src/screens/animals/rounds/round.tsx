@@ -35,7 +35,8 @@ interface RoundProps<Roster> extends RoundRules {
   /** `settled` runs a change of the round once what was typed is stored. */
   header: (settled: (change: () => void) => void, roster: Roster) => ReactNode;
   About: (props: StopProps) => ReactElement;
-  showTotal?: boolean;
+  /** What the numbers so far add up to. */
+  total?: (kept: Stop[], roster: Roster) => string;
   empty: string;
 }
 
@@ -48,7 +49,7 @@ function Stops<Roster>({
   rules: RoundProps<Roster>;
   start: Roster & RoundStart;
 }) {
-  const { title, unit, header, About, showTotal, empty } = rules;
+  const { title, unit, header, About, total, empty } = rules;
   const { stops, cursor, current, goTo, type, count, undo } = useRound(start, rules);
   const navigation = useNavigation();
   const input = useRef<TextInput>(null);
@@ -71,9 +72,8 @@ function Stops<Roster>({
     const first = index - (index % NEAR);
     return stops.slice(first, first + NEAR).map((it) => it.id);
   };
-  const kept = stops.flatMap((it) => it.kept ?? []);
+  const kept = stops.filter((it) => it.kept !== null);
   const [done, all] = [formatNumber(kept.length), formatNumber(stops.length)];
-  const total = kept.reduce((sum, it) => sum + it, 0);
   const next = () => move(cursor.index + 1);
   const entry = current && (
     <Card>
@@ -113,10 +113,7 @@ function Stops<Roster>({
     <Screen
       list
       title={title}
-      overline={joinFacts(
-        stops.length > 0 && t`${done} of ${all}`,
-        showTotal && total > 0 && formatQuantity(total, unit),
-      )}
+      overline={joinFacts(stops.length > 0 && t`${done} of ${all}`, total?.(kept, start))}
       action={
         current && (
           <View style={{ paddingEnd: 12 }}>

@@ -49,7 +49,8 @@ function WeighingRound({ ids, firstUnit }: { ids: string[]; firstUnit: Choice['u
           unit,
           load: async (db) => ({ stops: await weighingStops(db, ids, date, unit) }),
           keep: keepWeight(date, unit),
-          doubt: ({ id, label }, weight) => doubtWeight(engine.db, id, label, { ...choice, weight }),
+          doubt: ({ id, label }, weight) =>
+            doubtWeight(engine.db, id, label, { ...choice, weight }),
           About: AboutWeight,
           header: (settled) => (
             <RoundOptions

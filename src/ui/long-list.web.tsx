@@ -1,0 +1,103 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { LongListProps } from './long-list';
+
+/** What a row that was never drawn is taken to need. */
+const USUAL_ROW = 62;
+const AHEAD_PX = 500;
+const AHEAD_AFTER_MS = 200;
+
+/** The rows that are drawn. */
+interface Span {
+  from: number;
+  to: number;
+}
+
+function spanWithin(heights: number[], top: number, bottom: number): Span {
+  let [from, y] = [0, 0];
+  while (y + (heights[from] ?? USUAL_ROW) <= top) y += heights[from++] ?? USUAL_ROW;
+  let to = from;
+  while (y < bottom) y += heights[to++] ?? USUAL_ROW;
+  return { from, to };
+}
+
+function heightOf(heights: number[], from: number, to: number): number {
+  let sum = 0;
+  for (let index = from; index < to; index++) sum += heights[index] ?? USUAL_ROW;
+  return sum;
+}
+
+/**
+ * FlashList leaves its rows in any order in the page, which Tab and screen readers then follow.
+ * These stand in order and lay themselves out. Those past the fold are drawn a moment later.
+ */
+export function LongList<Item>(props: LongListProps<Item>) {
+  const { items, draw, header, footer, follow, onNearEnd, style } = props;
+  const scroller = useRef<HTMLDivElement>(null);
+  const rows = useRef<HTMLDivElement>(null);
+  const [heights] = useState<number[]>([]);
+  const [span, setSpan] = useState<Span>({ from: 0, to: 0 });
+  const [from, to] = [Math.min(span.from, items.length), Math.min(span.to, items.length)];
+
+  /** Null while the list is on a covered screen. */
+  function measure() {
+    const [outer, inner] = [scroller.current, rows.current];
+    if (!outer || !inner || outer.closest('[aria-hidden=true]')) return null;
+    for (const row of inner.querySelectorAll<HTMLElement>(':scope > [data-row]'))
+      heights[Number(row.dataset.row)] = row.offsetHeight;
+    return { outer, top: outer.scrollTop - inner.offsetTop, height: outer.clientHeight };
+  }
+
+  function fill(ahead: number) {
+    const view = measure();
+    if (!view) return;
+    const next = spanWithin(heights, view.top - ahead, view.top + view.height + ahead);
+    const isCovered = ahead === 0 && span.from <= next.from && next.to <= span.to;
+    if (!isCovered && (next.from !== span.from || next.to !== span.to)) setSpan(next);
+    if (ahead > 0 && next.to >= items.length) onNearEnd?.();
+  }
+  const refill = useEffectEvent(fill);
+
+  const centre = useEffectEvent((index: number) => {
+    const view = measure();
+    const middle = heightOf(heights, 0, index) + (heights[index] ?? USUAL_ROW) / 2;
+    view?.outer.scrollBy(0, middle - view.top - view.height / 2);
+  });
+  useLayoutEffect(() => void (follow && centre(follow)), [follow]);
+  useLayoutEffect(() => refill(0), [items, follow]);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const resized = new ResizeObserver(() => {
+      refill(0);
+      clearTimeout(timer);
+      timer = setTimeout(() => refill(AHEAD_PX), AHEAD_AFTER_MS);
+    });
+    for (const box of [scroller.current, rows.current?.parentElement])
+      if (box) resized.observe(box);
+    return () => {
+      resized.disconnect();
+      clearTimeout(timer);
+    };
+  }, []);
+
+  return (
+    <div ref={scroller} onScroll={() => fill(AHEAD_PX)} style={scrolling}>
+      <View style={style}>
+        {header}
+        <div ref={rows}>
+          <div style={{ height: heightOf(heights, 0, from) }} />
+          {items.slice(from, to).map((item, offset) => (
+            <div key={from + offset} data-row={from + offset}>
+              {draw(item, from + offset)}
+            </div>
+          ))}
+          <div style={{ height: heightOf(heights, to, items.length) }} />
+        </div>
+        {footer}
+      </View>
+    </div>
+  );
+}
+
+const scrolling = { flex: 1, minHeight: 0, overflowX: 'hidden', overflowY: 'auto' } as const;
