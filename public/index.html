@@ -39,6 +39,51 @@
         outline-width: 2px;
         outline-offset: -1px;
       }
+      /* React Native's defaults, for src/ui/primitives.web.tsx. */
+      :where(.box, .words) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+      }
+      :where(.words) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      .one-line {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      button.box {
+        cursor: pointer;
+        touch-action: manipulation;
+        user-select: none;
+      }
+      button.box:active {
+        opacity: 0.6;
+      }
       /* A tab behind the one in front is neither drawn nor reached by keyboard. */
       div[aria-hidden='true'] main {
         visibility: hidden;

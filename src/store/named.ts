@@ -76,10 +76,11 @@ async function list<Extra>(db: Db, filter: NamedFilter, after: NamedRow | undefi
 }
 
 export async function matchingIds(db: Db, filter: NamedFilter): Promise<string[]> {
-  const query = sql<{
-    id: string;
-  }>`select id from ${sql.table(filter.kind)} where ${conditionOf(filter)}`;
-  return (await query.execute(db)).rows.map((it) => it.id);
+  const { rows } = await sql<{ ids: string }>`
+    select json_group_array(id) as ids from ${sql.table(filter.kind)} where ${conditionOf(filter)}`.execute(
+    db,
+  );
+  return JSON.parse(rows[0]?.ids ?? '[]');
 }
 
 type Filter = Omit<NamedFilter, 'kind'>;

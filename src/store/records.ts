@@ -16,6 +16,7 @@ export async function getRecords<Name extends KindName>(
   kind: Name,
   ids: readonly string[],
 ): Promise<Entry<Name>[]> {
+  if (!ids.some(Boolean)) return [];
   const query = sql<Entry<Name>>`${selectFields(kind)} where id in ${listOf(ids)}`;
   return (await query.execute(db)).rows;
 }
@@ -72,5 +73,6 @@ export async function putRecords<Name extends KindName>(
 }
 
 export async function deleteRecords(db: Db, kind: KindName, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
   await sql`delete from ${sql.table(kind)} where id in ${listOf(ids)}`.execute(db);
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
 import { Inline } from './layout';
+import { View } from './primitives';
 import { Text } from './text';
 import { RADIUS, useTheme, type Tone } from './theme';
 

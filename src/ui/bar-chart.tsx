@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from './primitives';
 import { Text } from './text';
 import { useTheme, type Tone } from './theme';
 

@@ -1,41 +1,9 @@
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
+import { Touchable } from './primitives';
 import { Text } from './text';
 import { RADIUS, TARGET, useTheme, type Tone } from './theme';
-
-type TouchableProps = PressableProps & {
-  style?: StyleProp<ViewStyle>;
-  'aria-haspopup'?: 'dialog';
-};
-
-/** A browser lets Space press only buttons. Radios, switches and tabs must answer it too. */
-const pressBySpace = ({ onPress, role }: TouchableProps) =>
-  Platform.OS === 'web' &&
-  role && {
-    onKeyDown(event: GestureResponderEvent & { key: string; repeat: boolean }) {
-      if (event.key !== ' ' || role === 'button') return;
-      event.preventDefault();
-      if (!event.repeat) onPress?.(event);
-    },
-  };
-
-export const Touchable = ({ style, ...props }: TouchableProps) => (
-  <Pressable
-    role="button"
-    {...props}
-    {...pressBySpace(props)}
-    style={({ pressed }) => [style, pressed && styles.pressed]}
-  />
-);
 
 interface ButtonProps {
   label: string;
@@ -94,7 +62,6 @@ export function IconButton({
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
   button: {
     ...centred,
     flexDirection: 'row',

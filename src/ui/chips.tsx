@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Touchable } from './button';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Touchable, View } from './primitives';
 import { Text } from './text';
 import { RADIUS, TARGET, useTheme } from './theme';
 

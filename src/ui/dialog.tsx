@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { OnEnter } from './input';
+import { View } from './primitives';
 import { Text } from './text';
 import { PAGE_WIDTH, useTheme } from './theme';
 import { Layer } from './window-frame';

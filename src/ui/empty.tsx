@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Tile } from './icon';
 import type { IconName } from './icon-paths';
+import { View } from './primitives';
 import { Text } from './text';
 
 /** What to do next, in place of a list's rows. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Touchable } from './button';
 import { Icon } from './icon';
+import { Touchable } from './primitives';
 import { Text } from './text';
 import { useTheme } from './theme';
 

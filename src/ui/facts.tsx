@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
+import { View } from './primitives';
 import { Text } from './text';
 import { useTextScale } from './text-size';
 import { useTheme, type Tone } from './theme';

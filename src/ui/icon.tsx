@@ -1,6 +1,7 @@
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
 import { isRtl } from '@/i18n/language';
 import { iconPaths, type IconName } from './icon-paths';
+import { View } from './primitives';
 import { Path, Svg } from './shapes';
 import { useTheme, type Tone } from './theme';
 

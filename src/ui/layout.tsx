@@ -1,5 +1,6 @@
 import { Children, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { View } from './primitives';
 import { Text } from './text';
 import { useTextScale } from './text-size';
 import { RADIUS, useTheme } from './theme';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { isRtl } from '@/i18n/language';
+import { Circle, Path, Svg } from './shapes';
 import { Text } from './text';
 import { useTheme } from './theme';
 
@@ -46,11 +46,9 @@ export function LineChart({ points, description, formatY, xLabels }: LineChartPr
       </View>
       <View style={{ flex: 1 }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <Svg width={width} height={HEIGHT}>
-          {ticks.map((tick) => (
-            <Line key={tick} x1={0} x2={width} y1={yOf(tick)} y2={yOf(tick)} stroke={line} />
-          ))}
-          <Polyline
-            points={dots.map(({ cx, cy }) => `${cx},${cy}`).join(' ')}
+          <Path d={ticks.map((tick) => `M0 ${yOf(tick)}H${width}`).join('')} stroke={line} />
+          <Path
+            d={`M${dots.map(({ cx, cy }) => `${cx} ${cy}`).join('L')}`}
             fill="none"
             stroke={leaf.ink}
             strokeWidth={2.5}

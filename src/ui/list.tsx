@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Empty } from './empty';
 import { FAB_ROOM } from './fab';
 import type { IconName } from './icon-paths';
 import { Card, ErrorText, Heading } from './layout';
 import { LongList } from './long-list';
+import { View } from './primitives';
 import { RowPlace } from './row';
 
 export const LoadFailure = ({ retry }: { retry: () => void }) => (

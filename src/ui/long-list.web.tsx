@@ -1,19 +1,22 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import {
+  memo,
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { LongListProps } from './long-list';
+import { View } from './primitives';
 
 /** What a row that was never drawn is taken to need. */
 const USUAL_ROW = 62;
 const AHEAD_PX = 500;
 const AHEAD_AFTER_MS = 200;
 
-/** The rows that are drawn. */
-interface Span {
-  from: number;
-  to: number;
-}
-
-function spanWithin(heights: number[], top: number, bottom: number): Span {
+function spanWithin(heights: number[], top: number, bottom: number) {
   let [from, y] = [0, 0];
   while (y + (heights[from] ?? USUAL_ROW) <= top) y += heights[from++] ?? USUAL_ROW;
   let to = from;
@@ -27,16 +30,23 @@ function heightOf(heights: number[], from: number, to: number): number {
   return sum;
 }
 
+function AnyCell<Item>({ list, index }: { list: LongListProps<Item>; index: number }) {
+  const item = list.items[index];
+  return <div data-row={index}>{item && list.draw(item, index)}</div>;
+}
+const Cell = memo(AnyCell) as typeof AnyCell;
+
 /**
  * FlashList leaves its rows in any order in the page, which Tab and screen readers then follow.
  * These stand in order and lay themselves out. Those past the fold are drawn a moment later.
  */
 export function LongList<Item>(props: LongListProps<Item>) {
-  const { items, draw, header, footer, follow, onNearEnd, style } = props;
+  const { items, header, footer, follow, onNearEnd, style } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const rows = useRef<HTMLDivElement>(null);
   const [heights] = useState<number[]>([]);
-  const [span, setSpan] = useState<Span>({ from: 0, to: 0 });
+  const [span, setSpan] = useState({ from: 0, to: 0, fold: 0 });
+  const earlier = useDeferredValue(props);
   const [from, to] = [Math.min(span.from, items.length), Math.min(span.to, items.length)];
 
   /** Null while the list is on a covered screen. */
@@ -52,8 +62,8 @@ export function LongList<Item>(props: LongListProps<Item>) {
     const view = measure();
     if (!view) return;
     const next = spanWithin(heights, view.top - ahead, view.top + view.height + ahead);
-    const isCovered = ahead === 0 && span.from <= next.from && next.to <= span.to;
-    if (!isCovered && (next.from !== span.from || next.to !== span.to)) setSpan(next);
+    const fold = spanWithin(heights, view.top, view.top + view.height).to;
+    if (next.from < span.from || next.to > span.to) setSpan({ ...next, fold });
     if (ahead > 0 && next.to >= items.length) onNearEnd?.();
   }
   const refill = useEffectEvent(fill);
@@ -71,7 +81,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
     const resized = new ResizeObserver(() => {
       refill(0);
       clearTimeout(timer);
-      timer = setTimeout(() => refill(AHEAD_PX), AHEAD_AFTER_MS);
+      timer = setTimeout(() => startTransition(() => refill(AHEAD_PX)), AHEAD_AFTER_MS);
     });
     for (const box of [scroller.current, rows.current?.parentElement])
       if (box) resized.observe(box);
@@ -87,10 +97,8 @@ export function LongList<Item>(props: LongListProps<Item>) {
         {header}
         <div ref={rows}>
           <div style={{ height: heightOf(heights, 0, from) }} />
-          {items.slice(from, to).map((item, offset) => (
-            <div key={from + offset} data-row={from + offset}>
-              {draw(item, from + offset)}
-            </div>
+          {Array.from({ length: to - from }, (_, offset) => from + offset).map((index) => (
+            <Cell key={index} index={index} list={index < span.fold ? props : earlier} />
           ))}
           <div style={{ height: heightOf(heights, to, items.length) }} />
         </div>

@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Alert, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Alert, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Touchable } from './button';
+import { Button } from './button';
 import { Dialog } from './dialog';
+import { Touchable, View } from './primitives';
 import { Text } from './text';
 import { RADIUS, TARGET, useTheme } from './theme';
 

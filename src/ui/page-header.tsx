@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './primitives';
 import { PageTitle } from './screen';
 import { useTextScale } from './text-size';
 

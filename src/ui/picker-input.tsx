@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
-import { Touchable } from './button';
 import { Sheet } from './dialog';
 import { Icon } from './icon';
 import { useFieldBox } from './input';
+import { Touchable } from './primitives';
 import { Text } from './text';
 import { useTheme } from './theme';
 

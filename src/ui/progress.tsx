@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from './primitives';
 import { useTheme } from './theme';
 
 export function Progress({ percent, label }: { percent: number; label: string }) {

@@ -1,8 +1,8 @@
 import { Children, createContext, use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Touchable } from './button';
+import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Heading } from './layout';
+import { Touchable, View } from './primitives';
 import { Text } from './text';
 import { useTextScale } from './text-size';
 import { RADIUS, useTheme, type Tone } from './theme';

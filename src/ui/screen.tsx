@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useDocumentTitle } from './document-title';
 import { Fab, FAB_ROOM, type FabProps } from './fab';
 import { OnEnter } from './input';
+import { View } from './primitives';
 import { Text } from './text';
 import { PAGE_WIDTH, useTheme } from './theme';
 

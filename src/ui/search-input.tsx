@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { useInputStyle, type InputProps } from './input';
+import { View } from './primitives';
 import { RADIUS, TARGET, useTheme } from './theme';
 
 export function SearchInput({

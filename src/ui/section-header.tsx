@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { Touchable } from './button';
+import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
+import { Touchable, View } from './primitives';
 import { Text } from './text';
 import { TARGET, useTheme } from './theme';
 

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Touchable } from './button';
+import { Touchable, View } from './primitives';
 import { Row } from './row';
 import { Text } from './text';
 import { RADIUS, useTheme } from './theme';

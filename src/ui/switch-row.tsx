@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Touchable } from './button';
+import { StyleSheet } from 'react-native';
+import { Touchable, View } from './primitives';
 import { Text } from './text';
 import { TARGET, useTheme } from './theme';
 

@@ -1,11 +1,6 @@
-import {
-  Platform,
-  StyleSheet,
-  Text as NativeText,
-  type TextProps,
-  type TextStyle,
-} from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { isRtl } from '@/i18n/language';
+import { Words, type WordsProps } from './primitives';
 import { textSize } from './text-size';
 import { useTheme, type Tone } from './theme';
 
@@ -45,15 +40,6 @@ const aligned = StyleSheet.create({
   end: { ...shrinks, textAlign: Platform.OS === 'web' ? ('end' as 'right') : 'right' },
 });
 
-const inks = new Map<string, TextStyle>();
-
-/** In a browser a registered style is a class, which costs far less than one written in place. */
-function inkOf(color: string, writingDirection: 'ltr' | 'rtl') {
-  const key = color + writingDirection;
-  if (!inks.has(key)) inks.set(key, StyleSheet.create({ ink: { color, writingDirection } }).ink);
-  return inks.get(key);
-}
-
 interface Look {
   variant?: keyof typeof variants;
   tone?: Tone;
@@ -67,7 +53,7 @@ export function Text({
   style,
   maxFontSizeMultiplier: most,
   ...props
-}: TextProps & Look) {
+}: WordsProps & Look) {
   const theme = useTheme();
   const isQuiet = variant === 'detail' || variant === 'small';
   const color = tone ? theme[tone].ink : isQuiet ? theme.muted : theme.ink;
@@ -75,13 +61,13 @@ export function Text({
   const writingDirection = isRtl() ? 'rtl' : 'ltr';
   const isTitle = variant === 'title' || variant === 'subtitle';
   return (
-    <NativeText
+    <Words
       {...props}
       maxFontSizeMultiplier={most ?? (isTitle ? TITLE_GROWTH : undefined)}
       style={[
         variants[variant],
         aligned[align],
-        inkOf(color, writingDirection),
+        { color, writingDirection },
         most ? { fontSize: textSize(sizes[variant], most) } : null,
         style,
       ]}

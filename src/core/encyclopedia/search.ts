@@ -23,7 +23,11 @@ function keysOf(entry: PlantEntry | AnimalEntry) {
     name: keyOf([name]),
     local: keyOf(synonyms),
     other: keyOf([...englishNames, ...latin]),
-    loose: keyOf([name, ...synonyms, ...englishNames].flatMap(withPlurals)).replace(/ /g, ''),
+    loose:
+      `\n${[name, ...synonyms, ...englishNames].map(plain).flatMap(withPlurals).join('\n')}`.replace(
+        / /g,
+        '',
+      ),
   };
   keys.set(entry, found);
   return found;

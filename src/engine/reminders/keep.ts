@@ -3,7 +3,7 @@ import type { Engine, EngineEvent } from '../engine';
 import { reconcileReminders } from './reconcile';
 
 /** Lets the screen's own reads go first after a write, and folds a burst of writes into one run. */
-const SETTLE_MS = 150;
+const SETTLE_MS = 400;
 
 /** `localState` is how a new forecast is announced. */
 const causes: EngineEvent[] = [

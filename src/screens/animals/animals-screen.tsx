@@ -1,8 +1,7 @@
 import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
 import { dairySpecies } from '@/core/animals/species';
 import { hasLeft } from '@/core/records/animal';
 import { listGroups, readHerd } from '@/store/livestock/groups';
@@ -12,6 +11,7 @@ import { Button, IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { List } from '@/ui/list';
 import { Menu } from '@/ui/menu';
+import { View } from '@/ui/primitives';
 import { Screen } from '@/ui/screen';
 import { SearchInput } from '@/ui/search-input';
 import { SectionHeader } from '@/ui/section-header';
@@ -44,8 +44,15 @@ export function AnimalsScreen() {
   const [sorts, setSorts] = useState<Sorts | null>(null);
   const [ticked, setTicked] = useSelection();
   const groups = usePaged(listGroups, null).data ?? [];
-  const { data: herd } = useLive(readHerd, params.groupId ?? '');
-  const { groupId = null, counts = [] } = herd ?? {};
+  const [chosenId, choose] = useState(params.groupId ?? null);
+  useEffect(() => {
+    if (!params.groupId) return;
+    choose(params.groupId);
+    router.setParams({ groupId: undefined });
+  }, [params.groupId]);
+  const { data: herd, isLoading } = useLive(readHerd, chosenId ?? '');
+  const groupId = herd && !isLoading ? herd.groupId : chosenId;
+  const counts = herd?.counts ?? [];
   const filter = {
     query,
     groupId,
@@ -98,7 +105,7 @@ export function AnimalsScreen() {
           scrolls
           label={t`Group`}
           value={groupId}
-          onChange={(chosen) => router.setParams({ groupId: chosen ?? undefined })}
+          onChange={choose}
           options={[
             { value: null, label: t`All animals` },
             ...groups.map((it) => ({ value: it.id, label: it.name })),

@@ -1,7 +1,6 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import type { Animal } from '@/core/records/animal';
 import { breedingLabels } from '@/core/records/breeding';
 import { inbreedingOf } from '@/engine/breeding/pairing';
@@ -12,6 +11,7 @@ import { listBreeding, listExpected } from '@/store/breeding';
 import { Tile } from '@/ui/icon';
 import { Card, Heading } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
+import { View } from '@/ui/primitives';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useToday } from '../shared/engine-context';

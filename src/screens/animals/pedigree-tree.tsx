@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { animalLabel, type Animal } from '@/core/records/animal';
-import { Touchable } from '@/ui/button';
+import { Touchable, View } from '@/ui/primitives';
 import { Text } from '@/ui/text';
 import { useTextScale } from '@/ui/text-size';
 import { PAGE_WIDTH, useTheme } from '@/ui/theme';

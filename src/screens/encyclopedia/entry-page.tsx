@@ -1,15 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Encyclopedia } from '@/core/encyclopedia/entries';
 import { joinFacts } from '@/i18n/format';
-import { Button, Touchable } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Icon, Tile, type Picture } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
 import { Card, Stack } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
 import { PageHeader } from '@/ui/page-header';
+import { Touchable, View } from '@/ui/primitives';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { TARGET, useTheme, type Tone } from '@/ui/theme';

@@ -1,6 +1,5 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
 import { speciesLabels } from '@/core/animals/species';
 import type { Answers, Question } from '@/core/import/questions';
 import type { ImportFile } from '@/core/import/sheet';
@@ -12,6 +11,7 @@ import { joinFacts } from '@/i18n/format';
 import { Chips } from '@/ui/chips';
 import { Card } from '@/ui/layout';
 import { MomentInput } from '@/ui/moment-input';
+import { View } from '@/ui/primitives';
 import { Text } from '@/ui/text';
 import { RADIUS, useTheme } from '@/ui/theme';
 import { useToday } from '../shared/engine-context';

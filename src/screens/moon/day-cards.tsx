@@ -1,7 +1,6 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import type { Almanac, Sky } from '@/core/almanac/almanac';
 import { constellations } from '@/core/almanac/tradition';
 import type { Day, Time } from '@/core/days';
@@ -10,6 +9,7 @@ import { formatDay, formatTime, joinFacts } from '@/i18n/format';
 import { Facts, type Fact } from '@/ui/facts';
 import { Tile } from '@/ui/icon';
 import { Card } from '@/ui/layout';
+import { View } from '@/ui/primitives';
 import { Text } from '@/ui/text';
 import { useMoon } from '../shared/moon';
 import { partDayLabels, partLooks } from '../shared/plant-look';

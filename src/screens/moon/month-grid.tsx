@@ -5,10 +5,10 @@ import { addDays, addMonths, dayToUtc, eachDay, weekdayOf, type Day } from '@/co
 import { moonAdvice, phaseLabels } from '@/core/moon';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { regionHabits } from '@/i18n/region';
-import { Touchable } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
 import { Inline } from '@/ui/layout';
+import { Touchable } from '@/ui/primitives';
 import { Badge } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useTheme, type Tone } from '@/ui/theme';

@@ -2,16 +2,17 @@ import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import type { Almanac } from '@/core/almanac/almanac';
 import { addDays, addMonths, isDay, monthOf, type Day } from '@/core/days';
 import type { PlantPart } from '@/core/encyclopedia/entries';
 import { moonAdvice, moonOn, type Moon } from '@/core/moon';
 import { formatDay, formatTime, joinFacts } from '@/i18n/format';
+import { BelowFold } from '@/ui/below-fold';
 import { IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Card } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
+import { View } from '@/ui/primitives';
 import { Row, Rows } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -121,14 +122,16 @@ export function MoonScreen() {
         />
       </Card>
       {view === 'phase' && <AdviceCard day={chosen} />}
-      {almanac && <PartCard day={chosen} almanac={almanac} isDated={view === 'part'} />}
+      <BelowFold>
+        {almanac && <PartCard day={chosen} almanac={almanac} isDated={view === 'part'} />}
+      </BelowFold>
       {view === 'part' && <AdviceCard day={chosen} />}
       {error && <LoadFailure retry={retry} />}
       {almanac && (
-        <>
+        <BelowFold>
           <SkyCard day={chosen} almanac={almanac} />
           <Quarters almanac={almanac} first={first} onChoose={setTapped} />
-        </>
+        </BelowFold>
       )}
       <Text variant="detail">{t`Gardening by the moon is a tradition, not proven science. Weather and soil come first.`}</Text>
       <Text variant="detail">{t`Root, leaf, flower and fruit days follow the constellation that the moon stands in at local noon, by the unequal borders of the International Astronomical Union. Ophiuchus counts as Scorpius.`}</Text>

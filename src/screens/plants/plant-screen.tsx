@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { deletePlant, waterNow } from '@/engine/plants/actions';
 import { plantPlanned } from '@/engine/plants/planned';
 import { readPlant, type PlantDetail } from '@/store/plants';
@@ -9,6 +8,7 @@ import { Inline } from '@/ui/layout';
 import { Menu, type MenuItem } from '@/ui/menu';
 import { choose } from '@/ui/overlays';
 import { PageHeader } from '@/ui/page-header';
+import { View } from '@/ui/primitives';
 import { goBack, Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { useEngine, useToday } from '../shared/engine-context';

@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { inDisplayUnit, type Range } from '@/core/production-chart';
 import { productionLabels, type ProductionType } from '@/core/records/production';
 import { formatQuantity } from '@/i18n/format';
 import { listSourceTotals } from '@/store/totals/queries';
 import { Chips } from '@/ui/chips';
 import { List } from '@/ui/list';
+import { View } from '@/ui/primitives';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';

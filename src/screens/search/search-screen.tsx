@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { searchEncyclopedia } from '@/core/encyclopedia/search';
 import { listBeds } from '@/store/beds';
 import type { Db } from '@/store/connection';
 import { listAnimals, listNamed, type NamedRow } from '@/store/named';
 import { searchNotes, type FoundNote } from '@/store/notes';
 import { List } from '@/ui/list';
+import { View } from '@/ui/primitives';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { SearchInput } from '@/ui/search-input';

@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { isTime } from '@/core/days';
 import { channels } from '@/core/reminders/reminder';
 import type { Toggle } from '@/core/settings';
@@ -14,6 +13,7 @@ import { Tile } from '@/ui/icon';
 import { Card, Heading, Labelled, Stack } from '@/ui/layout';
 import { MomentInput } from '@/ui/moment-input';
 import { toast } from '@/ui/overlays';
+import { View } from '@/ui/primitives';
 import { Row, Rows } from '@/ui/row';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';

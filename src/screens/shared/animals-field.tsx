@@ -1,12 +1,12 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { describeAnimals } from '@/store/herd';
 import { listNamed } from '@/store/named';
 import { Button } from '@/ui/button';
 import { type InputProps } from '@/ui/input';
 import { List } from '@/ui/list';
 import { PickerInput } from '@/ui/picker-input';
+import { View } from '@/ui/primitives';
 import { Row } from '@/ui/row';
 import { SearchInput } from '@/ui/search-input';
 import { Field } from './fields';

@@ -23,7 +23,11 @@ export function EngineProvider({ engine, children }: { engine: Engine; children:
       engine.subscribe((event) => {
         if (event === 'write' || event === 'localState' || event === 'language') {
           void client.cancelQueries();
-          void client.invalidateQueries();
+          void client.invalidateQueries({ refetchType: 'none' });
+          // By then a form that was saved has closed, and reads nothing more.
+          setTimeout(() =>
+            client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
+          );
         }
       }),
     [engine, client],

@@ -1,7 +1,6 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Manifest } from '@/core/backup/format';
 import { kindNames, kinds } from '@/core/records/registry';
 import type { SourceFile } from '@/core/source-file';
@@ -14,6 +13,7 @@ import { Button } from '@/ui/button';
 import { Tile } from '@/ui/icon';
 import { Card, ErrorText, Stack } from '@/ui/layout';
 import { toast } from '@/ui/overlays';
+import { View } from '@/ui/primitives';
 import { Row, Rows } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useJob } from './use-job';

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Entry, KindName } from '@/core/records/registry';
-import type { Db } from '@/store/connection';
 import { getRecord } from '@/store/records';
 import { LoadFailure } from '@/ui/list';
 import { Screen } from '@/ui/screen';
@@ -30,21 +29,21 @@ export function Loaded<Data>({
   );
 }
 
-const readStored = async (db: Db, kind: KindName, id: string) =>
-  id === 'new' ? {} : getRecord(db, kind, id);
-
-/** The record that the route's `id` names; for `new`, an empty draft. */
-export function WithDraft<Name extends KindName>({
-  kind,
-  children,
-}: {
+interface DraftProps<Name extends KindName> {
   kind: Name;
   children: (stored: Partial<Entry<Name>>) => ReactNode;
-}) {
+}
+
+const Stored = <Name extends KindName>({
+  kind,
+  id,
+  children,
+}: DraftProps<Name> & { id: string }) => (
+  <Loaded live={useLive(getRecord<Name>, kind, id)}>{children}</Loaded>
+);
+
+/** The record that the route's `id` names; for `new`, an empty draft. */
+export function WithDraft<Name extends KindName>(props: DraftProps<Name>) {
   const { id = 'new' } = useLocalSearchParams<{ id?: string }>();
-  return (
-    <Loaded live={useLive(readStored, kind, id)}>
-      {(stored) => children(stored as Partial<Entry<Name>>)}
-    </Loaded>
-  );
+  return id === 'new' ? props.children({}) : <Stored {...props} id={id} />;
 }

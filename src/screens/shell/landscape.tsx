@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { iconPaths, type IconName } from '@/ui/icon-paths';
+import { View } from '@/ui/primitives';
 import { Circle, Path, Svg } from '@/ui/shapes';
 import { RADIUS } from '@/ui/theme';
 

@@ -16,6 +16,7 @@ import { usePreloadedScreens } from './preload';
 import { Reminders } from './reminders';
 import { SampleFrame, useSampleFarm } from './sample-farm';
 import { Shut } from './shut';
+import { useUpkeep } from './upkeep';
 import { useFarm } from './use-farm';
 
 function Routes() {
@@ -36,6 +37,7 @@ function Routes() {
 function Farm({ own }: { own: Engine }) {
   const { sample, open, leave } = useSampleFarm(own);
   const engine = sample ?? own;
+  useUpkeep(own);
   return (
     <EngineProvider key={engine.farm} engine={engine}>
       <LanguageProvider>

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Engine } from '@/engine/engine';
 import { useLanguage } from '@/i18n/language';
-import { Touchable } from '@/ui/button';
+import { Touchable, View } from '@/ui/primitives';
 import { Text } from '@/ui/text';
 import { TARGET, useTheme } from '@/ui/theme';
 

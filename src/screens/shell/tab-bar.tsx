@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
-import { Touchable } from '@/ui/button';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
+import { Touchable, View } from '@/ui/primitives';
 import { Text } from '@/ui/text';
 import { TARGET, useTheme } from '@/ui/theme';
 import { useKeyboardShown } from '@/ui/use-keyboard-shown';

@@ -4,7 +4,6 @@ import type { Device } from '@/device/port';
 import type { Engine } from '@/engine/engine';
 import { holdEngine } from '@/engine/hold';
 import { DamagedDatabaseError } from '@/engine/open-database';
-import { sweepPhotos } from '@/engine/photos';
 import { activateLanguage } from '@/i18n/activate';
 import { NewerDatabaseError } from '@/store/open';
 
@@ -48,7 +47,6 @@ export function useFarm(device: Device) {
       .then(
         (engine) => {
           setState({ engine });
-          void sweepPhotos(engine);
           engine.subscribe((event) => {
             if (event !== 'damage') return;
             setState({ trouble: 'damaged' });

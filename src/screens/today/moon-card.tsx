@@ -1,11 +1,10 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import type { Day } from '@/core/days';
 import { moonAdvice, phaseLabels } from '@/core/moon';
-import { Touchable } from '@/ui/button';
 import { Icon } from '@/ui/icon';
+import { Touchable, View } from '@/ui/primitives';
 import { Text } from '@/ui/text';
 import { useTextScale } from '@/ui/text-size';
 import { night, RADIUS } from '@/ui/theme';

@@ -4,8 +4,8 @@ import type { Day } from '@/core/days';
 import { withholdText } from '@/i18n/medicine';
 import { summariseWithheld } from '@/store/medicine/withdrawals';
 import { Banner } from '@/ui/banner';
-import { Touchable } from '@/ui/button';
 import { LoadFailure } from '@/ui/list';
+import { Touchable } from '@/ui/primitives';
 import { useLive } from '../shared/use-live';
 import { withheldLabel } from '../shared/withdrawal';
 

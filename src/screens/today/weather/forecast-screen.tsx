@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { MOST_NAMED } from '@/store/outdoor-plants';
+import { BelowFold } from '@/ui/below-fold';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
+import { View } from '@/ui/primitives';
 import { Row, Rows } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -49,7 +51,9 @@ function Forecast({ weather }: { weather: Weather }) {
       <ForecastCharts hours={ahead} />
       <Provenance forecast={forecast} />
       <PlantsAtRisk plants={atRisk} />
-      <HourTable hours={ahead} />
+      <BelowFold>
+        <HourTable hours={ahead} />
+      </BelowFold>
       {!forecast.isSample && (
         <Button
           tone="neutral"

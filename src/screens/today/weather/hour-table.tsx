@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ForecastHour } from '@/core/weather/forecast';
 import { startOf } from '@/core/weather/outlook';
 import { formatDay, formatTime, joinFacts } from '@/i18n/format';
 import { formatRain, formatTemperature, formatWind } from '@/i18n/weather-units';
 import { Card, Heading } from '@/ui/layout';
+import { View } from '@/ui/primitives';
 import { Text } from '@/ui/text';
 import { useTextScale } from '@/ui/text-size';
 import { useEngine, useSettings } from '../../shared/engine-context';

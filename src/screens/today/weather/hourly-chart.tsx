@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Polyline, Rect } from 'react-native-svg';
 import { isRtl } from '@/i18n/language';
+import { Path, Svg } from '@/ui/shapes';
 import { Text } from '@/ui/text';
 import { useTheme, type Tone } from '@/ui/theme';
 
@@ -37,10 +37,17 @@ export function HourlyChart(props: HourlyChartProps) {
   const [width, setWidth] = useState(0);
   const [low, high] = [Math.min(span[0], ...values), Math.max(span[1], ...values)];
   const step = width / values.length;
-  const xOf = (index: number) => (index + 0.5) * step;
+  const offsetOf = (index: number) => (index + 0.5) * step;
+  const xOf = (index: number) => (isRtl() ? width - offsetOf(index) : offsetOf(index));
   const yOf = (value: number) => MARGIN + ((high - value) / (high - low)) * (height - 2 * MARGIN);
-  const across = (value: number) => ({ x1: 0, x2: width, y1: yOf(value), y2: yOf(value) });
+  const across = (value: number) => `M0 ${yOf(value)}H${width}`;
   const levels = [high, (high + low) / 2, low];
+  const grid = [...levels.map(across), ...marks.map(({ index }) => `M${xOf(index)} 0V${height}`)];
+  const trace = values.map((value, index) =>
+    props.bars
+      ? `M${xOf(index)} ${yOf(low)}V${yOf(value)}`
+      : `${index ? 'L' : 'M'}${xOf(index)} ${yOf(value)}`,
+  );
   return (
     <View style={{ gap: 4 }}>
       <View style={styles.heading}>
@@ -59,41 +66,20 @@ export function HourlyChart(props: HourlyChartProps) {
         </View>
         <View style={{ flex: 1 }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
           <Svg width={width} height={height}>
-            <G transform={isRtl() ? `translate(${width} 0) scale(-1 1)` : undefined}>
-              {levels.map((level) => (
-                <Line key={level} {...across(level)} stroke={theme.line} />
-              ))}
-              {marks.map(({ index }) => (
-                <Line key={index} x1={xOf(index)} x2={xOf(index)} y2={height} stroke={theme.line} />
-              ))}
-              {threshold !== undefined && threshold >= low && threshold <= high && (
-                <Line {...across(threshold)} stroke={theme.water.ink} strokeDasharray="4 4" />
-              )}
-              {props.bars ? (
-                values.map((value, index) => (
-                  <Rect
-                    key={index}
-                    x={xOf(index) - step * 0.4}
-                    y={yOf(value)}
-                    width={step * 0.8}
-                    height={yOf(low) - yOf(value)}
-                    rx={1.5}
-                    fill={ink}
-                  />
-                ))
-              ) : (
-                <Polyline
-                  points={values.map((value, index) => `${xOf(index)},${yOf(value)}`).join(' ')}
-                  fill="none"
-                  stroke={ink}
-                  strokeWidth={2.5}
-                  strokeLinejoin="round"
-                />
-              )}
-            </G>
+            <Path d={grid.join('')} stroke={theme.line} />
+            {threshold !== undefined && threshold >= low && threshold <= high && (
+              <Path d={across(threshold)} stroke={theme.water.ink} strokeDasharray="4 4" />
+            )}
+            <Path
+              d={trace.join('')}
+              fill="none"
+              stroke={ink}
+              strokeWidth={props.bars ? step * 0.8 : 2.5}
+              strokeLinejoin="round"
+            />
           </Svg>
           <View style={{ flexDirection: 'row' }}>
-            <View style={{ width: xOf(marks[0]?.index ?? 0) }} />
+            <View style={{ width: offsetOf(marks[0]?.index ?? 0) }} />
             {marks.map(({ index, label }, at) => (
               <View key={index} style={{ flex: (marks[at + 1]?.index ?? values.length) - index }}>
                 <Text variant="tiny" tone="neutral">

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import type { Warning } from '@/core/weather/alerts';
 import type { WithTender } from '@/engine/weather/alerts';
 import { alertAdvice, alertTitle } from '@/engine/weather/wording';
 import { Banner } from '@/ui/banner';
 import type { IconName } from '@/ui/icon-paths';
+import { View } from '@/ui/primitives';
 import { useTheme, type Tone } from '@/ui/theme';
 import { useEngine, useToday } from '../../shared/engine-context';
 

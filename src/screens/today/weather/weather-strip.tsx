@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { firstOfEachKind } from '@/core/weather/alerts';
 import { startOf } from '@/core/weather/outlook';
 import { joinFacts } from '@/i18n/format';
 import { formatDegrees, formatTemperature } from '@/i18n/weather-units';
-import { Touchable } from '@/ui/button';
+import { Touchable, View } from '@/ui/primitives';
 import { Text } from '@/ui/text';
 import { RADIUS, useTheme } from '@/ui/theme';
 import { useEngine, useSettings } from '../../shared/engine-context';
