@@ -12,6 +12,15 @@ async function chooseSpecies(page: Page, name: string) {
     .click();
 }
 
+test('a name that the encyclopedia knows offers its figures', async ({ page }) => {
+  await press(page, 'Add plant');
+  await fill(page, { Name: 'Tomatoes' });
+  await press(page, 'Fill in from the encyclopedia');
+  await expect(row(page, /^Species: Tomato$/)).toBeVisible();
+  await expect(field(page, 'Name')).toHaveValue('Tomatoes');
+  await expect(field(page, 'Watering interval in days')).toHaveValue('2');
+});
+
 test('a species fills the form, and the harvest date follows until it is edited', async ({
   page,
 }) => {

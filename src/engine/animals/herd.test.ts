@@ -205,3 +205,15 @@ test('each weight knows the one before it, across a page', async () => {
     { weight: 12, earlier: { weight: 10 } },
   ]);
 });
+
+test('the first round lists no young, and no animal leaves before it was born', async () => {
+  const { engine, db } = await farmOf(1);
+  const kid = { name: 'Kid', species: 'goat', birthDate: '2027-04-02' };
+  await saveAnimal(engine, { ...kid, motherId: 'a1' });
+  const everyone = { groupId: null, everyFemale: true };
+  const { stops } = await milkingStops(db, everyone, { date: today, milking: 'morning' }, 'L');
+  expect(stops.map((it) => it.label)).toEqual(['Doe 1']);
+  await expect(
+    saveAnimal(engine, { ...kid, status: 'sold', leftOn: '2027-04-01' }),
+  ).rejects.toMatchObject({ problems: [{ field: 'leftOn' }] });
+});

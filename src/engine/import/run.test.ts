@@ -228,3 +228,18 @@ test('a repeated file doubles nothing after its records were edited, and brings 
     noted: { known: 2 },
   });
 });
+
+test('a tag links with or without its spaces, and a corrected milking is not added', async () => {
+  const engine = await openFarm();
+  await importInto(engine, 'Name,Tag,Sex\nAlma,DE 09 123 45680,F', { species: 'cattle' });
+  const milk = (evening) =>
+    `Date,Tag,Morning (L),Evening (L)\n2026-03-04,DE0912345680,12,${evening}`;
+  await importInto(engine, milk('11.25'), { type: 'milk' });
+  const { notes } = await importInto(engine, milk('11.3'), { type: 'milk' });
+  expect(notes.map((it) => it.outcome).sort()).toEqual(['known', 'skipped']);
+  expect(await columnsOf(engine, 'production', 'animal', 'quantity')).toEqual([
+    'Alma|12',
+    'Alma|11.25',
+  ]);
+  expect(await idOf(engine, 'de0912345680')).toBe(await idOf(engine, '123 45680'));
+});

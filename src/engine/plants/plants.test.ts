@@ -253,3 +253,13 @@ test('frost dates keep only their day and month, and must both be given', async 
   await saveSeason(engine, dates);
   expect(engine.settings().season).toEqual({ hasFrost: true, starts: '02-28', ends: '11-20' });
 });
+
+test('a watering from before the planting does not make a plant overdue', async () => {
+  const engine = await openFarm();
+  await plant(engine, 'Fig', {
+    plantedOn: '2027-04-16',
+    waterEveryDays: 2,
+    lastWateredOn: '2027-03-05',
+  });
+  expect(await tasks(engine)).toEqual(['water 2027-04-18']);
+});
