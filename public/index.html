@@ -71,11 +71,6 @@
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
-      .one-line {
-        overflow: hidden;
-        text-overflow: ellipsis;
-        white-space: nowrap;
-      }
       button.box {
         cursor: pointer;
         touch-action: manipulation;

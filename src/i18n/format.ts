@@ -51,6 +51,6 @@ export const decimalMark = () => (i18n.number(1.5).includes(',') ? ',' : '.');
 export const readNumber = (text: string) => parseNumber(text, decimalMark());
 export const writeNumber = (value: number) => String(value).replace('.', decimalMark());
 
-/** Separate facts on one line. */
+/** Separate facts on one line. Beside Arabic digits, a dot would be read as their zero. */
 export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
-  facts.filter(Boolean).join(' · ');
+  facts.filter(Boolean).join(i18n.locale === 'ar' ? '، ' : ' · ');

@@ -47,7 +47,7 @@ const latestEntries = (db: Db) =>
     .select(['id', 'date', 'type', 'unit', 'milking', 'animalId'])
     .orderBy('date', 'desc')
     .orderBy('id', 'desc')
-    .limit(200);
+    .limit(100);
 
 /** The last entry of each type that is among the latest, the very last first. */
 export const lastEntries = (db: Db) =>

@@ -7,6 +7,7 @@ import {
   useLayoutEffect,
   useRef,
   useState,
+  type ReactElement,
 } from 'react';
 import type { LongListProps } from './long-list';
 import { View } from './primitives';
@@ -32,7 +33,11 @@ function heightOf(heights: number[], from: number, to: number): number {
 
 function AnyCell<Item>({ list, index }: { list: LongListProps<Item>; index: number }) {
   const item = list.items[index];
-  return <div data-row={index}>{item && list.draw(item, index)}</div>;
+  return (
+    <div className="box" data-row={index}>
+      {item && list.draw(item, index)}
+    </div>
+  );
 }
 const Cell = memo(AnyCell) as typeof AnyCell;
 
@@ -40,7 +45,7 @@ const Cell = memo(AnyCell) as typeof AnyCell;
  * FlashList leaves its rows in any order in the page, which Tab and screen readers then follow.
  * These stand in order and lay themselves out. Those past the fold are drawn a moment later.
  */
-export function LongList<Item>(props: LongListProps<Item>) {
+export function LongList<Item extends { id: string }>(props: LongListProps<Item>) {
   const { items, header, footer, follow, onNearEnd, style } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const rows = useRef<HTMLDivElement>(null);
@@ -91,15 +96,20 @@ export function LongList<Item>(props: LongListProps<Item>) {
     };
   }, []);
 
+  // Keyed by record, so that a tap on a row that has just moved never lands on another.
+  const cells = new Map<string, ReactElement>();
+  for (let index = from; index < to; index++) {
+    const list = index < span.fold ? props : earlier;
+    const id = list.items[index]?.id;
+    if (id !== undefined && !cells.has(id)) cells.set(id, <Cell key={id} {...{ list, index }} />);
+  }
   return (
     <div ref={scroller} onScroll={() => fill(AHEAD_PX)} style={scrolling}>
       <View style={style}>
         {header}
         <div ref={rows}>
           <div style={{ height: heightOf(heights, 0, from) }} />
-          {Array.from({ length: to - from }, (_, offset) => from + offset).map((index) => (
-            <Cell key={index} index={index} list={index < span.fold ? props : earlier} />
-          ))}
+          {[...cells.values()]}
           <div style={{ height: heightOf(heights, to, items.length) }} />
         </div>
         {footer}

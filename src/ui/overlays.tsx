@@ -11,6 +11,8 @@ import { RADIUS, TARGET, useTheme } from './theme';
 interface Question {
   text: string;
   answers: string[];
+  /** The answer loses something. */
+  isGrave: boolean;
   settle: (index: number | null) => void;
 }
 interface Toast {
@@ -24,18 +26,25 @@ const host = {
 };
 
 /** iOS silently drops a modal that opens over another, or as one closes. Its own alert always shows. */
-const askInAlert = ({ text, answers, settle }: Question) =>
+const askInAlert = ({ text, answers, isGrave, settle }: Question) =>
   Alert.alert('', text, [
-    ...answers.map((label, index) => ({ text: label, onPress: () => settle(index) })),
+    ...answers.map((label, index) => ({
+      text: label,
+      style: isGrave ? ('destructive' as const) : undefined,
+      onPress: () => settle(index),
+    })),
     { text: t`Cancel`, style: 'cancel', onPress: () => settle(null) },
   ]);
 
 /** The index of the chosen answer, or null for Cancel. */
-export const choose = (text: string, answers: string[]) =>
+export const choose = (text: string, answers: string[], isGrave = false) =>
   new Promise<number | null>((settle) =>
-    (Platform.OS === 'ios' ? askInAlert : host.ask)({ text, answers, settle }),
+    (Platform.OS === 'ios' ? askInAlert : host.ask)({ text, answers, isGrave, settle }),
   );
-export const confirm = async (text: string, answer: string) => (await choose(text, [answer])) === 0;
+
+/** Before something that cannot be taken back. */
+export const confirm = async (text: string, answer: string) =>
+  (await choose(text, [answer], true)) === 0;
 
 export function toast(text: string, undo?: () => void) {
   // iOS has no live regions.
@@ -88,7 +97,13 @@ export function Overlays() {
             {question.text}
           </Text>
           {question.answers.map((label, index) => (
-            <Button key={label} primary={index === 0} label={label} onPress={() => answer(index)} />
+            <Button
+              key={label}
+              primary={index === 0}
+              tone={question.isGrave ? 'alarm' : 'leaf'}
+              label={label}
+              onPress={() => answer(index)}
+            />
           ))}
           <Button quiet tone="neutral" label={t`Cancel`} onPress={() => answer(null)} />
         </Dialog>

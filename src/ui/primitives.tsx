@@ -15,7 +15,7 @@ type WebAria = Pick<AriaAttributes, 'aria-haspopup' | 'aria-level' | 'aria-press
 export type ViewProps = Pick<NativeViewProps, Common | 'style' | 'accessible'> & WebAria;
 export type WordsProps = Pick<
   TextProps,
-  Common | 'style' | 'selectable' | 'numberOfLines' | 'maxFontSizeMultiplier'
+  Common | 'style' | 'selectable' | 'maxFontSizeMultiplier'
 > &
   WebAria;
 export type TouchableProps = ViewProps &

@@ -31,11 +31,11 @@ export const View = ({ style, testID, accessible, ...props }: ViewProps) =>
     'data-testid': testID,
   });
 
-export function Words({ style, testID, numberOfLines, ...rest }: WordsProps) {
+export function Words({ style, testID, ...rest }: WordsProps) {
   const { selectable, maxFontSizeMultiplier, ...props } = rest;
   return createElement(props.role === 'heading' ? `h${props['aria-level']}` : 'div', {
     ...props,
-    ...lookOf(numberOfLines === 1 ? 'words one-line' : 'words', style),
+    ...lookOf('words', style),
     'data-testid': testID,
   });
 }

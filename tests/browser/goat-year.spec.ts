@@ -21,12 +21,12 @@ async function openAnimal(page, name) {
   await openRow(page, name);
 }
 
-async function milkClover(page, litres) {
+async function milkClover(page, litres, mark = '') {
   await page.goto('/animals');
   await press(page, 'Milking round');
   await fill(page, { Clover: litres });
   await page.keyboard.press('Enter');
-  await expect(shown(page, new RegExp(`^1 of \\d+ · ${litres} L$`))).toBeVisible();
+  await expect(shown(page, new RegExp(`^1 of \\d+ · ${litres} L${mark}$`))).toBeVisible();
 }
 
 test("a goat keeper's year", async ({ page }) => {
@@ -107,7 +107,7 @@ test("a goat keeper's year", async ({ page }) => {
     await press(page, 'Done: Give a dose to Clover');
     await expect(shown(page, 'Clover · Withhold milk through 2 Oct')).toBeVisible();
     await setDay(page, '2027-10-02');
-    await milkClover(page, '2.5');
+    await milkClover(page, '2.5', ' withheld');
     await expect(shown(page, 'Milk withheld')).toBeVisible();
   });
 

@@ -133,8 +133,10 @@ test('the round takes one key for each animal, survives a restart and doubts a s
   await expect(page.getByRole('textbox', { name: 'Clover' })).toBeFocused();
   await enter(page, '1', '1.1', '1.2');
   await expect(row(page, /^Clover/)).toContainText("Day's total 3.1 L");
-  await expect(shown(page, '3 of 3 · 3.3 L')).toBeVisible();
+  await expect(shown(page, '3 of 3 · 2.2 L · 1.1 L withheld')).toBeVisible();
   await press(page, 'Done');
+  await page.goto('/animals/Fern');
+  await expect(shown(page, 'Last 7 days · 5 L withheld')).toBeVisible();
   await page.goto('/animals/Fern/production');
   await expect(shown(page, '5 L withheld')).toBeVisible();
 });

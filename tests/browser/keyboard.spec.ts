@@ -46,10 +46,10 @@ test('an animal is added and deleted by keyboard alone', async ({ page }) => {
   await use(page, page.getByLabel('Breed'));
   await use(page, button(page, /^Clover/));
   await expect(page).toHaveTitle('Clover · Farm & Garden');
-  for (const answer of ['Cancel', 'Delete']) {
+  for (const answer of ['Cancel', 'Delete animal']) {
     await use(page, button(page, 'More actions'));
     await use(page, button(page, 'Delete'));
-    const question = page.getByRole('dialog', { name: /Delete/ });
+    const question = page.getByRole('dialog', { name: /^Deleting/ });
     await expect(question.locator(':focus')).toBeVisible();
     await use(page, question.getByRole('button', { name: answer }));
     if (answer === 'Cancel') await expect(button(page, 'More actions')).toBeFocused();

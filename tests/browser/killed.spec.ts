@@ -64,20 +64,21 @@ test('killing the browser in mid-write loses no confirmed save', async ({
     const stalled = page
       .waitForEvent('console', (it) => it.text() === 'stalled')
       .then(() => 'stalled');
-    for (let saves = 0; ; saves++) {
+    async function saveOne(armsStall) {
       await press(page, 'Eggs');
       await page.getByLabel('Quantity').fill(String(++quantity));
-      if (saves === 1)
+      if (armsStall)
         await page.workers()[0].evaluate(stallAfterWrites, {
           count: 1 + Math.floor(round / 2),
           inJournal: round % 2 === 0,
         });
       await press(page, 'Save');
-      const saved = page
-        .getByLabel('Quantity')
-        .waitFor({ state: 'hidden' })
-        .then(() => 'saved', String);
-      const outcome = await Promise.race([stalled, saved]);
+      await page.getByLabel('Quantity').waitFor({ state: 'hidden' });
+      return 'saved';
+    }
+    // The write that stalls can also be one that the app makes by itself, between two saves.
+    for (let saves = 0; ; saves++) {
+      const outcome = await Promise.race([stalled, saveOne(saves === 1).catch(String)]);
       if (outcome === 'stalled') break;
       expect(outcome).toBe('saved');
       confirmed.push(String(quantity));

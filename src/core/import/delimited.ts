@@ -6,10 +6,15 @@ import { cleanCell, shapeOf, type Row } from './cells';
 import { readDate } from './dates';
 import { isKnownHeader } from './header-match';
 import { importKinds } from './roles';
+import { remembered } from './vocabulary';
 
 const separators = ['\t', ';', ',', '|'];
 const LINES_TO_JUDGE = 40;
 const LONGEST_ROW = 1_000_000;
+
+const isHeader = remembered(
+  (cell) => !/[\t;,|]/.test(cell) && importKinds.some((kind) => isKnownHeader(cell, kind)),
+);
 
 /** The separator that leaves the most cells that mean something, so that `11,8;23,4` splits rightly. */
 function findSeparator(head: string, today: Day): string {
@@ -17,8 +22,7 @@ function findSeparator(head: string, today: Day): string {
   if (declared) return declared;
   const lines = head.split(/[\r\n]+/, LINES_TO_JUDGE).map((line) => line.slice(0, 5000));
   const worth = (cell: string) =>
-    !['text', 'blank'].includes(shapeOf(cell, today)) ||
-    importKinds.some((kind) => isKnownHeader(cell, kind) && !/[\t;,|]/.test(cell));
+    !['text', 'blank'].includes(shapeOf(cell, today)) || isHeader(cell);
   const scores = separators.map((delimiter) => {
     const rows = lines
       .map((line) => Papa.parse<string[]>(line, { delimiter }).data[0] ?? [])

@@ -11,7 +11,7 @@ import {
 import { holdsDates, rolesOf, type ImportKind, type Role } from './roles';
 import { unitInHeader } from './unit-words';
 import { milkingOf, speciesOf, typeOf } from './value-words';
-import { meaningfulWords } from './vocabulary';
+import { meaningfulWords, remembered } from './vocabulary';
 
 /** From this score on, a header is believed whatever stands below it. */
 export const SURE = 80;
@@ -28,10 +28,14 @@ function isQualifier(role: Role, word: string): boolean {
   return names.includes(role) ? isLabel : isSubject(word);
 }
 
+const wordsOutsideBrackets = remembered((header) =>
+  meaningfulWords(header.normalize('NFKC').replace(/(.)[([].*[)\]]/, '$1')),
+);
+
 /** How well a header names a role, from 0 to 100. */
 export function headerScore(header: string, role: Role): number {
   const known = headerWords[role];
-  const words = meaningfulWords(header.normalize('NFKC').replace(/(.)[([].*[)\]]/, '$1'));
+  const words = wordsOutsideBrackets(header);
   if (!known || words.length === 0) return 0;
   if (role === 'date' && words.some((word) => otherEventWords.has(word))) return 0;
   const whole = words.join('');

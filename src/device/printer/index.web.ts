@@ -11,7 +11,8 @@ export const printer: Printer = {
       own.title = title;
       own.inert = true;
       Object.assign(own.style, { position: 'fixed', width: 0, height: 0, border: 0 });
-      own.srcdoc = html;
+      // Laying hundreds of pages out in a frame without width would take longer than printing them.
+      own.srcdoc = html.replace('</head>', '<style media="screen">body{display:none}</style>$&');
       own.onload = () => {
         // Resolved first, since most browsers block in `print` until their dialog closes.
         resolve();

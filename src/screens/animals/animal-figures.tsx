@@ -70,7 +70,7 @@ export function AnimalFigures({ animal: { id, isFlock } }: { animal: Animal }) {
           value: formatQuantity(week.quantity, week.unit),
           detail: joinFacts(
             t`Last 7 days`,
-            week.withheld > 0 && withheldText(week.withheld, week.unit),
+            week.withheldQuantity > 0 && withheldText(week.withheldQuantity, week.unit),
           ),
           onPress: open('production'),
         },

@@ -6,7 +6,6 @@ import { healthTypes, isMedicine } from '@/core/records/health-event';
 import type { Db } from '@/store/connection';
 import { describePatients } from '@/store/medicine/events';
 import { getRecord } from '@/store/records';
-import { Text } from '@/ui/text';
 import { AnimalsForm, WithAnimals } from '../shared/animals-form';
 import { useToday } from '../shared/engine-context';
 import { ChoiceField, DateField, optionsOf, TextField } from '../shared/fields';
@@ -60,11 +59,6 @@ export function HealthFormScreen() {
               initial={{ ...prefill, date, ...stored }}
               {...questions}
             >
-              {stored.id ? (
-                <Text variant="heading">
-                  {animals.label ?? stored.animalName ?? stored.animalTag}
-                </Text>
-              ) : null}
               <HealthFields />
             </AnimalsForm>
           )}

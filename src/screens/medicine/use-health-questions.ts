@@ -8,7 +8,7 @@ import type { Engine } from '@/engine/engine';
 import { newlyCoveredEntries } from '@/engine/medicine/pooled';
 import { periodText, shownProduces } from '@/i18n/medicine';
 import { describePatients } from '@/store/medicine/events';
-import { choose, confirm } from '@/ui/overlays';
+import { choose } from '@/ui/overlays';
 import { medicineFields, type HealthValues } from './product-field';
 
 /** A label can change, so periods that the keeper did not type are confirmed each time. */
@@ -20,7 +20,7 @@ async function confirmPeriods(engine: Engine, event: HealthEvent, animalIds: str
     '',
     ...shownProduces(event, asked).map((it) => periodText(event, it)),
   ];
-  return confirm(question.join('\n'), t`Yes, they match`);
+  return (await choose(question.join('\n'), [t`Yes, they match`])) === 0;
 }
 
 /** The entries to mark as withheld, or null for Cancel. */

@@ -7,6 +7,7 @@ import type { Changes } from '@/engine/changes';
 import type { Engine, Undo } from '@/engine/engine';
 import { batchMembers, readAnimals, type Animals, type BatchKind, type Who } from '@/store/herd';
 import { choose, confirm } from '@/ui/overlays';
+import { Text } from '@/ui/text';
 import { AnimalsField } from './animals-field';
 import { RecordForm } from './form';
 import { offerUndo } from './use-action';
@@ -78,7 +79,7 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
   afterSave,
   children,
 }: AnimalsFormProps<Name, Values>) {
-  const { id: storedId, batchId } = initial as Draft<BatchKind>;
+  const { id: storedId, batchId, animalName, animalTag } = initial as Draft<'healthEvent'>;
 
   /** The stored records that a change or a deletion reaches, or null for Cancel. */
   async function reach(engine: Engine, id: string, question: (count: number) => string) {
@@ -143,7 +144,11 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
       save={save}
       remove={remove}
     >
-      {!storedId && <AnimalsField />}
+      {storedId ? (
+        <Text variant="heading">{animals.label ?? animalName ?? animalTag}</Text>
+      ) : (
+        <AnimalsField />
+      )}
       {children}
     </RecordForm>
   );

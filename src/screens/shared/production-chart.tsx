@@ -17,7 +17,7 @@ import { formatDay, formatQuantity, formatSigned, joinFacts } from '@/i18n/forma
 import { isRtl } from '@/i18n/language';
 import { withheldText } from '@/i18n/medicine';
 import type { Db } from '@/store/connection';
-import { sumBars, sumYield, type Source } from '@/store/totals/queries';
+import { sumBars, typesGiven, type Source } from '@/store/totals/queries';
 import { BarChart } from '@/ui/bar-chart';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
@@ -158,7 +158,7 @@ export function SourceChart({
 }) {
   const [range, setRange] = useState(start.range ?? 'month');
   const [chosen, choose] = useState(start.type);
-  const types = [...new Set(useLive(sumYield, source).data?.map((it) => it.type))];
+  const types = useLive(typesGiven, source).data ?? [];
   const type = chosen ?? types[0];
   if (!type) return null;
   return (

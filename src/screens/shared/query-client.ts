@@ -7,10 +7,16 @@ let reading = 0;
 const held: (() => void)[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+let onAnswers = () => {};
+
+/** Resolves when a screen is first handed all that it has read. */
+export const firstAnswers = new Promise<void>((resolve) => (onAnswers = resolve));
+
 function release() {
   clearTimeout(timer);
   timer = undefined;
   for (const notify of held.splice(0)) notify();
+  if (reading === 0) onAnswers();
 }
 
 function releaseSoon() {

@@ -3,8 +3,9 @@ import { ctx as routes } from 'expo-router/_ctx';
 import { useEffect } from 'react';
 import { almanacChunk } from '../shared/use-almanac';
 import { encyclopediaChunk, factsChunk } from '../shared/use-encyclopedia';
+import { afterFirstScreen } from './after-first-screen';
 
-const AFTER_FIRST_SCREEN_MS = 1500;
+const START_AFTER_MS = 800;
 
 /** The importer is large and seldom used, so it waits until it is opened. */
 const isWorthIt = (route: string) => !route.startsWith('./import');
@@ -20,11 +21,8 @@ async function preloadScreens(client: QueryClient) {
 /** Fetches the other screens' code and data once the first is up, so that a tap never waits for it. */
 export function usePreloadedScreens(): void {
   const client = useQueryClient();
-  useEffect(() => {
-    const timer = setTimeout(
-      () => preloadScreens(client).catch(console.warn),
-      AFTER_FIRST_SCREEN_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [client]);
+  useEffect(
+    () => afterFirstScreen(START_AFTER_MS, () => void preloadScreens(client).catch(console.warn)),
+    [client],
+  );
 }

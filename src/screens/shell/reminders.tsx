@@ -7,9 +7,9 @@ import { toast } from '@/ui/overlays';
 import { useEngine, useSettings } from '../shared/engine-context';
 import { saveFailed } from '../shared/use-action';
 import { loadReminders } from '../shared/use-reminders';
+import { afterFirstScreen } from './after-first-screen';
 
-/** The first screen loads and draws before the planner does. */
-const START_AFTER_MS = 800;
+const START_AFTER_MS = 600;
 
 function report(error: unknown) {
   console.warn(error);
@@ -33,13 +33,13 @@ function start(engine: Engine): () => void {
     const { keepRemindersCurrent } = await loadReminders();
     if (!isStopped) stopKeeping = keepRemindersCurrent(engine);
   };
-  const timer = setTimeout(() => keep().catch(console.warn), START_AFTER_MS);
+  const cancel = afterFirstScreen(START_AFTER_MS, () => void keep().catch(console.warn));
   const unwatch = engine.device.notifications.watchResponses((it) =>
     follow(engine, it).catch(report),
   );
   return () => {
     isStopped = true;
-    clearTimeout(timer);
+    cancel();
     stopKeeping();
     unwatch();
   };

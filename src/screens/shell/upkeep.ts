@@ -2,8 +2,9 @@ import { useEffect } from 'react';
 import type { Engine } from '@/engine/engine';
 import { sweepPhotos } from '@/engine/photos';
 import { slideTotals } from '@/store/totals/periods';
+import { afterFirstScreen } from './after-first-screen';
 
-const AFTER_FIRST_SCREEN_MS = 2000;
+const START_AFTER_MS = 1500;
 
 /** Work that no tap should have to wait for: once the first screen is up, and again each day. */
 export function useUpkeep(engine: Engine): void {
@@ -12,10 +13,10 @@ export function useUpkeep(engine: Engine): void {
       void sweepPhotos(engine);
       slideTotals(engine.db, engine.today()).catch(console.warn);
     }
-    const timer = setTimeout(keepUp, AFTER_FIRST_SCREEN_MS);
+    const cancel = afterFirstScreen(START_AFTER_MS, keepUp);
     const unsubscribe = engine.subscribe((event) => event === 'day' && keepUp());
     return () => {
-      clearTimeout(timer);
+      cancel();
       unsubscribe();
     };
   }, [engine]);

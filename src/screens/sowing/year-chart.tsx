@@ -77,7 +77,7 @@ function CropYear({ crop, season, year }: { crop: PlantEntry; season: Season; ye
                 key={month}
                 style={[styles.month, index % 2 === 0 && { backgroundColor: theme.paper }]}
               >
-                <Text variant="tiny" tone="neutral" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                <Text variant="tiny" tone="neutral" maxFontSizeMultiplier={1.2}>
                   {formatDay(month, 'monthInitial')}
                 </Text>
               </View>

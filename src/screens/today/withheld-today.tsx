@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { Day } from '@/core/days';
+import { joinFacts } from '@/i18n/format';
 import { withholdText } from '@/i18n/medicine';
 import { summariseWithheld } from '@/store/medicine/withdrawals';
 import { Banner } from '@/ui/banner';
@@ -14,8 +15,11 @@ export function WithheldToday({ today }: { today: Day }) {
   if (error) return <LoadFailure retry={retry} />;
   const [first, ...others] = data.map(({ count, label, ...period }) =>
     count === 1
-      ? `${label} · ${withholdText(period, today)}`
-      : `${plural(count, { one: '# animal', other: '# animals' })} · ${withheldLabel(period.produce)}`,
+      ? joinFacts(label, withholdText(period, today))
+      : joinFacts(
+          plural(count, { one: '# animal', other: '# animals' }),
+          withheldLabel(period.produce),
+        ),
   );
   if (!first) return null;
   return (

@@ -33,11 +33,10 @@ const spansOf = (kind: string) => `import/spans/${kind}/`;
 const numbered = (prefix: string, place: number) => prefix + String(place).padStart(9, '0');
 const under = (prefix: string) => sql`key > ${prefix} and key < ${`${prefix}~`}`;
 
-const put = (db: Db, key: string, value: unknown) =>
-  db
-    .replaceInto('localState')
-    .values({ key, value: JSON.stringify(value) })
-    .execute();
+const putText = (db: Db, key: string, value: string) =>
+  db.replaceInto('localState').values({ key, value }).execute();
+
+const put = (db: Db, key: string, value: unknown) => putText(db, key, JSON.stringify(value));
 
 export const putRun = (db: Db, run: ImportRun) => put(db, RUNS + run.id, run);
 
@@ -89,7 +88,9 @@ export async function putAdded(
   fingerprints: string[],
 ) {
   const key = numbered(recordsOf(runId, kind), place);
-  await put(db, key, Object.fromEntries(entries.map((it, at) => [it.id, fingerprints[at] ?? ''])));
+  // As the keys of an object, a million ids would stay in the engine's table of names.
+  const pairs = entries.map((it, at) => `"${it.id}":${JSON.stringify(fingerprints[at] ?? '')}`);
+  await putText(db, key, `{${pairs.join()}}`);
   if (fingerprints.some(Boolean)) {
     await put(db, numbered(`${spansOf(kind)}${runId}/`, place), { key, ...spanOf(entries) });
   }

@@ -121,7 +121,7 @@ export async function readWeekYield(db: Db, animalId: string, day: Day) {
   const sumOf = (withheld: boolean) =>
     sql<number>`total(quantity * ${factorTo(latest.unit)}) filter (where withheld = ${withheld})`;
   const sums = await own
-    .select([sumOf(false).as('quantity'), sumOf(true).as('withheld')])
+    .select([sumOf(false).as('quantity'), sumOf(true).as('withheldQuantity')])
     .where('date', '>', addDays(day, -7))
     .where('type', '=', latest.type)
     .executeTakeFirstOrThrow();

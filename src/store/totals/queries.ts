@@ -54,6 +54,13 @@ export async function sumYield(db: Db, source: Source) {
   return rows;
 }
 
+export async function typesGiven(db: Db, source: Source): Promise<ProductionType[]> {
+  const query = sql<{
+    type: ProductionType;
+  }>`select distinct type from production where ${isFrom(source)}`;
+  return (await query.execute(db)).rows.map((it) => it.type).sort();
+}
+
 /** Sources by measure, the largest first. */
 export async function listSourceTotals(
   db: Db,
