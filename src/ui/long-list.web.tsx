@@ -9,13 +9,13 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import { BELOW_FOLD_MS } from './below-fold';
 import type { LongListProps } from './long-list';
 import { View } from './primitives';
 
 /** What a row that was never drawn is taken to need. */
 const USUAL_ROW = 62;
 const AHEAD_PX = 500;
-const AHEAD_AFTER_MS = 200;
 
 function spanWithin(heights: number[], top: number, bottom: number) {
   let [from, y] = [0, 0];
@@ -58,7 +58,7 @@ export function LongList<Item extends { id: string }>(props: LongListProps<Item>
   function measure() {
     const [outer, inner] = [scroller.current, rows.current];
     if (!outer || !inner || outer.closest('[aria-hidden=true]')) return null;
-    for (const row of inner.querySelectorAll<HTMLElement>(':scope > [data-row]'))
+    for (const row of inner.querySelectorAll<HTMLElement>('[data-row]'))
       heights[Number(row.dataset.row)] = row.offsetHeight;
     return { outer, top: outer.scrollTop - inner.offsetTop, height: outer.clientHeight };
   }
@@ -86,7 +86,7 @@ export function LongList<Item extends { id: string }>(props: LongListProps<Item>
     const resized = new ResizeObserver(() => {
       refill(0);
       clearTimeout(timer);
-      timer = setTimeout(() => startTransition(() => refill(AHEAD_PX)), AHEAD_AFTER_MS);
+      timer = setTimeout(() => startTransition(() => refill(AHEAD_PX)), BELOW_FOLD_MS);
     });
     for (const box of [scroller.current, rows.current?.parentElement])
       if (box) resized.observe(box);

@@ -68,4 +68,4 @@ export const snoozedTo = (task: TaskRef, today: Day): Day =>
 
 /** Work can be done early, but a withdrawal period cannot be ended early. */
 export const canTick = ({ kind, showOn }: TaskRef, today: Day): boolean =>
-  showOn <= today || !kind.endsWith('Clears');
+  showOn <= today || !['milkClears', 'eggsClears', 'meatClears'].includes(kind);

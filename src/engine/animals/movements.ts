@@ -1,4 +1,3 @@
-import { msg } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
 import { animalLabel, beforeBirth, hasLeft, type Animal } from '@/core/records/animal';
 import type { Draft } from '@/core/records/registry';

@@ -121,14 +121,12 @@ export function MoonScreen() {
           ]}
         />
       </Card>
-      {view === 'phase' && <AdviceCard day={chosen} />}
-      <BelowFold>
-        {almanac && <PartCard day={chosen} almanac={almanac} isDated={view === 'part'} />}
-      </BelowFold>
-      {view === 'part' && <AdviceCard day={chosen} />}
+      {view === 'part' && almanac && <PartCard day={chosen} almanac={almanac} isDated />}
+      <AdviceCard day={chosen} />
       {error && <LoadFailure retry={retry} />}
       {almanac && (
         <BelowFold>
+          {view === 'phase' && <PartCard day={chosen} almanac={almanac} isDated={false} />}
           <SkyCard day={chosen} almanac={almanac} />
           <Quarters almanac={almanac} first={first} onChoose={setTapped} />
         </BelowFold>
