@@ -14,6 +14,8 @@ export default defineConfig({
     locale: 'en-GB',
     viewport: { width: 390, height: 844 },
     actionTimeout: 10_000,
+    // Storing the whole app anew for each test is slow, so only those that need it allow it.
+    serviceWorkers: 'block',
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {

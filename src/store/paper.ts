@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Species } from '@/core/animals/species';
 import type { Day } from '@/core/days';
 import type { Animal } from '@/core/records/animal';
+import type { Entry } from '@/core/records/registry';
 import type { Db } from './connection';
 import {
   eventColumns,
@@ -69,25 +70,18 @@ export const allHeld = (db: Db, scope: BookScope) =>
       order by animal.sortKey, animal.id limit ${ROWS_A_READ}`.execute(db),
   );
 
-export const movementsOf = (db: Db, animalIds: string[], to: Day) =>
-  db
-    .selectFrom('movement')
-    .selectAll()
-    .where('animalId', 'in', listOf(animalIds))
-    .where('date', '<=', to)
-    .orderBy('date')
-    .orderBy('id')
-    .execute();
-
-export const flockChangesOf = (db: Db, animalIds: string[], to: Day) =>
-  db
-    .selectFrom('flockChange')
-    .selectAll()
-    .where('animalId', 'in', listOf(animalIds))
-    .where('date', '<=', to)
-    .orderBy('date')
-    .orderBy('id')
-    .execute();
+/** Oldest first, through a day. */
+export async function historyOf<Name extends 'movement' | 'flockChange'>(
+  db: Db,
+  kind: Name,
+  animalIds: string[],
+  to: Day,
+) {
+  const { rows } = await sql<Entry<Name>>`
+    select * from ${sql.table(kind)} where animalId in ${listOf(animalIds)} and date <= ${to}
+    order by date, id`.execute(db);
+  return rows;
+}
 
 export const movementsOfDeleted = (db: Db, { to, species }: BookScope) =>
   db

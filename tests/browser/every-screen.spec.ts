@@ -19,7 +19,7 @@ const test = withWeather.extend({
     expect(errors).toEqual([]);
   },
 });
-test.use({ viewport: { width: 360, height: HEIGHT }, serviceWorkers: 'block' });
+test.use({ viewport: { width: 360, height: HEIGHT } });
 test.describe.configure({ timeout: 400_000 });
 
 /** Fails once, with the faults of all screens. */

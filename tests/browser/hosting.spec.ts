@@ -6,6 +6,8 @@ import { startMetStandIn } from '../support/met-stand-in';
 import { fill, onboard, openTab, press, save, shown, skipOnboarding } from './app';
 import { setLocation } from './forecast-app';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a server without a contact makes the app say how to turn weather on', async ({ page }) => {
   await onboard(page);
   await setLocation(page);

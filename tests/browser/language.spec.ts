@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { fill, openTab, pick, press, save, shown, skipOnboarding } from './app';
 import { expectNotificationAt, test } from './notifications';
 
+test.use({ serviceWorkers: 'allow' });
+
 /** The catalog's own wording, so that a better translation breaks no test. */
 function translated(language: string, english: string): string {
   const catalog = readFileSync(`src/i18n/locales/${language}.po`, 'utf8');

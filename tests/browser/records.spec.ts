@@ -50,6 +50,7 @@ test('a plant and its photo survive a browser restart, with the network off', as
       ...launchOptions,
       baseURL,
       offline,
+      serviceWorkers: 'allow',
     });
   const first = await launch(false);
   let page = await first.newPage();

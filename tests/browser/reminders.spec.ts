@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 import { fill, openTab, pick, press, save, shown, skipOnboarding, test as unasked } from './app';
 import { expectNotificationAt, notified, tapNotification, test } from './notifications';
 
+test.use({ serviceWorkers: 'allow' });
+
 const NOTHING_SCHEDULED = /^Nothing is scheduled/;
 const rows = (page, name) => page.getByRole('button', { name });
 const firstDay = (page) => page.getByRole('heading', { name: /\d+ (April|May)/ }).first();

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { expectAccessible, fill, openTab, press, save, shown } from './app';
 import { returnToForeground, setLocation, test } from './forecast-app';
 
+test.use({ serviceWorkers: 'allow' });
+
 const strip = (page) => page.getByTestId('weather-strip');
 
 async function addPlant(page, speciesId, values = {}) {

@@ -9,7 +9,7 @@ import { formatInbreeding, withholdText } from '@/i18n/medicine';
 import { readPedigree } from '@/store/animals';
 import { listEventsOf } from '@/store/medicine/events';
 import { withdrawalOf } from '@/store/medicine/withdrawals';
-import { movementsOf } from '@/store/paper';
+import { historyOf } from '@/store/paper';
 import { inbreedingOf } from '../breeding/pairing';
 import type { Engine } from '../engine';
 import type { Job } from '../job';
@@ -73,7 +73,7 @@ export async function animalSheet(engine: Engine, animal: Animal, job: Job) {
   const coefficient = await inbreedingOf(db, animal.motherId, animal.fatherId);
   const percent = coefficient !== null && formatInbreeding(coefficient);
   const ancestors = ancestorRows(animal, await readPedigree(db, animal.id), 4);
-  const movements = await movementsOf(db, [animal.id], today);
+  const movements = await historyOf(db, 'movement', [animal.id], today);
   return page({
     title: animalLabel(animal),
     landscape: false,

@@ -10,8 +10,7 @@ import { formatDay, formatNumber, joinFacts } from '@/i18n/format';
 import {
   allHeld,
   countHeld,
-  flockChangesOf,
-  movementsOf,
+  historyOf,
   movementsOfDeleted,
   type BookScope,
   type HeldRow,
@@ -86,8 +85,8 @@ export async function herdRegister(engine: Engine, scope: BookScope, job: Job) {
   const rows: Markup[] = [];
   for await (const animals of allHeld(db, scope)) {
     const ids = animals.map((it) => it.id);
-    const movements = groupBy(await movementsOf(db, ids, scope.to), (it) => it.animalId);
-    const changes = groupBy(await flockChangesOf(db, ids, scope.to), (it) => it.animalId);
+    const movements = groupBy(await historyOf(db, 'movement', ids, scope.to), (it) => it.animalId);
+    const changes = groupBy(await historyOf(db, 'flockChange', ids, scope.to), (it) => it.animalId);
     for (const it of animals) {
       rows.push(rowOf(it, scope, movements.get(it.id) ?? [], changes.get(it.id) ?? []));
       await advance(1);

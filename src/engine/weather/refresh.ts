@@ -10,14 +10,15 @@ const lastRefresh = new WeakMap<Engine, Promise<void>>();
 async function fetchIfDue(engine: Engine): Promise<void> {
   const { clock, network, weather } = engine.device;
   const before = await readWeather(engine.db);
-  if (!before.place || !isFetchDue(before, clock.now())) return;
+  const askedAt = clock.now();
+  if (!before.place || !isFetchDue(before, askedAt)) return;
 
   // Asked even when the system reports no connection: the backend may run on this very machine.
   let answer = await weather.fetch(before.place);
   if ('problem' in answer && answer.problem === 'unavailable' && !(await network.isOnline()))
     answer = { problem: 'offline' };
   await updateWeather(engine.db, (cache) =>
-    isSamePlace(cache.place, before.place) ? afterAnswer(cache, answer, clock.now()) : cache,
+    isSamePlace(cache.place, before.place) ? afterAnswer(cache, answer, askedAt) : cache,
   );
   engine.announce('localState');
 }
