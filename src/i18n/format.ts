@@ -28,6 +28,8 @@ export function formatDue(day: Day, today: Day): string {
   return days === -1 ? t`Tomorrow` : formatDay(day, 'short');
 }
 
+export const formatDays = (days: number) => plural(days, { one: '# day', other: '# days' });
+
 export const formatNumber = (value: number): string =>
   i18n.number(value, { maximumFractionDigits: 3 });
 

@@ -1,5 +1,5 @@
 // react-native-web's View, Text and Pressable each run a dozen hooks for gestures and measuring,
-// which made them a third of the work of drawing a screen. These are plain elements with its
+// which a screen of rows pays for hundreds of times. These are plain elements with its
 // styles. Their base classes stand in public/index.html.
 import { createElement, type CSSProperties, type MouseEvent } from 'react';
 import { StyleSheet } from 'react-native';

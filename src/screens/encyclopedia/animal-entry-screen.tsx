@@ -1,13 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { breedingFigures, poultry } from '@/core/animals/species';
 import type { AnimalEntry, Encyclopedia } from '@/core/encyclopedia/entries';
+import { formatDays } from '@/i18n/format';
 import { Facts } from '@/ui/facts';
 import { Card } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { animalPicture } from '../shared/animal-picture';
 import { useSettings } from '../shared/engine-context';
 import { Ailment, EntryPage, Prose, Section, WithEntry } from './entry-page';
-import { formatBodyTemperature, formatDayRange, formatDays, formatMonthRange } from './wording';
+import { formatBodyTemperature, formatDayRange, formatMonthRange } from './wording';
 
 function Glance({ animal }: { animal: AnimalEntry }) {
   const { units } = useSettings();

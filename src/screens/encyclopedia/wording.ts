@@ -45,8 +45,6 @@ export function formatBodyTemperature([low, high]: Range, units: UnitSystem): st
   return `${range}\u00a0${units === 'metric' ? '°C' : '°F'}`;
 }
 
-export const formatDays = (days: number) => plural(days, { one: '# day', other: '# days' });
-
 export const formatInterval = (days: number) =>
   plural(days, { one: 'Every day', other: 'Every # days' });
 

@@ -13,7 +13,7 @@ import {
 } from '@/core/production-chart';
 import { productionLabels, type ProductionType } from '@/core/records/production';
 import type { UnitSystem } from '@/core/settings';
-import { formatDay, formatQuantity, formatSigned, joinFacts } from '@/i18n/format';
+import { formatDay, formatDays, formatQuantity, formatSigned, joinFacts } from '@/i18n/format';
 import { isRtl } from '@/i18n/language';
 import { withheldText } from '@/i18n/medicine';
 import type { Db } from '@/store/connection';
@@ -30,12 +30,11 @@ import { optionsOf } from './fields';
 import { productionLooks } from './production-look';
 import { useLive } from './use-live';
 
-const days = (days: number) => plural(days, { one: '# day', other: '# days' });
 const months = (months: number) => plural(months, { one: '# month', other: '# months' });
 
 const rangeOptions = (): { value: Range; label: string }[] => [
-  { value: 'week', label: days(7) },
-  { value: 'month', label: days(30) },
+  { value: 'week', label: formatDays(7) },
+  { value: 'month', label: formatDays(30) },
   { value: 'year', label: months(12) },
 ];
 

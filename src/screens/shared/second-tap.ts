@@ -1,11 +1,13 @@
-const DOUBLE_TAP_MS = 400;
-let lastTapAt = -Infinity;
+let lastTap = { key: '', at: -Infinity };
 
-/** For a button whose work is quicker than a finger, and which is there again for a second tap. */
-export function onceOnly(onPress: () => void) {
+/**
+ * For a button whose work is quicker than a finger, and which is there again for a second tap.
+ * Buttons that take each other's place share a key.
+ */
+export function onceOnly(onPress: () => void, { key = '', withinMs = 400 } = {}) {
   return () => {
-    const before = lastTapAt;
-    lastTapAt = performance.now();
-    if (lastTapAt - before >= DOUBLE_TAP_MS) onPress();
+    const before = lastTap;
+    lastTap = { key, at: performance.now() };
+    if (before.key !== key || lastTap.at - before.at >= withinMs) onPress();
   };
 }

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import type { Engine } from '@/engine/engine';
-import { sweepPhotos } from '@/engine/photos';
 import { slideTotals } from '@/store/totals/periods';
 import { afterFirstScreen } from './after-first-screen';
 
@@ -9,10 +8,7 @@ const START_AFTER_MS = 1500;
 /** Work that no tap should have to wait for: once the first screen is up, and again each day. */
 export function useUpkeep(engine: Engine): void {
   useEffect(() => {
-    function keepUp() {
-      void sweepPhotos(engine);
-      slideTotals(engine.db, engine.today()).catch(console.warn);
-    }
+    const keepUp = () => void slideTotals(engine.db, engine.today()).catch(console.warn);
     const cancel = afterFirstScreen(START_AFTER_MS, keepUp);
     const unsubscribe = engine.subscribe((event) => event === 'day' && keepUp());
     return () => {

@@ -4,6 +4,7 @@ import type { Device } from '@/device/port';
 import type { Engine } from '@/engine/engine';
 import { holdEngine } from '@/engine/hold';
 import { DamagedDatabaseError } from '@/engine/open-database';
+import { sweepPhotos } from '@/engine/photos';
 import { activateLanguage } from '@/i18n/activate';
 import { NewerDatabaseError } from '@/store/open';
 
@@ -47,6 +48,8 @@ export function useFarm(device: Device) {
       .then(
         (engine) => {
           setState({ engine });
+          // Now, since a later sweep could take the photos of a restore that is under way.
+          void sweepPhotos(engine);
           engine.subscribe((event) => {
             if (event !== 'damage') return;
             setState({ trouble: 'damaged' });

@@ -25,6 +25,7 @@ import { stages } from './stages';
 import type { ViewProps } from './view-props';
 
 const MOON_DAYS_SHOWN = 2;
+const DOUBLE_TAP_MS = 1000;
 
 interface CropRowProps {
   crop: PlantEntry;
@@ -55,8 +56,9 @@ function CropRow({ crop, window: { stage, from, to }, indoors, isGrowing }: Crop
       addPlant(engine, { ...plantingOf(crop, day, { start: stage, season }), ...place });
     return {
       label: day === today ? t`Plant today: ${name}` : t`Plan for ${date}: ${name}`,
-      onPress: onceOnly(() =>
-        run(add, day === today ? t`Planted: ${name}` : t`Planned for ${date}: ${name}`),
+      onPress: onceOnly(
+        () => run(add, day === today ? t`Planted: ${name}` : t`Planned for ${date}: ${name}`),
+        { key: crop.id + day, withinMs: DOUBLE_TAP_MS },
       ),
     };
   }
