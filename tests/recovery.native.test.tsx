@@ -3,6 +3,7 @@ import { device } from '@/device';
 import { openEngine } from '@/engine/engine';
 import { pickPhoto, recoverForm } from '@/engine/photo-recovery';
 import { saveSettings } from '@/engine/records';
+import { tap } from './support/phone-screens';
 
 jest.mock('@/device', () => ({ device: jest.requireActual('@/device/fake').fakeDevice() }));
 jest.mock('@/i18n/polyfills', () => ({}));
@@ -26,7 +27,7 @@ test('a photo taken while Android ended the app comes back in its form, with wha
 
   renderRouter('src/app');
   expect(await screen.findByDisplayValue('Basil', {}, { timeout: 5000 })).toBeTruthy();
-  fireEvent.press(screen.getByText('Save'));
+  tap(screen.getByText('Save'));
   const saved = () => engine.db.selectFrom('plant').selectAll().executeTakeFirstOrThrow();
   const { name, photo } = await waitFor(saved);
   expect([name, ...(await engine.photos.read(photo))]).toEqual(['Basil', 9]);
@@ -49,10 +50,19 @@ test('what was typed comes back also if the camera was then left without a photo
   expect(await recoverForm(engine)).toBeNull();
 });
 
+test('opening the app removes a photo that no record names, and keeps the others', async () => {
+  const engine = await openEngine(device);
+  const kept = await engine.photos.list();
+  await engine.photos.write('stray.jpg', new Uint8Array([1]));
+  renderRouter('src/app');
+  await waitFor(async () => expect(await engine.photos.list()).toEqual(kept), { timeout: 5000 });
+  expect(kept).toHaveLength(1);
+});
+
 test('a screen that throws does not close the app, and trying again leads to Today', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   renderRouter('src/app', { initialUrl: '/backup' });
-  fireEvent.press(await found('Try again'));
+  tap(await found('Try again'));
   expect(Boolean(await found('No tasks today'))).toBe(true);
 });
 
@@ -60,10 +70,10 @@ test('a lost database leads to the recovery screen, and from there to a fresh st
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   await device.sqlite.remove('farm.db');
   renderRouter('src/app');
-  fireEvent.press(await found('Delete all data'));
+  tap(await found('Delete all data'));
   expect(screen.getByText('Your records are damaged')).toBeTruthy();
   fireEvent.changeText(screen.getByLabelText('Type DELETE'), 'Delete');
-  fireEvent.press(screen.getByText('Delete everything'));
-  fireEvent.press(await found('Restore a backup'));
+  tap(screen.getByText('Delete everything'));
+  tap(await found('Restore a backup'));
   expect(await found('Restore from a file')).toBeTruthy();
 });

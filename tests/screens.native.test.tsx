@@ -3,7 +3,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { Alert, BackHandler, Platform } from 'react-native';
 import { device } from '@/device';
 import { openEngine } from '@/engine/engine';
-import { strayTexts, until, watchComplaints } from './support/phone-screens';
+import { strayTexts, until, watchComplaints, tap } from './support/phone-screens';
 
 jest.mock('@/device', () => ({ device: jest.requireActual('@/device/fake').fakeDevice() }));
 jest.mock('@/i18n/polyfills', () => ({}));
@@ -99,7 +99,7 @@ test("onboarding renders, and Android's Back goes a step back in it", async () =
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   renderRouter('src/app');
   await see('Restore a backup');
-  fireEvent.press(screen.getByText('Next'));
+  tap(screen.getByText('Next'));
   await see('Allow notifications');
   expect(strayTexts()).toEqual([]);
   if (Platform.OS !== 'android') return;
@@ -141,7 +141,7 @@ describe('with records', () => {
     device.sqlite.beforeStatement = (sql) => {
       if (sql === 'commit') throw new Error('disk is full');
     };
-    fireEvent.press(screen.getByText('Save'));
+    tap(screen.getByText('Save'));
     await see("Couldn't save, try again.").finally(
       () => (device.sqlite.beforeStatement = undefined),
     );
@@ -152,14 +152,14 @@ describe('with records', () => {
     const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
     renderRouter('src/app', { initialUrl: '/waterings/w' });
     await see('Delete');
-    fireEvent.press(screen.getByText('Delete'));
+    tap(screen.getByText('Delete'));
     if (Platform.OS === 'ios') {
       const [, , buttons] = alert.mock.lastCall;
       expect(buttons.map((it) => it.text)).toEqual(['Delete', 'Cancel']);
       buttons[0].onPress();
     } else {
       await see('Cancel');
-      fireEvent.press(screen.getAllByText('Delete').at(-1));
+      tap(screen.getAllByText('Delete').at(-1));
     }
     await see('Water Basil');
     const engine = await openEngine(device);

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
-import { Touchable } from './primitives';
+import { Touchable, type Tap } from './primitives';
 import { Text } from './text';
 import { RADIUS, TARGET, useTheme, type Tone } from './theme';
 
@@ -46,7 +46,7 @@ export function IconButton({
   label: string;
   icon: IconName;
   ringed?: boolean;
-  onPress: () => void;
+  onPress: (tap: Tap) => void;
 }) {
   const { ink, leaf } = useTheme();
   return (

@@ -18,9 +18,15 @@ export type WordsProps = Pick<
   Common | 'style' | 'selectable' | 'maxFontSizeMultiplier'
 > &
   WebAria;
+/** A place in the window, and the time of the touch itself, however late it is handled. */
+export interface Tap {
+  x: number;
+  y: number;
+  atMs: number;
+}
 export type TouchableProps = ViewProps &
   Pick<PressableProps, 'accessibilityHint' | 'accessibilityState'> & {
-    onPress?: () => void;
+    onPress?: (tap: Tap) => void;
     onLongPress?: () => void;
   };
 
@@ -29,10 +35,13 @@ export const View: ComponentType<ViewProps> = NativeView;
 /** Text without a look. Screens use `Text`. */
 export const Words: ComponentType<WordsProps> = NativeText;
 
-export const Touchable = ({ style, ...props }: TouchableProps) => (
+export const Touchable = ({ style, onPress, ...props }: TouchableProps) => (
   <Pressable
     role="button"
     {...props}
+    onPress={({ nativeEvent: { pageX, pageY, timestamp } }) =>
+      onPress?.({ x: pageX, y: pageY, atMs: timestamp })
+    }
     style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
   />
 );

@@ -42,6 +42,11 @@ export function Words({ style, testID, ...rest }: WordsProps) {
 
 export function Touchable({ style, testID, onPress, onLongPress, ...rest }: TouchableProps) {
   const { accessible, accessibilityHint, accessibilityState, ...props } = rest;
+  function onClick({ currentTarget, timeStamp }: MouseEvent) {
+    // The button's own place, since a key has none.
+    const { x, y } = currentTarget.getBoundingClientRect();
+    onPress?.({ x, y, atMs: timeStamp });
+  }
   // A finger that rests on a page asks for its context menu.
   function onContextMenu(event: MouseEvent) {
     event.preventDefault();
@@ -52,7 +57,7 @@ export function Touchable({ style, testID, onPress, onLongPress, ...rest }: Touc
     ...lookOf('box', style),
     type: 'button',
     'data-testid': testID,
-    onClick: () => onPress?.(),
+    onClick,
     onContextMenu: onLongPress && onContextMenu,
   });
 }

@@ -10,6 +10,10 @@ export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 export const setDay = (page: Page, day: string) => page.clock.setSystemTime(`${day}T12:00:00Z`);
 
+/** From here on, every tap bears the same time, however slow the machine is. */
+export const tapInNoTime = (page: Page) =>
+  page.evaluate(() => void Object.defineProperty(Event.prototype, 'timeStamp', { get: () => 1 }));
+
 export const expectAccessible = async (page: Page) =>
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 

@@ -1,5 +1,16 @@
 import { expect, type Page } from '@playwright/test';
-import { expectAccessible, fill, openTab, pick, press, save, setDay, shown, test } from './app';
+import {
+  expectAccessible,
+  fill,
+  openTab,
+  pick,
+  press,
+  save,
+  setDay,
+  shown,
+  tapInNoTime,
+  test,
+} from './app';
 
 const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 const row = (page: Page, name: RegExp) => page.getByRole('button', { name });
@@ -95,7 +106,10 @@ test('one tap plans a crop for a moon day, and the form adds repeat sowings', as
   await save(page);
 
   await fill(page, { 'Search crops': 'carrot' });
-  await row(page, /^Plan for .*: Carrot$/).dblclick();
+  await tapInNoTime(page);
+  await row(page, /^Plan for .*: Carrot$/).click();
+  await expect(shown(page, 'In your garden')).toBeVisible();
+  await row(page, /^Plan for .*: Carrot$/).click();
   await expect(shown(page, /^Planned for .*: Carrot$/)).toBeVisible();
   await expectAccessible(page);
   await fill(page, { 'Search crops': 'radish' });

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expect, test as plain } from '@playwright/test';
 import { fill, openTab, pick, press, save, shown, skipOnboarding, test as unasked } from './app';
 import { expectNotificationAt, notified, tapNotification, test } from './notifications';
 
@@ -175,3 +175,12 @@ unasked(
     await expect(rows(page, 'Allow notifications')).toBeVisible();
   },
 );
+
+plain('onboarding goes on while the browser’s own question is left open', async ({ page }) => {
+  await page.addInitScript(() => (Notification.requestPermission = () => new Promise(() => {})));
+  await page.goto('/');
+  await press(page, 'Next');
+  await press(page, 'Allow notifications');
+  await press(page, 'Not now');
+  await expect(shown(page, 'No tasks today')).toBeVisible();
+});

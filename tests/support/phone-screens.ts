@@ -1,4 +1,4 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 /** What React and the app complain of. A screen that throws, or cannot load, ends up here. */
 export function watchComplaints(): string[] {
@@ -25,6 +25,9 @@ export async function until(what: string, isDone: () => boolean, complaints: str
   await waitFor(check, { timeout: 5000, onTimeout: () => missing });
   if (complaints.length > 0) throw new Error(complaints.join('\n'));
 }
+
+export const tap = (element: Parameters<typeof fireEvent.press>[0]) =>
+  fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: 0, timestamp: performance.now() } });
 
 type Rendered = string | null | { type: string; children: Rendered[] | null };
 

@@ -19,13 +19,11 @@ import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings } from '../shared/engine-context';
 import { PermissionBanner } from '../shared/permission-banner';
-import { saveFailed, useAction } from '../shared/use-action';
+import { reportFailedSave, useAction } from '../shared/use-action';
 import { allowExactAlarms, askPermission, usePermission } from '../shared/use-reminders';
 
 export const browserLimit = () =>
   t`A browser can show reminders only while the app is open in it. The phone app also reminds you when it is closed.`;
-
-const reportFailedSave = () => toast(saveFailed());
 
 /** Read within the write, so that two quick taps on two switches both count. */
 const setToggle = (engine: Engine, toggle: Toggle, isOn: boolean) =>

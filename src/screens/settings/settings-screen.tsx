@@ -5,19 +5,18 @@ import { Screen } from '@/ui/screen';
 import { useEngine, useSettings } from '../shared/engine-context';
 import { LanguageChoice } from '../shared/language-choice';
 import { LocationChoice, UnitsChoice } from '../shared/preferences';
-import { useAction } from '../shared/use-action';
+import { reportFailedSave } from '../shared/use-action';
 import { ReminderSettings } from './reminder-settings';
 import { YourData } from './your-data';
 
 export function SettingsScreen() {
   const engine = useEngine();
-  const run = useAction();
   return (
     <Screen title={t`Settings`}>
       <LanguageChoice />
       <UnitsChoice
         value={useSettings().units}
-        onChange={(units) => run(() => saveSettings(engine, { units }))}
+        onChange={(units) => saveSettings(engine, { units }).catch(reportFailedSave)}
       />
       <LocationChoice />
       {engine.farm === OWN_FARM && (

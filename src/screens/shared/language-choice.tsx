@@ -5,18 +5,17 @@ import { useLanguage } from '@/i18n/language';
 import { Chips } from '@/ui/chips';
 import { Heading, Stack } from '@/ui/layout';
 import { useEngine } from './engine-context';
-import { useAction } from './use-action';
+import { reportFailedSave } from './use-action';
 
 export function LanguageChoice() {
   const engine = useEngine();
-  const run = useAction();
   return (
     <Stack gap={0}>
       <Heading>{t`Language`}</Heading>
       <Chips
         label={t`Language`}
         value={useLanguage()}
-        onChange={(language) => run(() => saveSettings(engine, { language }))}
+        onChange={(language) => saveSettings(engine, { language }).catch(reportFailedSave)}
         options={languages.map((value) => ({ value, label: languageNames[value] }))}
       />
     </Stack>

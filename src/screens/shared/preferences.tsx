@@ -10,7 +10,7 @@ import { Input } from '@/ui/input';
 import { Card, Columns, ErrorText, Heading, Inline, Labelled, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useEngine, useSettings } from './engine-context';
-import { saveFailed, useAction } from './use-action';
+import { reportFailedSave, saveFailed, useAction } from './use-action';
 
 export const UnitsChoice = (props: {
   value: UnitSystem;
@@ -84,7 +84,7 @@ export function LocationChoice() {
               quiet
               tone="alarm"
               label={t`Remove location`}
-              onPress={() => run(() => replace(null))}
+              onPress={() => replace(null).catch(reportFailedSave)}
             />
           </Inline>
         )}

@@ -10,14 +10,18 @@ export const diskFull = () =>
 export const saveFailed = (error?: unknown) =>
   isDiskFull(error) ? diskFull() : t`Couldn't save, try again.`;
 
-const report = (error: unknown) => {
+export const reportFailedSave = (error: unknown) => {
   console.warn(error);
   toast(saveFailed(error));
 };
 
-export const offerUndo = (text: string, undo: Undo) => toast(text, () => undo().catch(report));
+export const offerUndo = (text: string, undo: Undo) =>
+  toast(text, () => undo().catch(reportFailedSave));
 
-/** Runs a one-tap action, never twice at once. It reports failure, and offers Undo after `doneText`. */
+/**
+ * Runs a one-tap action, never twice at once. It reports failure, and offers Undo after `doneText`.
+ * Buttons share one only if a tap on either should do nothing while the other is at work.
+ */
 export function useAction() {
   const busy = useRef(false);
   return (action: () => Promise<Undo | object | void>, doneText?: string): void => {
@@ -27,9 +31,12 @@ export function useAction() {
       .then(
         (undo) =>
           doneText &&
-          toast(doneText, typeof undo === 'function' ? () => undo().catch(report) : undefined),
+          toast(
+            doneText,
+            typeof undo === 'function' ? () => undo().catch(reportFailedSave) : undefined,
+          ),
       )
-      .catch(report)
+      .catch(reportFailedSave)
       .finally(() => (busy.current = false));
   };
 }

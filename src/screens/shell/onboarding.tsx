@@ -11,7 +11,7 @@ import { useAndroidBack } from '@/ui/use-android-back';
 import { useEngine } from '../shared/engine-context';
 import { LanguageChoice } from '../shared/language-choice';
 import { LocationChoice, UnitsChoice } from '../shared/preferences';
-import { useAction } from '../shared/use-action';
+import { reportFailedSave, useAction } from '../shared/use-action';
 import { Landscape } from './landscape';
 
 const FirstRestore = lazy(async () => ({ default: (await import('./recovery')).FirstRestore }));
@@ -45,7 +45,12 @@ export function Onboarding() {
         footer={
           <>
             <Button primary label={t`Allow notifications`} onPress={() => run(allow)} />
-            <Button quiet testID="onboarding-next" label={t`Not now`} onPress={() => run(finish)} />
+            <Button
+              quiet
+              testID="onboarding-next"
+              label={t`Not now`}
+              onPress={() => finish().catch(reportFailedSave)}
+            />
           </>
         }
       >

@@ -58,7 +58,7 @@ function CropRow({ crop, window: { stage, from, to }, indoors, isGrowing }: Crop
       label: day === today ? t`Plant today: ${name}` : t`Plan for ${date}: ${name}`,
       onPress: onceOnly(
         () => run(add, day === today ? t`Planted: ${name}` : t`Planned for ${date}: ${name}`),
-        { key: crop.id + day, withinMs: DOUBLE_TAP_MS },
+        DOUBLE_TAP_MS,
       ),
     };
   }

@@ -37,7 +37,7 @@ const looks: Record<TaskKind, [IconName, Tone]> = {
 
 export function TaskRow({ task, today, hint }: { task: Task; today: Day; hint?: string | false }) {
   const engine = useEngine();
-  const run = useAction();
+  const [runTick, runSnooze] = [useAction(), useAction()];
   const title = taskTitle(task, (message) => i18n._(message));
   const [icon, tone] = looks[task.kind];
   const detail = joinFacts(
@@ -49,7 +49,7 @@ export function TaskRow({ task, today, hint }: { task: Task; today: Day; hint?: 
   );
   const tick = () =>
     closesWithOneTick(task.kind)
-      ? run(() => completeTask(engine, task), t`Done: ${title}`)
+      ? runTick(() => completeTask(engine, task), t`Done: ${title}`)
       : router.push(formOf(task));
   return (
     <Row
@@ -63,7 +63,7 @@ export function TaskRow({ task, today, hint }: { task: Task; today: Day; hint?: 
         <IconButton
           icon="snooze"
           label={t`Snooze: ${title}`}
-          onPress={onceOnly(() => run(() => snoozeTask(engine, task), t`Snoozed for a day`))}
+          onPress={onceOnly(() => runSnooze(() => snoozeTask(engine, task), t`Snoozed for a day`))}
         />
       )}
       {canTick(task, today) && (
