@@ -2,6 +2,7 @@ import { daysBetween } from '@/core/days';
 import type { Draft } from '@/core/records/registry';
 import { EARLY_HARVEST_DAYS } from '@/core/tasks/task';
 import { getRecord } from '@/store/records';
+import { checkBorn } from './animals/born';
 import type { Engine } from './engine';
 import { markTasks } from './tasks/marks';
 
@@ -20,6 +21,7 @@ export const saveProduction = (
     const otherSource = draft.type === 'crop' ? 'animalId' : 'plantId';
     const pooled = draft.type === 'crop' || draft.animalId ? { groupId: null } : {};
     const entry = await changes.save('production', { ...draft, ...pooled, [otherSource]: null });
+    await checkBorn(changes.db, [entry]);
     const plant = await getRecord(changes.db, 'plant', entry.plantId ?? '');
     if (plant && finished) await changes.patch('plant', [plant.id], { archivedOn: changes.today });
     // An entry near the harvest date closes the task by itself; a much earlier one needs a mark.

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { Day } from '@/core/days';
 import type { Animal } from '@/core/records/animal';
 import { tagKey } from '@/core/text';
 import type { Db } from './connection';
@@ -13,6 +14,15 @@ export async function descendsFrom(db: Db, id: string, ancestorId: string): Prom
       union select fatherId from animal join line using (id))
     select 1 from line where id = ${ancestorId} limit 1`.execute(db);
   return rows.length > 0;
+}
+
+/** An animal that was born after the day that it is paired with. A year alone starts that year. */
+export async function firstUnborn(db: Db, pairs: [animalId: string, on: Day][]) {
+  const { rows } = await sql<Pick<Animal, 'name' | 'tag'>>`
+    select name, tag from json_each(${JSON.stringify(pairs)}) pair
+    cross join animal on animal.id = pair.value ->> 0
+    where birthDate > pair.value ->> 1 limit 1`.execute(db);
+  return rows[0];
 }
 
 export const youngOf = (db: Db, link: 'motherId' | 'fatherId', id: string) =>

@@ -58,6 +58,8 @@ export interface Task extends TaskRef {
   /** The bed's name. */
   place: string | null;
   cover?: Bed['cover'] | null;
+  /** 1 for a dose that comes after another that is still to be given. */
+  waits?: 0 | 1;
 }
 
 export const taskKey = ({ kind, batchKey, showOn }: TaskRef): string =>
@@ -66,6 +68,6 @@ export const taskKey = ({ kind, batchKey, showOn }: TaskRef): string =>
 export const snoozedTo = (task: TaskRef, today: Day): Day =>
   addDays(laterDay(task.showOn, today), 1);
 
-/** Work can be done early, but a withdrawal period cannot be ended early. */
-export const canTick = ({ kind, showOn }: TaskRef, today: Day): boolean =>
-  showOn <= today || !['milkClears', 'eggsClears', 'meatClears'].includes(kind);
+/** Work can be done early, but no dose before the one ahead of it, and no period ends early. */
+export const canTick = ({ kind, showOn, waits }: Task, today: Day): boolean =>
+  !waits && (showOn <= today || !['milkClears', 'eggsClears', 'meatClears'].includes(kind));

@@ -10,8 +10,8 @@ import { getRecord } from '@/store/records';
 import type { Changes } from '../changes';
 import type { Engine } from '../engine';
 import { sweepPhotos } from '../photos';
+import { checkBorn } from './born';
 import { groupIdFor } from './groups';
-import { checkBorn } from './movements';
 
 const parentSexes = [
   ['motherId', 'female'],
@@ -51,7 +51,7 @@ async function saveArrival(changes: Changes, animal: Animal, { arrivedOn, holdin
   if (!arrivedOn && !holding?.trim()) return;
   const arrival = { animalId: animal.id, direction: 'arrival', date: arrivedOn, holding } as const;
   await refusedAs({ date: 'arrivedOn' }, async () =>
-    checkBorn([animal], (await changes.save('movement', arrival)).date),
+    checkBorn(changes.db, [await changes.save('movement', arrival)]),
   );
 }
 
@@ -64,6 +64,8 @@ export const saveAnimal = (engine: Engine, draft: AnimalValues) =>
     const { groupName, head, arrivedOn } = draft;
     const group = groupName === undefined ? {} : { groupId: await groupIdFor(changes, groupName) };
     const animal = await changes.save('animal', { ...draft, ...leaving, ...group });
+    if (animal.sex === 'male' && animal.status === 'pregnant')
+      refuse('status', msg`A male cannot be pregnant.`);
     await checkFamily(changes.db, animal, before);
     if (before) return animal;
     await saveArrival(changes, animal, draft);

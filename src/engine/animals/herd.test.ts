@@ -8,9 +8,11 @@ import { listWeights } from '@/store/livestock/weights';
 import { listAnimals, matchingIds } from '@/store/named';
 import { getRecord } from '@/store/records';
 import { openFarm, openTasks } from '../../../tests/support/farm';
+import { recordBirth } from '../breeding/birth';
+import { saveProduction } from '../production';
 import { saveRecord } from '../records';
 import { saveAnimal } from './actions';
-import { holdSelection, saveForAnimals } from './batch';
+import { changeForAnimals, holdSelection, saveForAnimals } from './batch';
 import { deleteFlockChange, saveFlockChange } from './flocks';
 import { deleteGroup, moveToGroup, saveGroup } from './groups';
 import { editMovement, moveAnimals } from './movements';
@@ -216,4 +218,37 @@ test('the first round lists no young, and no animal leaves before it was born', 
   await expect(
     saveAnimal(engine, { ...kid, status: 'sold', leftOn: '2027-04-01' }),
   ).rejects.toMatchObject({ problems: [{ field: 'leftOn' }] });
+});
+
+test('nothing is dated before its animal’s birth, and a year alone starts on 1 January', async () => {
+  const { engine, db } = await farmOf(2);
+  const write = (work) => (date) => engine.write((changes) => work(changes, date));
+  const milk = { type: 'milk', quantity: 1, unit: 'L', animalId: 'a2' };
+  const dose = await saveRecord(engine, 'healthEvent', { ...booster, animalId: 'a2' });
+  const ways = [
+    write((it, date) => saveForAnimals(it, 'healthEvent', { ...booster, date }, ['a1', 'a2'])),
+    write((it, date) => changeForAnimals(it, 'healthEvent', { date }, [dose.id])),
+    write((it, date) => saveForAnimals(it, 'breeding', { type: 'mating', date }, ['a2'])),
+    write((it, date) => keepWeight(date, 'kg')(it, 'a2', 3)),
+    write((it, date) => keepMilk({ date, milking: 'morning' }, 'L')(it, 'a2', 3)),
+    (date) => saveProduction(engine, { ...milk, date }),
+    (date) => recordBirth(engine, { animalId: 'a2', count: 0, date }),
+    (date) => moveAnimals(engine, { animalIds: ['a2'], direction: 'arrival', date }),
+  ];
+  await saveAnimal(engine, { id: 'a2', birthDate: '2026' });
+  for (const save of ways)
+    await expect(save('2025-12-31')).rejects.toMatchObject({
+      problems: [{ field: 'date', message: { values: { name: 'Doe 2' } } }],
+    });
+  expect(await rowsOf(db, 'healthEvent')).toMatchObject([{ date: today }]);
+  for (const save of ways) await save('2026-01-01');
+  expect(await rowsOf(db, 'healthEvent')).toHaveLength(3);
+});
+
+test('a male cannot be pregnant', async () => {
+  const { engine } = await farmOf(1);
+  await saveAnimal(engine, { id: 'a1', status: 'pregnant' });
+  await expect(saveAnimal(engine, { id: 'a1', sex: 'male' })).rejects.toMatchObject({
+    problems: [{ field: 'status' }],
+  });
 });

@@ -1,16 +1,9 @@
-import type { Day } from '@/core/days';
-import { animalLabel, beforeBirth, hasLeft, type Animal } from '@/core/records/animal';
+import { hasLeft, type Animal } from '@/core/records/animal';
 import type { Draft } from '@/core/records/registry';
-import { refuse } from '@/core/refusal';
 import { getRecord, getRecords } from '@/store/records';
 import type { Engine } from '../engine';
 import { needAnimals } from './batch';
-
-export function checkBorn(animals: Animal[], date: Day) {
-  const unborn = animals.find((it) => it.birthDate !== null && it.birthDate > date);
-  const name = unborn && animalLabel(unborn);
-  if (name) refuse('date', beforeBirth(name));
-}
+import { checkBorn } from './born';
 
 export type MovementValues = Draft<'movement'> & {
   animalIds: string[];
@@ -23,13 +16,13 @@ export const moveAnimals = (engine: Engine, { animalIds, sold, ...draft }: Movem
   engine.writeUndoable(async (changes) => {
     needAnimals(animalIds);
     const animals = await getRecords(changes.db, 'animal', animalIds);
-    const [first] = await changes.saveAll(
+    const movements = await changes.saveAll(
       'movement',
       animals.map((it) => ({ ...draft, id: undefined, animalId: it.id })),
     );
-    if (!first) return;
-    const { date, direction } = first;
-    checkBorn(animals, date);
+    await checkBorn(changes.db, movements);
+    if (!movements[0]) return;
+    const { date, direction } = movements[0];
     const idsOf = (test: (it: Animal) => boolean) => animals.filter(test).map((it) => it.id);
     if (direction === 'arrival') {
       const back = idsOf((it) => it.status === 'sold' && it.leftOn !== null && it.leftOn < date);
@@ -47,7 +40,7 @@ export const editMovement = (engine: Engine, draft: Draft<'movement'>) =>
     const { animalId, date, direction } = await changes.save('movement', draft);
     const animal = await getRecord(changes.db, 'animal', animalId ?? '');
     if (!animal) return;
-    checkBorn([animal], date);
+    await checkBorn(changes.db, [{ animalId, date }]);
     if (direction === 'departure' && animal.status === 'sold' && animal.leftOn === before?.date)
       await changes.patch('animal', [animal.id], { leftOn: date });
   });

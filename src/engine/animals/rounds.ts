@@ -6,6 +6,8 @@ import { recentYields, roundDraft } from '@/store/livestock/rounds';
 import { weightsOn } from '@/store/livestock/weights';
 import type { Changes } from '../changes';
 import type { Engine, Undo } from '../engine';
+import { checkBorn } from './born';
+import { saveWeighing } from './weights';
 
 /** Stores one animal's number in place of what the round held for it. 0 takes that away. */
 export type Keep = (changes: Changes, animalId: string, value: number) => Promise<unknown>;
@@ -18,6 +20,7 @@ export const keepMilk =
       .filter((it) => it.date === slot.date && it.milking === slot.milking)
       .map((it) => it.id);
     if (quantity !== 0) {
+      await checkBorn(changes.db, [{ animalId, date: slot.date }]);
       const id = ids.shift();
       await changes.save('production', { id, ...slot, type: 'milk', animalId, quantity, unit });
     }
@@ -28,7 +31,7 @@ export const keepWeight =
   (date: Day, unit: Weighing['unit']): Keep =>
   async (changes, animalId, weight) => {
     const id = (await weightsOn(changes.db, animalId, date))[0]?.id;
-    if (weight !== 0) await changes.save('weighing', { id, animalId, date, weight, unit });
+    if (weight !== 0) await saveWeighing(changes, { id, animalId, date, weight, unit });
     else if (id) await changes.remove('weighing', [id]);
   };
 

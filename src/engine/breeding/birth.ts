@@ -5,6 +5,7 @@ import type { Draft } from '@/core/records/registry';
 import { Refusal, refuse } from '@/core/refusal';
 import { getRecord } from '@/store/records';
 import { checkFamily } from '../animals/actions';
+import { checkBorn } from '../animals/born';
 import type { Changes } from '../changes';
 import type { Engine } from '../engine';
 import { markTasks } from '../tasks/marks';
@@ -46,6 +47,7 @@ export const recordBirth = (engine: Engine, { young = [], clutch, ...draft }: Bi
     const { date, count, animalId, sireId } = step;
     const dam = await getRecord(changes.db, 'animal', animalId);
     if (count === null || !dam) refuse('count', required);
+    await checkBorn(changes.db, [step]);
     await settleSteps(changes, [step]);
     if (clutch)
       await markTasks(changes, [{ kind: 'hatch', refId: clutch.id, dueOn: clutch.dueOn }], {

@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Draft, Entry, KindName } from '@/core/records/registry';
-import { saveForAnimals } from '@/engine/animals/batch';
+import { changeForAnimals, saveForAnimals } from '@/engine/animals/batch';
 import type { Changes } from '@/engine/changes';
 import type { Engine, Undo } from '@/engine/engine';
 import { batchMembers, readAnimals, type Animals, type BatchKind, type Who } from '@/store/herd';
@@ -111,7 +111,8 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
       if (ids === null) return false;
       // A record that now differs from the rest of its batch must not share their task.
       const apart = ids?.length === 1 ? { batchId: null } : {};
-      write = (changes) => changes.patch(kind, ids ?? [storedId], { ...change, ...apart });
+      write = (changes) =>
+        changeForAnimals(changes, kind, { ...change, ...apart }, ids ?? [storedId]);
     }
     let count = 0;
     const undo = await engine.writeUndoable(async (changes) => {

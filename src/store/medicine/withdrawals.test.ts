@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { addDays, eachDay } from '@/core/days';
 import { OPEN_END, withheldThrough } from '@/core/medicine/withdrawal';
+import { canTick } from '@/core/tasks/task';
 import { deleteAnimal } from '@/engine/animals/actions';
 import { deleteRecord, saveRecord } from '@/engine/records';
 import { completeTask } from '@/engine/tasks/actions';
@@ -82,6 +83,18 @@ test('an unfinished course never clears, and a late dose moves the end', async (
   expect([await through(), await tasks()]).toEqual(['2027-04-18', ['milkClears 2027-04-19']]);
   await undo();
   expect(await through()).toBe(OPEN_END);
+});
+
+test('only the next dose of a course can be ticked', async () => {
+  const { engine, treat } = await openGoats();
+  await treat({ date: '2027-04-13', doseCount: 12 });
+  const tickable = async () =>
+    (await openTasks(engine)).filter((it) => canTick(it, engine.today()));
+  for (let number = 2; number <= 12; number++) {
+    const [next, ...others] = await tickable();
+    expect([next.detail, others]).toEqual([`Penicillin · ${number}/12`, []]);
+    await completeTask(engine, next);
+  }
 });
 
 test('a course can be twice a day', async () => {

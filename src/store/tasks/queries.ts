@@ -19,6 +19,10 @@ export interface TaskWindow {
 
 const order = ['showOn', 'time', 'kind', 'batchKey'] as const;
 
+const followsOpenDose = sql<0 | 1>`task.kind = 'dose' and exists (
+  select 1 from task earlier where earlier.kind = 'dose' and earlier.refId =
+    task.ownerId || '/' || (substr(task.refId, length(task.ownerId) + 2) - 1))`;
+
 const inWindow = (db: Db, { today, from = '', to, kinds, time }: TaskWindow) =>
   db
     .selectFrom('task')
@@ -74,6 +78,7 @@ export function listTasks(
       'page.count',
       'bed.name as place',
       'bed.cover',
+      followsOpenDose.as('waits'),
       sql<Day>`showOn`.as('showOn'),
       sql<string | null>`nullif(time, '')`.as('time'),
       sql<string | null>`coalesce(plant.name, ${shownAs})`.as('subject'),

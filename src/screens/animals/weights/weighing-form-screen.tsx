@@ -3,8 +3,8 @@ import { validate } from '@/core/records/kind';
 import type { Draft } from '@/core/records/registry';
 import { weighing, weightUnits } from '@/core/records/weighing';
 import { unitLabels } from '@/core/units';
+import { saveWeighing } from '@/engine/animals/weights';
 import type { Engine } from '@/engine/engine';
-import { saveRecord } from '@/engine/records';
 import type { Animals } from '@/store/herd';
 import { choose } from '@/ui/overlays';
 import { Text } from '@/ui/text';
@@ -22,7 +22,7 @@ function WeighingForm({ animals, stored }: { animals: Animals; stored: Draft<'we
     const entry = validate(weighing, draft, engine.today());
     const question = await doubtWeight(engine.db, entry.animalId, animals.label ?? '', entry);
     if (question && (await choose(question, [t`Correct it`, t`Keep it`])) !== 1) return false;
-    return saveRecord(engine, 'weighing', entry);
+    return engine.write((changes) => saveWeighing(changes, entry));
   }
   return (
     <Loaded live={useLive(readWeightUnit, useSettings().units)}>
