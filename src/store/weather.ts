@@ -3,16 +3,16 @@ import type { Db } from './connection';
 import { localState } from './local-state';
 import { readSettings } from './settings';
 
-const stored = localState('weather', weatherCacheSchema);
+export const weatherCache = localState('weather', weatherCacheSchema);
 
 /** What is known of the weather at the farm's present place. */
 export const readWeather = async (db: Db): Promise<WeatherCache> =>
-  cacheFor((await readSettings(db)).location, await stored.read(db));
+  cacheFor((await readSettings(db)).location, await weatherCache.read(db));
 
 /** In one transaction, so that an answer never outlives a change of place or an erase. */
 export const updateWeather = (db: Db, change: (cache: WeatherCache) => WeatherCache) =>
   db.transaction().execute(async (it) => {
-    const before = await stored.read(it);
+    const before = await weatherCache.read(it);
     const after = change(await readWeather(it));
-    if (before || after.place) await stored.write(it, after);
+    if (before || after.place) await weatherCache.write(it, after);
   });

@@ -2,6 +2,12 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { fill, onboard, openTab, pick, press, save, shown, skipOnboarding, test } from './app';
 
+async function choosePhoto(page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose photo');
+  await (await chooser).setFiles(file);
+}
+
 test('eggs take two taps, bad input is named, and the export holds them', async ({ page }) => {
   await press(page, 'Eggs');
   await expect(page.getByLabel('Quantity')).toBeFocused();
@@ -58,10 +64,16 @@ test('a plant and its photo survive a browser restart, with the network off', as
   await press(page, 'Add plant');
   await fill(page, { Name: 'Kräuter' });
   await press(page, 'More details');
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose photo');
-  await (await chooser).setFiles('assets/icon.png');
-  await expect(shown(page, 'Remove photo')).toBeVisible();
+  for (const file of [
+    'README.md',
+    { name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('x') },
+  ]) {
+    await choosePhoto(page, file);
+    await expect(shown(page, /^This file cannot be read as a picture/)).toBeVisible();
+    await expect(shown(page, 'Preparing the photo…')).toBeHidden();
+  }
+  // Saved at once, while the photo is still being prepared.
+  await choosePhoto(page, 'assets/icon.png');
   await save(page);
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
   await first.close();

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { findAlerts, firstOfEachKind } from '@/core/weather/alerts';
+import { findAlerts, leadingAlerts } from '@/core/weather/alerts';
 import { isRainExpected, rainAheadMm } from '@/core/weather/outlook';
 import { skyOf } from '@/core/weather/sky';
 import { liveWeather } from '@/device/weather/live';
@@ -19,7 +19,7 @@ async function replay(name) {
   await Promise.all([backend.close(), met.close()]);
   const { hours } = forecast;
   const now = Date.parse(hours[0].time);
-  const alerts = firstOfEachKind(findAlerts(hours, now));
+  const alerts = leadingAlerts(findAlerts(hours, now));
   return { hours, now, alerts: alerts.map((it) => [it.kind, new Date(it.startsAt).toISOString()]) };
 }
 

@@ -45,6 +45,7 @@ export function planWeather<Alert extends WeatherAlert>(
   input: WeatherInput<Alert>,
 ): WeatherPlan<Alert> {
   const { now, zone, alerts } = input;
+  const today = zone.local(now).day;
   const told = input.log
     .filter((it) => (!it.isAhead || it.at <= now) && Math.abs(now - it.at) < 2 * DAY_MS)
     .map((it) => ({ ...it, isAhead: false }));
@@ -66,13 +67,25 @@ export function planWeather<Alert extends WeatherAlert>(
     const at = eveningBefore(alert.startsAt, zone);
     return (
       at > now &&
-      zone.local(at).day === zone.local(now).day &&
+      zone.local(at).day === today &&
       input.log.some((it) => it.kind === alert.kind && it.isAhead && it.at === at)
     );
   };
 
+  const isNews = ({ kind, startsAt }: Alert) =>
+    startsAt > now &&
+    !told.some((it) => it.kind === kind && Math.abs(it.startsAt - startsAt) <= SAME_SPELL_MS);
+  /** A spell that is known or under way leaves the day's one place to that of the coming night. */
+  function foremost(kind: Alert['kind']): Alert[] {
+    const spells = alerts.filter((it) => it.kind === kind);
+    const isNear = (it: Alert) => zone.local(eveningBefore(it.startsAt, zone)).day <= today;
+    const near = spells.filter(isNear);
+    const spell = near.find(isNews) ?? near.at(-1) ?? spells[0];
+    return spell ? [spell] : [];
+  }
+
   const atOnce = alertKinds
-    .flatMap((kind) => alerts.filter((it) => it.kind === kind).slice(0, 1))
+    .flatMap(foremost)
     .filter((it) => !isTaken(it, now) && !isOldNewsAtNight(it) && !waitsForEvening(it));
   atOnce.forEach((alert) => take(alert, now));
 

@@ -4,13 +4,18 @@ import { HOUR_MS, hoursAhead, startOf, totalMm } from './outlook';
 export const alertKinds = ['frost', 'heat', 'heavyRain', 'wind'] as const;
 export type AlertKind = (typeof alertKinds)[number];
 
-/** An unbroken run of hours past a threshold. */
-export interface Spell<Kind> {
-  kind: Kind;
-  startsAt: number;
+interface Peak {
   worstAt: number;
   /** In °C, in m/s, or in mm over the 6 hours from `worstAt`. */
   worst: number;
+}
+
+/** An unbroken run of hours past a threshold. */
+export interface Spell<Kind> extends Peak {
+  kind: Kind;
+  startsAt: number;
+  /** Each hour that is worse than all before it, the latest first. */
+  peaks: Peak[];
 }
 
 export type WeatherAlert = Spell<AlertKind>;
@@ -51,9 +56,11 @@ export function findSpells<Kind extends keyof typeof thresholds>(
   let open: Spell<Kind> | undefined;
   for (const hour of hoursAhead(hours, now)) {
     const [at, value] = [startOf(hour), measure(hour, hours)];
+    const peak = { worstAt: at, worst: value };
     if (value * sign < limit * sign) open = undefined;
-    else if (!open) spells.push((open = { kind, startsAt: at, worstAt: at, worst: value }));
-    else if (value * sign > open.worst * sign) Object.assign(open, { worstAt: at, worst: value });
+    else if (!open) spells.push((open = { kind, startsAt: at, ...peak, peaks: [peak] }));
+    else if (value * sign > open.worst * sign)
+      Object.assign(open, peak, { peaks: [peak, ...open.peaks] });
   }
   return spells;
 }
@@ -70,8 +77,13 @@ export const findAlerts = (hours: readonly ForecastHour[], now: number): Weather
     .flatMap((kind) => findSpells(kind, hours, now))
     .sort((a, b) => a.startsAt - b.startsAt);
 
-export const firstOfEachKind = <Alert extends WeatherAlert>(alerts: readonly Alert[]): Alert[] =>
-  alerts.filter((alert) => alerts.find((it) => it.kind === alert.kind) === alert);
+/** Of each kind the next spell, and any later one that is worse. */
+export function leadingAlerts<Alert extends WeatherAlert>(alerts: readonly Alert[]): Alert[] {
+  const outdoes = (a: Alert, b: Alert) => (a.worst - b.worst) * thresholds[a.kind].sign > 0;
+  return alerts.filter((alert, index) =>
+    alerts.slice(0, index).every((it) => it.kind !== alert.kind || outdoes(alert, it)),
+  );
+}
 
 /** The next cold spell, unless it is one that a frost alert already covers. */
 export function findGroundFrost(hours: readonly ForecastHour[], now: number): GroundFrost | null {

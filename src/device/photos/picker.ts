@@ -17,7 +17,11 @@ async function shrink(
   const uri = result.assets?.[0]?.uri;
   if (!uri) return 'cancelled';
   // The picker's own width and height can be 0, or those before the image is turned upright.
-  const upright = await ImageManipulator.manipulate(uri).renderAsync();
+  const upright = await ImageManipulator.manipulate(uri).renderAsync().catch(console.warn);
+  if (!upright) {
+    temporary.discard(uri);
+    return 'unreadable';
+  }
   const side = Math.min(upright.width, upright.height);
   const square = await ImageManipulator.manipulate(uri)
     .crop({
@@ -46,7 +50,8 @@ export async function pick(
 ): Promise<PickedPhoto> {
   // The system's photo picker needs no permission.
   if (source === 'library') {
-    return shrink(await ImagePicker.launchImageLibraryAsync(options), temporary);
+    const chosen = await ImagePicker.launchImageLibraryAsync(options).catch(console.warn);
+    return chosen ? shrink(chosen, temporary) : 'unreadable';
   }
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
   const taken = await ImagePicker.launchCameraAsync(options).catch((error: { code?: string }) => {

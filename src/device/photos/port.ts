@@ -8,7 +8,7 @@ export interface PhotoFolder {
   remove(name: string): Promise<void>;
 }
 
-export type PickedPhoto = { jpeg: Uint8Array } | 'cancelled' | 'denied';
+export type PickedPhoto = { jpeg: Uint8Array } | 'cancelled' | 'denied' | 'unreadable';
 
 export interface Photos {
   /** Cropped to a square, scaled down, and encoded afresh, which drops location data. */

@@ -234,19 +234,28 @@ test('nothing is restored unless the safety copy was stored', async () => {
   expect(await recordsOf(engine)).toEqual(before);
 });
 
-test('a safety copy brings back the records and photos, and the newest three are kept', async () => {
+test('a safety copy brings back the records and photos, and outlasts those that a file holds', async () => {
   const bytes = await backupBytes(await farmWith('Basil', [7]));
   const engine = await farmWith('Dill');
   const before = await recordsOf(engine);
-  for (let count = 0; count < 3; count++) await restoreBytes(engine, bytes);
+  for (let count = 0; count < 5; count++) await restoreBytes(engine, bytes);
   expect(Object.values((await recordsOf(engine)).photos)).toEqual([[7]]);
 
   const oldest = (await listSafetyCopies(engine.device, 'farm')).at(-1);
   const copy = await checkBackup(await engine.device.files.kept.open(oldest.name));
   await restore(engine, copy, undefined, 'safetyCopy');
   expect(await recordsOf(engine)).toEqual(before);
-  expect((await listSafetyCopies(engine.device, 'farm')).map((it) => it.number)).toEqual([4, 3, 2]);
+  expect((await listSafetyCopies(engine.device, 'farm')).map((it) => it.number)).toEqual([6, 5, 1]);
   expect(await lacksBackupSince(engine.db, engine.today())).toBe(true);
+});
+
+test('settings alone are worth a safety copy', async () => {
+  const engine = await openFarm();
+  await saveSettings(engine, { onboarded: true, units: 'imperial' });
+  await restoreBytes(engine, await backupBytes(await farmWith('Basil')));
+  const [{ name }] = await listSafetyCopies(engine.device, 'farm');
+  await restore(engine, await checkBackup(await engine.device.files.kept.open(name)));
+  expect(engine.settings().units).toBe('imperial');
 });
 
 test('changes without a backup are counted from the first, and only on a farm with records', async () => {

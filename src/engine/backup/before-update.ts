@@ -3,4 +3,4 @@ import { withSafetyCopy } from './safety';
 
 /** Loaded on its own, and only when the database is of an earlier release. */
 export const updateSafely = (farm: Farm, migrate: () => Promise<void>) =>
-  withSafetyCopy(farm, 'update', migrate);
+  withSafetyCopy(farm, { cause: 'update', isSpare: false }, migrate);

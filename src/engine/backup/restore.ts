@@ -1,12 +1,20 @@
 import { refuseBackup } from '@/core/backup/format';
 import type { PhotoFolder } from '@/device/photos/port';
 import type { Device } from '@/device/port';
-import { hasRecords, noteBackup, noteChange, readLastBackup } from '@/store/backup/state';
+import {
+  hasRecords,
+  lacksBackupSince,
+  noteBackup,
+  noteChange,
+  readLastBackup,
+} from '@/store/backup/state';
 import { loadTable, storedTables } from '@/store/backup/tables';
 import type { Db } from '@/store/connection';
 import { photosInUse } from '@/store/photos';
+import { weatherLog } from '@/store/reminders';
 import { startOver } from '@/store/schema';
 import { readSettings } from '@/store/settings';
+import { weatherCache } from '@/store/weather';
 import type { Engine } from '../engine';
 import { databaseOf, OWN_FARM, photosOf, withFarm } from '../farm';
 import { counter, startJob, type Job } from '../job';
@@ -89,14 +97,19 @@ export async function restore(
     await addPhotos(engine.photos, backup, job.part(0, 0.1), whole);
     await engine.write(async ({ db, today }) => {
       const lastOn = await readLastBackup(db);
+      const [weather, told] = [await weatherCache.read(db), await weatherLog.read(db)];
       await replaceRecords(db, backup, job.part(0.1, 1));
+      if (weather) await weatherCache.write(db, weather);
+      if (told) await weatherLog.write(db, told);
       await noteBackup(db, from === 'file' ? backup.manifest.madeOn : lastOn);
       if (from === 'safetyCopy') await noteChange(db, today);
     });
   }
   try {
-    await ((await hasRecords(engine.db))
-      ? withSafetyCopy(engine, 'restore', () => replace(job.part(0.25, 1)), job.part(0, 0.25))
+    const isSpare = !(await lacksBackupSince(engine.db));
+    const work = () => replace(job.part(0.25, 1));
+    await (engine.settings().onboarded || (await hasRecords(engine.db))
+      ? withSafetyCopy(engine, { cause: 'restore', isSpare }, work, job.part(0, 0.25))
       : replace(job));
   } catch (error) {
     blameTheFile(error);

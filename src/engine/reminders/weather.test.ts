@@ -1,7 +1,12 @@
+import { fileOfBytes } from '@/core/source-file';
+import { leadingAlerts } from '@/core/weather/alerts';
+import { backupBytes } from '../../../tests/support/backups';
 import { openFarm } from '../../../tests/support/farm';
 import { pendingLines } from '../../../tests/support/reminders';
+import { checkBackup, restore } from '../backup';
 import { openEngine } from '../engine';
 import { saveSettings } from '../records';
+import { readAlerts } from '../weather/alerts';
 import { refreshWeather } from '../weather/refresh';
 import { reconcileReminders } from '.';
 
@@ -96,4 +101,41 @@ describe('a frost in two nights', () => {
     farm.device.notifications.answer = 'granted';
     expect([(await pendingLines(farm)).length, shownIds(farm).length]).toEqual([1, 1]);
   });
+});
+
+test('the fading frost of the morning leaves the evening’s reminder standing', async () => {
+  const farm = await farmInOslo();
+  const hours = { '2027-04-17 23:00': { tempC: -8 } };
+  for (const hour of [5, 6, 7]) hours[`2027-04-17 0${hour}:00`] = { tempC: -1 };
+  await forecast(farm, hours);
+  farm.device.clock.set('2027-04-17', '07:00');
+  await forecast(farm, hours);
+  expect(shownIds(farm)).toEqual(['frost/2027-04-16']);
+  expect(await pendingLines(farm)).toEqual([
+    expect.stringMatching(/^2027-04-17 18:00 Frost tonight, .8/),
+  ]);
+  expect(leadingAlerts(await readAlerts(farm)).map((it) => it.worst)).toEqual([-1, -8]);
+});
+
+test('a long spell is named for its beginning, with its worst after that', async () => {
+  const farm = await farmInOslo();
+  // From 20:00 on Friday, with the worst at 05:00 on Sunday.
+  farm.device.weather.play((ahead) =>
+    ahead === 41 ? { tempC: -9, windMs: 25 } : ahead >= 8 ? { tempC: -3, windMs: 20 } : undefined,
+  );
+  await refreshWeather(farm);
+  await reconcileReminders(farm);
+  expect(farm.device.notifications.shown.map((it) => it.title)).toEqual([
+    expect.stringMatching(/^Frost tonight, .3.°C at .* later .9.°C$/),
+    expect.stringMatching(/^Strong wind today, 72.km\/h at .* later 90.km\/h$/),
+  ]);
+});
+
+test('a restore repeats neither the day’s alert nor the hour’s request', async () => {
+  const farm = await farmInOslo();
+  await forecast(farm, { '2027-04-17 05:00': frost });
+  await restore(farm, await checkBackup(fileOfBytes('backup.zip', await backupBytes(farm))));
+  await forecast(farm, {});
+  expect(await readAlerts(farm)).toHaveLength(1);
+  expect(shownIds(farm)).toEqual(['frost/2027-04-16']);
 });

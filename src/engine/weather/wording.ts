@@ -1,48 +1,69 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { dayToUtc, daysBetween, type Day } from '@/core/days';
+import { addDays, dayToUtc, daysBetween, type Day } from '@/core/days';
 import type { Warning } from '@/core/weather/alerts';
-import { formatTime } from '@/i18n/format';
+import { formatTime, joinFacts } from '@/i18n/format';
 import { formatRain, formatTemperature, formatWind } from '@/i18n/weather-units';
 import type { Engine } from '../engine';
 
-/** `readOn` is the day on which the words are read, which for a reminder lies ahead. */
+const NIGHT = { from: '18:00', to: '10:00' };
+
+const formats = {
+  frost: formatTemperature,
+  groundFrost: formatTemperature,
+  heat: formatTemperature,
+  heavyRain: formatRain,
+  wind: formatWind,
+};
+
+/**
+ * Names the day or night in which the spell begins, even if its worst comes later.
+ * `readOn` is the day on which the words are read, which for a reminder lies ahead.
+ */
 export function alertTitle(engine: Engine, alert: Warning, readOn: Day): string {
-  const { units } = engine.settings();
+  const { clock } = engine.device;
+  const start = clock.local(alert.startsAt);
+  const isColdNight = ['frost', 'groundFrost'].includes(alert.kind) && start.time >= NIGHT.from;
+  const endsAt = clock.instant(addDays(start.day, 1), isColdNight ? NIGHT.to : '00:00');
+  const first = alert.peaks.find((it) => it.worstAt < endsAt) ?? alert;
+  const worst = formats[alert.kind](alert.worst, engine.settings().units);
+  return joinFacts(
+    peakTitle(engine, { ...alert, ...first }, readOn),
+    first.worstAt < alert.worstAt && t({ message: `later ${worst}`, context: 'weather' }),
+  );
+}
+
+function peakTitle(engine: Engine, alert: Warning, readOn: Day): string {
   const worst = engine.device.clock.local(alert.worstAt);
   const days = daysBetween(readOn, worst.day);
   const isToday = days <= 0;
-  const isTonight = isToday ? worst.time >= '18:00' : days === 1 && worst.time < '10:00';
+  const isTonight = isToday ? worst.time >= NIGHT.from : days === 1 && worst.time < NIGHT.to;
   const weekday = i18n.date(dayToUtc(worst.day), { weekday: 'long', timeZone: 'UTC' });
   const time = formatTime(worst.time);
-  const temperature = formatTemperature(alert.worst, units);
+  const figure = formats[alert.kind](alert.worst, engine.settings().units);
 
   switch (alert.kind) {
     case 'frost':
-      if (isTonight) return t`Frost tonight, ${temperature} at ${time}`;
+      if (isTonight) return t`Frost tonight, ${figure} at ${time}`;
       return isToday
-        ? t`Frost today, ${temperature} at ${time}`
-        : t`Frost on ${weekday}, ${temperature} at ${time}`;
+        ? t`Frost today, ${figure} at ${time}`
+        : t`Frost on ${weekday}, ${figure} at ${time}`;
     case 'groundFrost':
       return isToday
-        ? t`Ground frost possible today, ${temperature} at ${time}`
-        : t`Ground frost possible on ${weekday}, ${temperature} at ${time}`;
+        ? t`Ground frost possible today, ${figure} at ${time}`
+        : t`Ground frost possible on ${weekday}, ${figure} at ${time}`;
     case 'heat':
       return isToday
-        ? t`Heat today, ${temperature} at ${time}`
-        : t`Heat on ${weekday}, ${temperature} at ${time}`;
-    case 'heavyRain': {
-      const rain = formatRain(alert.worst, units);
+        ? t`Heat today, ${figure} at ${time}`
+        : t`Heat on ${weekday}, ${figure} at ${time}`;
+    case 'heavyRain':
       return isToday
-        ? t`Heavy rain today, ${rain} in 6 hours from ${time}`
-        : t`Heavy rain on ${weekday}, ${rain} in 6 hours from ${time}`;
-    }
-    case 'wind': {
-      const speed = formatWind(alert.worst, units);
+        ? t`Heavy rain today, ${figure} in 6 hours from ${time}`
+        : t`Heavy rain on ${weekday}, ${figure} in 6 hours from ${time}`;
+    case 'wind':
       return isToday
-        ? t`Strong wind today, ${speed} at ${time}`
-        : t`Strong wind on ${weekday}, ${speed} at ${time}`;
-    }
+        ? t`Strong wind today, ${figure} at ${time}`
+        : t`Strong wind on ${weekday}, ${figure} at ${time}`;
   }
 }
 

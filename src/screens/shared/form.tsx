@@ -14,6 +14,7 @@ import { ErrorText } from '@/ui/layout';
 import { confirm } from '@/ui/overlays';
 import { goBack, Screen } from '@/ui/screen';
 import { useEngine } from './engine-context';
+import { FormWork } from './form-work';
 import { takeRecoveredValues } from './recovered-form';
 import { saveFailed, useAction } from './use-action';
 
@@ -48,6 +49,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
   const [id] = useState(() => initial.id ?? engine.device.newId());
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
   const [failure, setFailure] = useState<string | null>(null);
+  const [work] = useState(() => new Set<Promise<unknown>>());
   const finished = useRef(false);
   const finish = () => {
     finished.current = true;
@@ -68,6 +70,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
 
   async function submit() {
     if (finished.current) return;
+    await Promise.all(work);
     form.clearErrors();
     const values = { ...form.getValues(), id };
     try {
@@ -100,7 +103,9 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
       }
     >
       <RefusedContext value={failure !== null}>
-        <FormProvider {...form}>{children}</FormProvider>
+        <FormWork value={work}>
+          <FormProvider {...form}>{children}</FormProvider>
+        </FormWork>
       </RefusedContext>
       {deletable && initial.id ? (
         <Button

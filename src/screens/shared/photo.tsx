@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams, usePathname } from 'expo-router';
-import { useEffect, useRef, useState, type ComponentProps } from 'react';
+import { use, useEffect, useRef, useState, type ComponentProps } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { pickPhoto } from '@/engine/photo-recovery';
 import { addPhoto, releasePhoto } from '@/engine/photos';
@@ -9,8 +9,10 @@ import { Tile } from '@/ui/icon';
 import type { InputProps } from '@/ui/input';
 import { Inline } from '@/ui/layout';
 import { toast } from '@/ui/overlays';
+import { Text } from '@/ui/text';
 import { useEngine } from './engine-context';
 import { Field } from './fields';
+import { FormWork } from './form-work';
 import { useAction } from './use-action';
 
 export function PhotoTile({
@@ -36,14 +38,26 @@ function PhotoInput({ value, onChange, size }: InputProps<string> & { size: numb
     const names = added.current;
     return () => names.forEach(releasePhoto);
   }, []);
+  const work = use(FormWork);
+  const [isBusy, setBusy] = useState(false);
+  async function add(source: 'camera' | 'library') {
+    const picked = await pickPhoto(engine, source, { pathname, params, values: getValues() });
+    if (picked === 'denied') toast(t`Camera access is off. You can save without a photo.`);
+    if (picked === 'unreadable') toast(t`This file cannot be read as a picture. Choose another.`);
+    if (typeof picked === 'string') return;
+    const name = await addPhoto(engine, picked.jpeg);
+    added.current.push(name);
+    onChange(name);
+  }
   const pick = (source: 'camera' | 'library') =>
-    run(async () => {
-      const picked = await pickPhoto(engine, source, { pathname, params, values: getValues() });
-      if (picked === 'denied') toast(t`Camera access is off. You can save without a photo.`);
-      if (typeof picked === 'string') return;
-      const name = await addPhoto(engine, picked.jpeg);
-      added.current.push(name);
-      onChange(name);
+    run(() => {
+      const adding = add(source);
+      work.add(adding);
+      setBusy(true);
+      return adding.finally(() => {
+        work.delete(adding);
+        setBusy(false);
+      });
     });
   return (
     <Inline>
@@ -53,6 +67,7 @@ function PhotoInput({ value, onChange, size }: InputProps<string> & { size: numb
       {value ? (
         <Button tone="alarm" label={t`Remove photo`} onPress={() => onChange(null)} />
       ) : null}
+      {isBusy && <Text variant="detail">{t`Preparing the photo…`}</Text>}
     </Inline>
   );
 }

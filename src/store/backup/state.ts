@@ -29,8 +29,8 @@ export async function hasRecords(db: Db): Promise<boolean> {
   return (await sql.raw(`select 1 where ${tests}`).execute(db)).rows.length > 0;
 }
 
-/** Whether a change from `day` or earlier is in no backup. */
-export async function lacksBackupSince(db: Db, day: Day): Promise<boolean> {
+/** Whether a change is in no backup: any, or one from `day` or earlier. */
+export async function lacksBackupSince(db: Db, day?: Day): Promise<boolean> {
   const since = await changedSinceOn.read(db);
-  return since !== null && since <= day && hasRecords(db);
+  return since !== null && since <= (day ?? since) && hasRecords(db);
 }

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { firstOfEachKind } from '@/core/weather/alerts';
+import { leadingAlerts } from '@/core/weather/alerts';
 import { startOf } from '@/core/weather/outlook';
 import { joinFacts } from '@/i18n/format';
 import { formatDegrees, formatTemperature } from '@/i18n/weather-units';
@@ -29,7 +29,7 @@ export function WeatherStrip({ weather }: { weather: Weather }) {
     .map((hour) => ({ ...hour, local: clock.local(startOf(hour)).time }))
     .filter((hour, index) => index === 0 || Number(hour.local.slice(0, 2)) % STEP_HOURS === 0)
     .slice(0, COLUMNS);
-  const warnings = [...firstOfEachKind(alerts), ...(groundFrost ? [groundFrost] : [])];
+  const warnings = [...leadingAlerts(alerts), ...(groundFrost ? [groundFrost] : [])];
   return (
     <Touchable
       testID="weather-strip"
@@ -38,7 +38,7 @@ export function WeatherStrip({ weather }: { weather: Weather }) {
       style={[styles.card, { backgroundColor: card, borderColor: line }]}
     >
       {warnings.map((warning) => (
-        <WarningLine flush key={warning.kind} warning={warning} />
+        <WarningLine flush key={warning.kind + warning.startsAt} warning={warning} />
       ))}
       <View style={styles.hours}>
         {columns.map((hour) => {
