@@ -26,7 +26,11 @@ export async function firstUnborn(db: Db, pairs: [animalId: string, on: Day][]) 
 }
 
 export const youngOf = (db: Db, link: 'motherId' | 'fatherId', id: string) =>
-  db.selectFrom('animal').select(['name', 'tag', 'birthDate']).where(link, '=', id).execute();
+  db
+    .selectFrom('animal')
+    .select(['id', 'name', 'tag', 'birthDate', 'fatherId'])
+    .where(link, '=', id)
+    .execute();
 
 export const otherWithTag = async (db: Db, tag: string, id: string) =>
   db

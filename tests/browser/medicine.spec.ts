@@ -88,6 +88,39 @@ test('a treatment entered afterwards asks about milk with no source', async ({ p
   await expect(shown(page, /Withheld/)).toBeVisible();
 });
 
+test('an early dose, a sale with a blank period and a change of type each ask first', async ({
+  page,
+}) => {
+  await openTab(page, 'Animals');
+  await addGoat(page, 'Clover', 'Female');
+  await openRow(page, 'Clover');
+  await fromMenu(page, 'Treat');
+  await fill(page, { Name: 'Drench', 'Number of doses': '2', 'Milk withdrawal (days)': '1' });
+  await save(page);
+  await page.goto('/');
+  await press(page, 'Done: Give a dose to Clover');
+  await expect(shown(page, /^This dose is not due until 17 Apr 2027/)).toBeVisible();
+  await press(page, 'Yes, given today');
+  await expect(shown(page, 'Clover · Withhold milk through 17 Apr')).toBeVisible();
+
+  await openTab(page, 'Animals');
+  await openRow(page, 'Clover');
+  await press(page, 'Edit');
+  await pick(page, 'Sold');
+  await press(page, 'Save');
+  await expect(shown(page, /^A recent medicine has no meat withdrawal period/)).toBeVisible();
+  await press(page, 'Cancel');
+  await pick(page, 'Healthy');
+  await save(page);
+
+  await openRow(page, 'Drench');
+  await pick(page, 'Checkup');
+  await press(page, 'Save');
+  await press(page, 'Change the type');
+  await expect(page.getByRole('button', { name: /^Drench Checkup/ })).not.toContainText('Doses');
+  await expect(shown(page, /^Withhold milk/)).toBeHidden();
+});
+
 test('case 19: a mother and her son are drawn, and their young shows 25 %', async ({ page }) => {
   await openTab(page, 'Animals');
   await addGoat(page, 'Clover', 'Female');

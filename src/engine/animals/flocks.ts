@@ -6,7 +6,7 @@ import { getRecord } from '@/store/records';
 import type { Changes } from '../changes';
 import type { Engine } from '../engine';
 
-async function checkCount(changes: Changes, flockId: string) {
+export async function checkCount(changes: Changes, flockId: string) {
   if (await firstDayBelowZero(changes.db, flockId))
     refuse('head', msg`The flock would then have lost more animals than it had at the time.`);
 }

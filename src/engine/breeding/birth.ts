@@ -3,6 +3,8 @@ import { animalLabel, type Animal } from '@/core/records/animal';
 import { required } from '@/core/records/field';
 import type { Draft } from '@/core/records/registry';
 import { Refusal, refuse } from '@/core/refusal';
+import { youngOf } from '@/store/animals';
+import { listExpected } from '@/store/breeding';
 import { getRecord } from '@/store/records';
 import { checkFamily } from '../animals/actions';
 import { checkBorn } from '../animals/born';
@@ -18,13 +20,21 @@ export type Young = Pick<Draft<'animal'>, 'name' | 'tag' | 'sex'>;
 export type BirthValues = Draft<'breeding'> & {
   /** The first `count` of them are created. A flock's hatch adds to its head count instead. */
   young?: Young[];
-  /** The clutch that hatched. */
+  /** The clutch that hatched. Without it, the one that is due first. */
   clutch?: { id: string; dueOn: string };
 };
 
-/** For young that have neither name nor tag yet. */
-export const youngLabel = (dam: Animal, date: string, index: number): string =>
-  `${animalLabel(dam).slice(0, 30)} ${date.slice(0, 4)}-${index + 1}`;
+/** For young that have neither name nor tag yet, numbered on from the dam's `earlier` of that year. */
+export function youngLabel(
+  dam: Animal,
+  earlier: Pick<Animal, 'birthDate'>[],
+  date: string,
+  index: number,
+) {
+  const year = date.slice(0, 4);
+  const number = earlier.filter((it) => it.birthDate?.startsWith(year)).length + index + 1;
+  return `${animalLabel(dam).slice(0, 30)} ${year}-${number}`;
+}
 
 async function addYoung(changes: Changes, draft: Draft<'animal'>, index: number) {
   const formFields: Record<string, string> = { motherId: 'date', fatherId: 'sireId' };
@@ -49,8 +59,10 @@ export const recordBirth = (engine: Engine, { young = [], clutch, ...draft }: Bi
     if (count === null || !dam) refuse('count', required);
     await checkBorn(changes.db, [step]);
     await settleSteps(changes, [step]);
-    if (clutch)
-      await markTasks(changes, [{ kind: 'hatch', refId: clutch.id, dueOn: clutch.dueOn }], {
+    const expected = await listExpected(changes.db, { today: changes.today, animalId });
+    const hatched = clutch ?? expected.find((it) => it.kind === 'hatch');
+    if (hatched)
+      await markTasks(changes, [{ kind: 'hatch', refId: hatched.id, dueOn: hatched.dueOn }], {
         doneOn: date,
       });
     if (count === 0) return;
@@ -68,9 +80,10 @@ export const recordBirth = (engine: Engine, { young = [], clutch, ...draft }: Bi
       motherId: dam.id,
       fatherId: sireId,
     };
+    const earlier = await youngOf(changes.db, 'motherId', dam.id);
     for (let index = 0; index < count; index++) {
       const { name, tag, sex } = young[index] ?? {};
-      const label = name?.trim() || (tag?.trim() ? null : youngLabel(dam, date, index));
+      const label = name?.trim() || (tag?.trim() ? null : youngLabel(dam, earlier, date, index));
       await addYoung(changes, { ...inherited, name: label, tag, sex }, index);
     }
   });

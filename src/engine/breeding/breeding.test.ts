@@ -4,6 +4,7 @@ import { openFarm, openTasks } from '../../../tests/support/farm';
 import { deleteAnimal, saveAnimal } from '../animals/actions';
 import { saveForAnimals } from '../animals/batch';
 import { recordBirth } from './birth';
+import { followBirth } from './correction';
 import { describePair, inbreedingOf, rankSires } from './pairing';
 import { settleSteps } from './steps';
 
@@ -76,13 +77,43 @@ test('a birth creates the young with their parents, and one undo takes it all ba
 test("clutches overlap, and a hatch closes only its own and adds to the flock's count", async () => {
   const { engine, add, step, tasks } = await openHerd();
   await add('Hens', 'unknown', { species: 'chicken', isFlock: true });
-  for (const date of ['2027-03-26', '2027-04-02']) await step({ type: 'eggsSet', date }, ['Hens']);
-  expect(await tasks()).toEqual(['hatch 2027-04-16', 'hatch 2027-04-23']);
+  for (const date of ['2027-03-26', '2027-03-28']) await step({ type: 'eggsSet', date }, ['Hens']);
+  expect(await tasks()).toEqual(['hatch 2027-04-16', 'hatch 2027-04-18']);
   await recordBirth(engine, { animalId: 'Hens', date: '2027-04-16', count: 40 });
-  expect(await tasks()).toEqual(['hatch 2027-04-23']);
+  expect(await tasks()).toEqual(['hatch 2027-04-18']);
   expect(await engine.db.selectFrom('flockChange').selectAll().execute()).toMatchObject([
     { reason: 'hatched', head: 40 },
   ]);
+});
+
+async function correctBirth(engine, change) {
+  const [before] = await engine.db.selectFrom('breeding').selectAll().execute();
+  await engine.write(async (changes) =>
+    followBirth(changes, before, await changes.save('breeding', { ...before, ...change })),
+  );
+}
+
+test('a corrected birth corrects its young, and the next of the year are numbered on', async () => {
+  const { engine, add, animals } = await openHerd();
+  await add('Ash', 'male');
+  await recordBirth(engine, { animalId: 'Clover', date: '2027-01-13', count: 1, sireId: 'Ash' });
+  await correctBirth(engine, { date: '2027-01-12', sireId: 'Rex' });
+  await recordBirth(engine, { animalId: 'Clover', date: '2027-04-16', count: 1 });
+  expect((await animals()).filter((it) => it.motherId)).toMatchObject([
+    { name: 'Clover 2027-1', birthDate: '2027-01-12', fatherId: 'Rex' },
+    { name: 'Clover 2027-2', birthDate: '2027-04-16', fatherId: null },
+  ]);
+});
+
+test('a corrected hatch corrects the flock’s gain', async () => {
+  const { engine, add } = await openHerd();
+  await add('Hens', 'unknown', { species: 'chicken', isFlock: true });
+  await recordBirth(engine, { animalId: 'Hens', date: '2027-04-16', count: 80 });
+  for (const count of [8, 0, 5]) {
+    await correctBirth(engine, { count });
+    const gains = await engine.db.selectFrom('flockChange').select('head').execute();
+    expect(gains).toEqual(count ? [{ head: count }] : []);
+  }
 });
 
 test('a deleted sire leaves his name on his matings', async () => {

@@ -6,17 +6,17 @@ import { hasLeft, sexLabels, statusLabels, type Animal } from '@/core/records/an
 import { fold } from '@/core/text';
 import { saveAnimal, type AnimalValues } from '@/engine/animals/actions';
 import type { Engine } from '@/engine/engine';
-import { lastSpecies, otherWithTag } from '@/store/animals';
+import { lastSpecies } from '@/store/animals';
 import type { Db } from '@/store/connection';
 import { getRecord } from '@/store/records';
 import { Chips } from '@/ui/chips';
 import { Input } from '@/ui/input';
 import { MomentInput } from '@/ui/moment-input';
-import { Text } from '@/ui/text';
 import { ChoiceField, DateField, Field, NumberField, optionsOf, TextField } from '../shared/fields';
 import { MoreFields, RecordForm } from '../shared/form';
 import { PhotoField } from '../shared/photo';
 import { RecordField } from '../shared/record-picker';
+import { TagWarning } from '../shared/tag-warning';
 import { useLive } from '../shared/use-live';
 import { Loaded, WithDraft } from '../shared/with-record';
 import { askBeforeSelling } from './ask-before-selling';
@@ -46,14 +46,13 @@ const BirthField = () => (
 
 function AnimalFields({ isNew }: { isNew: boolean }) {
   const { id, tag, species, status, isFlock } = useWatch<AnimalValues>();
-  const twin = useLive(otherWithTag, tag ?? '', id ?? '').data;
   return (
     <>
       {isNew && <FlockSwitch />}
       <TextField name="name" label={t`Name`} autoFocus={isNew} />
       {isNew && isFlock && <NumberField name="head" label={t`Head count`} />}
       {!(isNew && isFlock) && <TextField name="tag" label={t`Tag`} />}
-      {twin && <Text tone="harvest">{t`Another animal has this tag.`}</Text>}
+      <TagWarning tag={tag} id={id} />
       <ChoiceField name="species" label={t`Species`} options={optionsOf(speciesLabels)} />
       {!isFlock && <ChoiceField name="sex" label={t`Sex`} options={optionsOf(sexLabels)} />}
       <ChoiceField name="status" label={t`Status`} options={optionsOf(statusLabels)} />

@@ -8,28 +8,30 @@ import { confirm } from '@/ui/overlays';
 
 const NAMES_SHOWN = 5;
 
-/** True unless an animal is inside a meat withdrawal period on that day and the keeper draws back. */
+/** True unless a meat period is running or blank on that day, and the keeper draws back. */
 export async function askBeforeSelling(
   { db }: Engine,
   animalIds: string[],
   day: Day,
   answer = t`Sell anyway`,
 ): Promise<boolean> {
-  const withheld = Object.entries(await withdrawalsOf(db, animalIds, day)).flatMap(
-    ([id, periods]) =>
-      periods.filter((it) => it.entered && it.produce === 'meat').map((it) => ({ id, ...it })),
-  );
-  const count = withheld.length;
-  if (count === 0) return true;
+  const meat = Object.entries(await withdrawalsOf(db, animalIds, day))
+    .flatMap(([id, all]) => all.filter((it) => it.produce === 'meat').map((it) => ({ id, ...it })))
+    .sort((a, b) => Number(b.entered) - Number(a.entered));
+  if (meat.length === 0) return true;
   const lines = await Promise.all(
-    withheld.slice(0, NAMES_SHOWN).map(async (it) => {
+    meat.slice(0, NAMES_SHOWN).map(async (it) => {
       const { label } = await describeAnimals(db, [it.id]);
-      return `${label}: ${withholdText(it, day)}`;
+      return `${label}: ${it.entered ? withholdText(it, day) : t`Withdrawal not entered`}`;
     }),
   );
-  const warning = plural(count, {
-    one: '# animal is still inside its meat withdrawal period.',
-    other: '# animals are still inside their meat withdrawal period.',
-  });
-  return confirm([warning, '', ...lines, ...(count > NAMES_SHOWN ? ['…'] : [])].join('\n'), answer);
+  const count = meat.filter((it) => it.entered).length;
+  const warning = count
+    ? plural(count, {
+        one: '# animal is still inside its meat withdrawal period.',
+        other: '# animals are still inside their meat withdrawal period.',
+      })
+    : t`A recent medicine has no meat withdrawal period entered.`;
+  const more = meat.length > NAMES_SHOWN ? ['…'] : [];
+  return confirm([warning, '', ...lines, ...more].join('\n'), answer);
 }

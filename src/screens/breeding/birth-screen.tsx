@@ -7,6 +7,7 @@ import { animalLabel, sexLabels, type Animal } from '@/core/records/animal';
 import { LARGEST_LITTER, recordBirth, youngLabel, type BirthValues } from '@/engine/breeding/birth';
 import type { Engine } from '@/engine/engine';
 import { formatNumber } from '@/i18n/format';
+import { youngOf } from '@/store/animals';
 import { lastService, listExpected } from '@/store/breeding';
 import type { Db } from '@/store/connection';
 import { getRecord } from '@/store/records';
@@ -17,6 +18,7 @@ import { Text } from '@/ui/text';
 import { useToday } from '../shared/engine-context';
 import { DateField, Field, NumberField, optionsOf, TextField } from '../shared/fields';
 import { RecordForm } from '../shared/form';
+import { TagWarning } from '../shared/tag-warning';
 import { offerUndo } from '../shared/use-action';
 import { useLive } from '../shared/use-live';
 import { Loaded } from '../shared/with-record';
@@ -52,7 +54,12 @@ function YoungFields({ index, placeholder }: { index: number; placeholder: strin
         {(input) => <Input {...input} label={named(input.label)} placeholder={placeholder} />}
       </Field>
       <Field<string> name={`young.${index}.tag`} label={t`Tag`}>
-        {(input) => <Input {...input} label={named(input.label)} />}
+        {(input) => (
+          <>
+            <Input {...input} label={named(input.label)} />
+            <TagWarning tag={input.value} />
+          </>
+        )}
       </Field>
       <Field<string> name={`young.${index}.sex`} label={t`Sex`}>
         {(input) => (
@@ -70,6 +77,7 @@ function YoungFields({ index, placeholder }: { index: number; placeholder: strin
 
 function BirthFields({ dam }: { dam: Animal }) {
   const [count, date] = useWatch<BirthValues, ['count', 'date']>({ name: ['count', 'date'] });
+  const earlier = useLive(youngOf, 'motherId', dam.id).data ?? [];
   const length = dam.isFlock || !count || count > LARGEST_LITTER ? 0 : count;
   return (
     <>
@@ -82,7 +90,11 @@ function BirthFields({ dam }: { dam: Animal }) {
         <SireField species={dam.species} damIds={[dam.id]} />
       )}
       {Array.from({ length }, (_, index) => (
-        <YoungFields key={index} index={index} placeholder={youngLabel(dam, date ?? '', index)} />
+        <YoungFields
+          key={index}
+          index={index}
+          placeholder={youngLabel(dam, earlier, date ?? '', index)}
+        />
       ))}
       <TextField multiline name="notes" label={t`Notes`} />
     </>

@@ -2,9 +2,16 @@ import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { breedingFigures, poultry, type Species } from '@/core/animals/species';
 import { addDays, isDay } from '@/core/days';
-import { breedingLabels, isService, type BreedingType } from '@/core/records/breeding';
+import {
+  breedingLabels,
+  isService,
+  type Breeding,
+  type BreedingType,
+} from '@/core/records/breeding';
 import type { Draft } from '@/core/records/registry';
+import { followBirth } from '@/engine/breeding/correction';
 import { settleSteps } from '@/engine/breeding/steps';
+import type { Changes } from '@/engine/changes';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { damsAmong } from '@/store/breeding';
 import type { Db } from '@/store/connection';
@@ -103,6 +110,10 @@ function StepFields() {
 
 function StepForm({ ids, stored }: { ids: string[]; stored: Draft<'breeding'> }) {
   const date = useToday();
+  async function afterSave(changes: Changes, steps: Breeding[]) {
+    await settleSteps(changes, steps);
+    if (stored.type === 'birth' && steps[0]) await followBirth(changes, stored, steps[0]);
+  }
   return (
     <Loaded live={useLive(readDams, ids)}>
       {(dams) => (
@@ -112,7 +123,7 @@ function StepForm({ ids, stored }: { ids: string[]; stored: Draft<'breeding'> })
           title={t`Breeding`}
           initial={{ type: typesFor(dams.species[0])[0], date, ...stored }}
           prepare={prepare}
-          afterSave={settleSteps}
+          afterSave={afterSave}
         >
           <StepFields />
         </AnimalsForm>

@@ -1,29 +1,43 @@
 import { plural, t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
+import { dose } from '@/core/records/dose';
+import { validate } from '@/core/records/kind';
 import type { Draft } from '@/core/records/registry';
 import type { Engine } from '@/engine/engine';
 import { saveDose } from '@/engine/medicine/doses';
 import { unfinishedInBatch } from '@/store/medicine/events';
+import { getRecord } from '@/store/records';
 import { choose } from '@/ui/overlays';
 import { savedFor } from '../shared/animals-form';
 import { useToday } from '../shared/engine-context';
 import { DateField } from '../shared/fields';
 import { RecordForm } from '../shared/form';
 import { WithDraft } from '../shared/with-record';
+import { askAboutPooled } from './ask-about-pooled';
 
-async function addDose(engine: Engine, draft: Draft<'dose'>) {
-  const batch = await unfinishedInBatch(engine.db, draft.healthEventId ?? '');
-  const others = batch.filter((id) => id !== draft.healthEventId);
-  if (others.length === 0) return saveDose(engine, draft);
+/** The other events of its batch that a new dose is also for, or null for Cancel. */
+async function askForWhom({ db }: Engine, eventId: string) {
+  const others = (await unfinishedInBatch(db, eventId)).filter((id) => id !== eventId);
+  if (others.length === 0) return [];
   const count = others.length + 1;
   const answer = await choose(t`Which animals got this dose?`, [
     plural(count, { one: 'All # animal', other: 'All # animals' }),
     t`Only this one`,
   ]);
-  if (answer === null) return false;
-  return answer === 0
-    ? savedFor(count, await saveDose(engine, draft, others))
-    : saveDose(engine, draft);
+  return answer === null ? null : answer === 0 ? others : [];
+}
+
+async function save(engine: Engine, draft: Draft<'dose'>, isNew: boolean) {
+  const given = validate(dose, draft, engine.today());
+  const alsoFor = isNew ? await askForWhom(engine, given.healthEventId) : [];
+  if (!alsoFor) return false;
+  const event = await getRecord(engine.db, 'healthEvent', given.healthEventId);
+  const withhold = event?.animalId
+    ? await askAboutPooled(engine, event, [event.animalId], given)
+    : [];
+  if (!withhold) return false;
+  const undo = await saveDose(engine, given, { alsoFor, withhold });
+  if (alsoFor.length > 0) savedFor(alsoFor.length + 1, undo);
 }
 
 export function DoseFormScreen() {
@@ -36,7 +50,7 @@ export function DoseFormScreen() {
           kind="dose"
           title={t`Dose`}
           initial={{ healthEventId: eventId, date, ...stored }}
-          save={stored.id ? saveDose : addDose}
+          save={(engine, draft) => save(engine, draft, !stored.id)}
         >
           <DateField name="date" label={t`Date`} />
         </RecordForm>

@@ -1,14 +1,16 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { periodField, produces } from '@/core/medicine/withdrawal';
 import { healthEvent, isMedicine, type HealthEvent } from '@/core/records/health-event';
 import { validate } from '@/core/records/kind';
 import type { Changes } from '@/engine/changes';
 import type { Engine } from '@/engine/engine';
-import { newlyCoveredEntries } from '@/engine/medicine/pooled';
+import { dropStrayDoses, markWithheld } from '@/engine/medicine/doses';
 import { periodText, shownProduces } from '@/i18n/medicine';
 import { describePatients } from '@/store/medicine/events';
-import { choose } from '@/ui/overlays';
+import { getRecord } from '@/store/records';
+import { choose, confirm } from '@/ui/overlays';
+import { askAboutPooled } from './ask-about-pooled';
 import { medicineFields, type HealthValues } from './product-field';
 
 /** A label can change, so periods that the keeper did not type are confirmed each time. */
@@ -23,20 +25,10 @@ async function confirmPeriods(engine: Engine, event: HealthEvent, animalIds: str
   return (await choose(question.join('\n'), [t`Yes, they match`])) === 0;
 }
 
-/** The entries to mark as withheld, or null for Cancel. */
-async function askAboutPooled(engine: Engine, event: HealthEvent, animalIds: string[]) {
-  const ids = await newlyCoveredEntries(engine.db, event, animalIds);
-  const count = ids.length;
-  if (count === 0) return [];
-  const answer = await choose(
-    plural(count, {
-      one: '# milk or egg entry for a group or with no source falls in this withdrawal period. Is withheld produce in it?',
-      other:
-        '# milk or egg entries for a group or with no source fall in this withdrawal period. Is withheld produce in them?',
-    }),
-    [t`Yes, mark it as withheld`, t`No, it was kept apart`],
-  );
-  return answer === null ? null : answer === 0 ? ids : [];
+async function mayLoseMedicine({ db }: Engine, id?: string | null) {
+  if (!isMedicine((await getRecord(db, 'healthEvent', id ?? ''))?.type)) return true;
+  const question = t`This is recorded as a medicine. As another type it loses its doses and withdrawal periods.`;
+  return confirm(question, t`Change the type`);
 }
 
 /** What is asked before a health event is saved, and what the answers add to that save. */
@@ -44,8 +36,10 @@ export function useHealthQuestions() {
   const toWithhold = useRef<string[]>([]);
   async function prepare({ prefilled, ...values }: HealthValues, engine: Engine) {
     toWithhold.current = [];
-    if (!isMedicine(values.type))
-      return { ...values, ...Object.fromEntries(medicineFields.map((name) => [name, null])) };
+    if (!isMedicine(values.type)) {
+      const cleared = Object.fromEntries(medicineFields.map((name) => [name, null]));
+      return (await mayLoseMedicine(engine, values.id)) && { ...values, ...cleared };
+    }
     const event = validate(healthEvent, values, engine.today());
     // A stored event's animal may have been deleted since.
     if (values.animalIds.length === 0) return values;
@@ -54,7 +48,9 @@ export function useHealthQuestions() {
     toWithhold.current = ids ?? [];
     return ids !== null && values;
   }
-  const afterSave = (changes: Changes) =>
-    changes.patch('production', toWithhold.current, { withheld: true });
+  async function afterSave(changes: Changes, events: HealthEvent[]) {
+    await markWithheld(changes, toWithhold.current);
+    await dropStrayDoses(changes, events);
+  }
   return { prepare, afterSave };
 }

@@ -1,7 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
+import { isDay } from '@/core/days';
 import type { Engine } from '@/engine/engine';
+import { withheldInPool } from '@/engine/medicine/pooled';
 import { saveProduction, type ProductionValues } from '@/engine/production';
-import { withheldOn } from '@/store/medicine/withdrawals';
 import { choose } from '@/ui/overlays';
 
 const NAMES_SHOWN = 5;
@@ -12,9 +13,9 @@ export async function saveAskingIfWithheld(engine: Engine, values: ProductionVal
   if (type !== 'milk' && type !== 'eggs')
     return saveProduction(engine, { ...values, withheld: false });
   const animals =
-    animalId || !date || values.withheld
+    animalId || !date || !isDay(date) || values.withheld
       ? []
-      : await withheldOn(engine.db, { produce: type, day: date, groupId });
+      : await withheldInPool(engine, type, date, groupId);
   if (animals.length === 0) return saveProduction(engine, values);
 
   const count = animals.length;

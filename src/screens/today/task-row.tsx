@@ -6,10 +6,11 @@ import { formOf, pageOf } from '@/core/tasks/links';
 import { canTick, taskTraits, type Task, type TaskKind } from '@/core/tasks/task';
 import { taskTitle } from '@/core/tasks/title';
 import { closesWithOneTick, completeTask, snoozeTask } from '@/engine/tasks/actions';
-import { formatDue, formatTime, joinFacts } from '@/i18n/format';
+import { formatDay, formatDue, formatTime, joinFacts } from '@/i18n/format';
 import { IconButton } from '@/ui/button';
 import { Tile } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
+import { choose } from '@/ui/overlays';
 import { Row } from '@/ui/row';
 import type { Tone } from '@/ui/theme';
 import { useEngine } from '../shared/engine-context';
@@ -35,6 +36,12 @@ const looks: Record<TaskKind, [IconName, Tone]> = {
   custom: ['task', 'neutral'],
 };
 
+async function isGivenEarly({ dueOn }: Task) {
+  const date = formatDay(dueOn);
+  const question = t`This dose is not due until ${date}. Was it given today?`;
+  return (await choose(question, [t`Yes, given today`])) === 0;
+}
+
 export function TaskRow({ task, today, hint }: { task: Task; today: Day; hint?: string | false }) {
   const engine = useEngine();
   const [runTick, runSnooze] = [useAction(), useAction()];
@@ -47,10 +54,12 @@ export function TaskRow({ task, today, hint }: { task: Task; today: Day; hint?: 
     task.place,
     hint,
   );
-  const tick = () =>
-    closesWithOneTick(task.kind)
-      ? runTick(() => completeTask(engine, task), t`Done: ${title}`)
-      : router.push(formOf(task));
+  async function tick() {
+    if (!closesWithOneTick(task.kind)) return router.push(formOf(task));
+    // The withdrawal period counts from the day of the tick, so a slip would end it early.
+    if (task.kind === 'dose' && task.dueOn > today && !(await isGivenEarly(task))) return;
+    runTick(() => completeTask(engine, task), t`Done: ${title}`);
+  }
   return (
     <Row
       title={title}

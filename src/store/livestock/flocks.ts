@@ -48,3 +48,13 @@ export async function readFlock(db: Db, id: string, today: Day) {
     layingRate: layingRate({ head, changes, eggs, firstEggsOn: first?.date ?? null }, today),
   };
 }
+
+/** The id of the gain that a hatch made. */
+export async function hatchedOn(db: Db, animalId: string, date: Day, head: number) {
+  const gain = await db
+    .selectFrom('flockChange')
+    .select('id')
+    .where((eb) => eb.and({ animalId, date, head, reason: 'hatched' }))
+    .executeTakeFirst();
+  return gain?.id;
+}

@@ -98,6 +98,11 @@ export async function describePatients(db: Db, ids: string[]) {
   };
 }
 
+export async function doseIdsOf(db: Db, eventIds: string[]): Promise<string[]> {
+  const doses = db.selectFrom('dose').select('id').where('healthEventId', 'in', listOf(eventIds));
+  return (await doses.execute()).map((it) => it.id);
+}
+
 export const dosesOf = (db: Db, eventId: string): Promise<{ id: string; date: Day }[]> =>
   db
     .selectFrom('dose')

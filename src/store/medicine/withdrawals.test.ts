@@ -3,11 +3,13 @@ import { addDays, eachDay } from '@/core/days';
 import { OPEN_END, withheldThrough } from '@/core/medicine/withdrawal';
 import { canTick } from '@/core/tasks/task';
 import { deleteAnimal } from '@/engine/animals/actions';
+import { moveToGroup } from '@/engine/animals/groups';
+import { newlyCoveredEntries, withheldInPool } from '@/engine/medicine/pooled';
 import { deleteRecord, saveRecord } from '@/engine/records';
 import { completeTask } from '@/engine/tasks/actions';
 import { openFarm, openTasks } from '../../../tests/support/farm';
 import { getRecord } from '../records';
-import { summariseWithheld, withdrawalOf, withheldOn } from './withdrawals';
+import { summariseWithheld, withdrawalOf } from './withdrawals';
 
 async function openGoats(options?) {
   const engine = await openFarm(options);
@@ -107,16 +109,50 @@ test('an animal that leaves its treated group stays withheld, and one that joins
   const { engine, treat, through } = await openGoats();
   for (const animalId of ['Clover', 'Fern'])
     await treat({ animalId, batchId: 'b', date: '2027-04-15', milkWithdrawalDays: 4 });
+  engine.device.clock.set('2027-04-16', '15:00');
   await saveRecord(engine, 'animal', { id: 'Clover', groupId: null });
   await saveRecord(engine, 'animal', { name: 'Ivy', species: 'goat', groupId: 'does' });
   const labels = async (groupId) =>
-    (await withheldOn(engine.db, { produce: 'milk', day: '2027-04-16', groupId })).map(
-      (it) => it.label,
-    );
+    (await withheldInPool(engine, 'milk', '2027-04-17', groupId)).map((it) => it.label);
   expect(await through()).toBe('2027-04-19');
   expect([await labels('does'), await labels(null)]).toEqual([['Fern'], ['Clover', 'Fern']]);
   expect(await summariseWithheld(engine.db, '2027-04-16')).toMatchObject([{ count: 2 }]);
   expect(await openTasks(engine)).toMatchObject([{ kind: 'milkClears', count: 2 }]);
+});
+
+test('nothing is announced as clear while a later medicine’s period is blank', async () => {
+  const { treat, tasks } = await openGoats();
+  await treat({ date: '2027-04-13', milkWithdrawalDays: 2 });
+  await treat({ id: 'later', date: '2027-04-15' });
+  expect(await tasks()).toEqual([]);
+  await treat({ id: 'later', date: '2027-04-15', milkWithdrawalDays: 0 });
+  expect(await tasks()).toEqual(['milkClears 2027-04-16']);
+});
+
+test('a group’s milk is asked about for the days before its treated animal moved', async () => {
+  const { engine, treat } = await openGoats();
+  const milk = { type: 'milk', quantity: 5, unit: 'L', groupId: 'does' };
+  await saveRecord(engine, 'production', { ...milk, id: 'before', date: '2027-04-16' });
+  engine.device.clock.set('2027-04-17');
+  await moveToGroup(engine, ['Clover'], 'Sick pen');
+  engine.device.clock.set('2027-04-18');
+  await saveRecord(engine, 'production', { ...milk, id: 'after', date: '2027-04-18' });
+  const event = await treat({ date: '2027-04-16', milkWithdrawalDays: 5 });
+  const count = async (day) => (await withheldInPool(engine, 'milk', day, 'does')).length;
+  expect([await count('2027-04-16'), await count('2027-04-18')]).toEqual([1, 0]);
+  expect(await newlyCoveredEntries(engine, { ...event, id: 'new' }, ['Clover'])).toEqual([
+    'before',
+  ]);
+});
+
+test('a dose that is moved later brings pooled milk into the period', async () => {
+  const { engine, treat } = await openGoats();
+  const event = await treat({ date: '2027-04-12', doseCount: 2, milkWithdrawalDays: 1 });
+  const dose = await saveRecord(engine, 'dose', { healthEventId: event.id, date: '2027-04-13' });
+  const milk = { id: 'tank', type: 'milk', quantity: 5, unit: 'L', date: '2027-04-16' };
+  await saveRecord(engine, 'production', milk);
+  const covered = (date) => newlyCoveredEntries(engine, event, ['Clover'], { ...dose, date });
+  expect([await covered('2027-04-14'), await covered('2027-04-15')]).toEqual([[], ['tank']]);
 });
 
 test('milk follows a treatment that is entered, edited or deleted afterwards', async () => {

@@ -46,11 +46,14 @@ export const medicineWithBlank = (db: Db, animalId: string, day: Day) =>
 export interface WithheldFilter {
   produce: Produce;
   day: Day;
-  /** Only the group's present members. */
-  groupId?: string | null;
+  /** Only its present members, and animals that were changed since an instant, so may have left it. */
+  group?: { id: string; sinceAt: string };
 }
 
-const withheld = (db: Db, { produce, day, groupId }: WithheldFilter) =>
+/** Moves between groups are not recorded, so any change to an animal may have been one. */
+const wasChanged = sql<boolean>`animal.updatedAt > animal.createdAt`;
+
+const withheld = (db: Db, { produce, day, group }: WithheldFilter) =>
   db
     .selectFrom('withdrawal')
     .crossJoin('animal')
@@ -60,7 +63,11 @@ const withheld = (db: Db, { produce, day, groupId }: WithheldFilter) =>
     .where('throughOn', '>=', day)
     .where('startsOn', '<=', day)
     .where((eb) => eb.or([eb('status', 'not in', ['sold', 'deceased']), eb('leftOn', '>', day)]))
-    .$if(Boolean(groupId), (it) => it.where('groupId', '=', groupId ?? ''))
+    .$if(group !== undefined, (it) =>
+      it.where(
+        sql<boolean>`(groupId = ${group?.id} or (${wasChanged} and updatedAt >= ${group?.sinceAt}))`,
+      ),
+    )
     .select((eb) => [
       'animal.id',
       'sortKey',
@@ -90,11 +97,36 @@ export async function summariseWithheld(db: Db, day: Day) {
   return (await Promise.all(summaries)).filter((it) => it.count > 0);
 }
 
-/** Entries not marked as withheld that these animals may have had a share in: their groups', or no source's. */
+export async function lastChangedAt(db: Db, animalIds: string[]): Promise<string | null> {
+  const { at } = await db
+    .selectFrom('animal')
+    .select((eb) => eb.fn.max<string | null>('updatedAt').as('at'))
+    .where('id', 'in', listOf(animalIds))
+    .where(wasChanged)
+    .executeTakeFirstOrThrow();
+  return at;
+}
+
+/** Every period of milk and eggs, with the group that its animal is in now. */
+export const pooledPeriods = (db: Db) =>
+  db
+    .selectFrom('withdrawal')
+    .crossJoin('animal')
+    .whereRef('animal.id', '=', 'withdrawal.animalId')
+    .select(['produce', 'startsOn', 'throughOn', 'groupId'])
+    .distinct()
+    .where('entered', '=', sql.lit(1))
+    .where('produce', 'in', ['milk', 'eggs'])
+    .execute();
+
+/**
+ * Entries not marked as withheld that these animals may have had a share in: their groups', no
+ * source's, and any group's until the day on which they may have moved.
+ */
 export const pooledEntries = (
   db: Db,
   animalIds: string[],
-  { type, from, to }: { type: 'milk' | 'eggs'; from: Day; to: Day },
+  { type, from, to, movedOn }: { type: 'milk' | 'eggs'; from: Day; to: Day; movedOn: Day | null },
 ) =>
   db
     .selectFrom('production')
@@ -105,7 +137,7 @@ export const pooledEntries = (
     .where('withheld', '=', false)
     .where(sql`coalesce(animalId, sourceName)`, 'is', null)
     .where(
-      sql<boolean>`(groupId is null
+      sql<boolean>`(groupId is null or date <= ${movedOn}
         or groupId in (select groupId from animal where id in ${listOf(animalIds)}))`,
     )
     .execute();

@@ -4,8 +4,6 @@ import { isPresent, LAPSES_WITHIN_DAYS, plusDays, watchPresence, type TaskSource
 
 const HEAT_SHOWN_DAYS = 7;
 const BIRTH_SHOWN_DAYS = LAPSES_WITHIN_DAYS;
-/** A hatch this much before a clutch's date is taken for that clutch's. */
-const EARLY_HATCH_DAYS = 3;
 
 const figure = (name: keyof BreedingFigures) => {
   const cases = Object.entries(breedingFigures).flatMap(([species, figures]) =>
@@ -55,13 +53,11 @@ export const breedingSources: TaskSource[] = [
     endsOn: plusDays(termOn, BIRTH_SHOWN_DAYS),
   },
   {
-    // Clutches overlap, so each has a task of its own.
+    // Clutches overlap, so each has a task of its own, which recording its hatch marks as done.
     ...common,
     kind: 'hatch',
     from: `animal join breeding step on step.animalId = animal.id
-      where step.type = 'eggsSet' and ${isPresent('animal')} and not exists (
-        select 1 from breeding hatch where hatch.animalId = animal.id and hatch.type = 'birth'
-        and hatch.date >= ${plusDays(termOn, -EARLY_HATCH_DAYS)})`,
+      where step.type = 'eggsSet' and ${isPresent('animal')}`,
     dueOn: termOn,
     endsOn: plusDays(termOn, BIRTH_SHOWN_DAYS),
   },

@@ -5,7 +5,10 @@ import { isPresent, plusDays, watchPresence, type TaskSource } from './source';
 
 const CLEARED_NOTICE_DAYS = 3;
 
-/** Only an animal's latest period, so these tasks are bounded by the herd and not by its history. */
+/**
+ * Only an animal's latest period, so these tasks are bounded by the herd and not by its history.
+ * Nothing is announced as clear while another medicine's period is blank.
+ */
 const clearing = produces.map((produce): TaskSource => ({
   kind: `${produce}Clears`,
   from: `animal cross join withdrawal period cross join healthEvent event
@@ -13,7 +16,12 @@ const clearing = produces.map((produce): TaskSource => ({
       select eventId from withdrawal
       where animalId = animal.id and entered = 1 and produce = '${produce}'
       order by throughOn desc, startsOn desc, eventId desc limit 1)
-    and event.id = period.eventId and period.throughOn < '${OPEN_END}' and ${isPresent('animal')}`,
+    and event.id = period.eventId and period.throughOn < '${OPEN_END}' and ${isPresent('animal')}
+    and not exists (
+      select 1 from withdrawal blank
+      where blank.animalId = animal.id and blank.entered = 0 and blank.produce = '${produce}'
+        and blank.throughOn > period.throughOn
+        and blank.startsOn <= ${plusDays('period.throughOn', CLEARED_NOTICE_DAYS)})`,
   ownerId: 'animal.id',
   refId: 'event.id',
   dueOn: plusDays('period.throughOn', 1),
@@ -26,7 +34,7 @@ const clearing = produces.map((produce): TaskSource => ({
     {
       table: 'withdrawal',
       owners: (row) => `${row}.animalId`,
-      when: (row) => `${row}.entered and ${row}.produce = '${produce}'`,
+      when: (row) => `${row}.produce = '${produce}'`,
     },
   ],
 }));
