@@ -1,4 +1,5 @@
 import { msg } from '@lingui/core/macro';
+import type { Day } from '../days';
 import { hasLeft } from '../records/animal';
 import { refuse } from '../refusal';
 import { isBlank } from './cells';
@@ -39,6 +40,13 @@ const withoutPoint = (cell: string) => cell.replace(/\.0$/, '');
 const sexIn = (cell: string) =>
   cell.includes('♀') ? 'female' : cell.includes('♂') ? 'male' : sexOf(withoutPoint(cell));
 
+/** Such a column holds a date, or only says yes or no. */
+function exitIn(it: SheetRow, role: 'leftOn' | 'diedOn'): { on: Day | null } | null {
+  const flag = flagOf(it.cell(role));
+  const on = flag ? null : it.day(role);
+  return on || flag === 'true' ? { on } : null;
+}
+
 export function readAnimal(it: SheetRow): Candidate {
   const [name, ref] = [it.text('name'), it.code('id')];
   // Where there is a tag column, the file's own numbers only link its rows.
@@ -47,10 +55,11 @@ export function readAnimal(it: SheetRow): Candidate {
     it.word('species', speciesIn) ??
     (isBlank(it.cell('species')) ? it.plan.species : 'other') ??
     refuse('species', msg`This is needed.`);
-  const [leftOn, diedOn] = [it.day('leftOn'), it.day('diedOn')];
+  const [left, died] = [exitIn(it, 'leftOn'), exitIn(it, 'diedOn')];
   const given = it.word('status', keyOf(it.header('status')) === 'causso' ? synelExitOf : statusOf);
-  const status = diedOn ? 'deceased' : leftOn && !(given && hasLeft(given)) ? 'sold' : given;
-  const sex = it.word('sex', sexIn);
+  const status = died ? 'deceased' : left && !(given && hasLeft(given)) ? 'sold' : given;
+  const sex = it.word('sex', (cell) => it.plan.sexLetters[species]?.[keyOf(cell)] ?? sexIn(cell));
+  const head = it.read.amount(it.cell('head'), it.row.line)?.value;
   const group = it.text('group');
   return {
     row: it.row,
@@ -62,13 +71,14 @@ export function readAnimal(it: SheetRow): Candidate {
       sex,
       birthDate: it.read.dayOrYear(it.cell('birthDate'), it.row.line),
       status,
-      leftOn: diedOn ?? leftOn,
-      isFlock: flagOf(it.cell('isFlock')) === 'true',
+      leftOn: died?.on ?? left?.on,
+      isFlock: it.word('isFlock', flagOf) === 'true' || (head ?? 0) > 1,
       notes: it.notes(),
     },
     mentions: group ? [{ field: 'groupId', target: 'animalGroup', name: group }] : [],
     parents: parentsOf(it),
     ref,
+    head,
     remarks: it.remarks,
   };
 }

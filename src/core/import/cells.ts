@@ -1,7 +1,7 @@
 import type { Day } from '../days';
 import { unguardFormula } from '../export/csv';
 import { readAmount } from './amounts';
-import { readDate } from './dates';
+import { readDate, readMonth } from './dates';
 import { unitOf } from './unit-words';
 import {
   sexOf,
@@ -48,14 +48,19 @@ export function isFiller({ cells }: Row): boolean {
 
 export const isComment = ({ cells }: Row): boolean => /^(#+ \D|\/\/)/.test(cells[0] ?? '');
 
+/** German joins its words: `Tagessumme`. */
+const isTotalWord = (word: string) => totalWords.has(word) || /(summe|durchschnitt)$/.test(word);
+
+const isQualifier = (word: string) =>
+  totalQualifiers.has(word) || /^\d+$/.test(word) || Boolean(readMonth(word) ?? typeOf(word));
+
 /** `Total`, `Grand total:` or `Total 2024`, but not `Total loss to hail`. */
 export const isTotalLabel = remembered((cell) => {
-  const words = meaningfulWords(cell).filter((it) => !totalQualifiers.has(it) && !/^\d+$/.test(it));
-  return words.length === 1 && totalWords.has(words[0] ?? '');
+  const words = meaningfulWords(cell).filter((it) => !isQualifier(it));
+  return words.length === 1 && isTotalWord(words[0] ?? '');
 });
 
-export const mentionsTotal = (cell: string): boolean =>
-  meaningfulWords(cell).some((word) => totalWords.has(word));
+export const mentionsTotal = (cell: string): boolean => meaningfulWords(cell).some(isTotalWord);
 
 export type Shape =
   'blank' | 'date' | 'number' | 'species' | 'sex' | 'status' | 'type' | 'unit' | 'text';

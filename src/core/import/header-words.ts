@@ -1,5 +1,6 @@
 // What headers say in the eight languages, and in farmOS, Farmbrite, Kintraks, Synel and HI-Tier.
 import type { Role } from './roles';
+import { WITHHELD } from './value-words';
 import { phraseSet } from './vocabulary';
 
 export interface HeaderWords {
@@ -68,7 +69,7 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
     'health,state,condition,salud,état,santé,Gesundheit,saúde,salute,sağlık',
   ),
   leftOn: words(
-    `left,sold,sale,exit,departure,baja,salida,venta,sortie,vente,Abgang,Abgangsdatum,Verkaufsdatum,saída,
+    `left,off,disposal,sold,sale,exit,departure,baja,salida,venta,sortie,vente,Abgang,Abgangsdatum,Verkaufsdatum,saída,
     venda,uscita,vendita,çıkış,satış,خروج,بيع,DATESO`,
   ),
   diedOn: words(
@@ -79,6 +80,11 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
     'flock,pen,mob,lot,lote',
   ),
   isFlock: words('is flock'),
+  head: words(
+    '',
+    `head,head count,count,quantity,qty,number of birds,cabezas,cantidad,effectif,quantité,Anzahl,Stückzahl,
+    cabeças,quantidade,capi,quantità,adet,عدد`,
+  ),
   note: words(
     `note,notes,comment,comments,remark,remarks,nota,notas,observaciones,comentario,comentarios,remarque,
     remarques,commentaire,commentaires,observations,Notiz,Notizen,Bemerkung,Bemerkungen,Anmerkung,
@@ -141,7 +147,7 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
     '',
     'milking,session,shift,time,ordeño,turno,traite,Melkzeit,ordenha,mungitura,sağım,حلبة',
   ),
-  withheld: words('withheld'),
+  withheld: words(WITHHELD),
   year: words(YEAR),
   month: words('month,mes,mois,Monat,mese,ay,شهر'),
   day: words('', 'day,día,jour,Tag,giorno,gün,يوم'),

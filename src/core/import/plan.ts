@@ -14,6 +14,7 @@ import type { Answers, Question, Topic } from './questions';
 import { holdsQuantities, importKinds, type ImportKind, type Role, type Roles } from './roles';
 import { isRepeatedHeader, isTotalRow } from './row-sorts';
 import { sampleColumns, type SampleColumn } from './sample';
+import { sexLettersOf, type SexLetters } from './sex-letters';
 import { unitInHeader, type FileUnit } from './unit-words';
 import { speciesOf, produceIn } from './value-words';
 import { keyOf, meaningfulWords } from './vocabulary';
@@ -28,6 +29,7 @@ export interface Plan extends Layout {
   type?: ProductionType;
   unit?: FileUnit;
   species?: Species;
+  sexLetters: SexLetters;
   questions: Question[];
 }
 
@@ -152,6 +154,7 @@ export function makePlan(head: Row[], kind: ImportKind, answers: Answers, today:
     type: answers.type ?? proposeType(layout, columns, roles),
     unit: answers.unit ? { unit: answers.unit, factor: 1 } : titleUnit,
     species: answers.species ?? proposeSpecies(layout, roles),
+    sexLetters: sexLettersOf(columns[roles.indexOf('sex')]),
     questions: [],
   };
   return { ...plan, questions: rows.length > 0 ? questionsOf(plan, columns, answers, today) : [] };
@@ -172,7 +175,8 @@ export function proposeKind(head: Row[], today: Day): ImportKind {
   const scores = importKinds.map((kind) => {
     const { roles, headers } = makePlan(head, kind, {}, today);
     const worth = (role: Role, header = '') => {
-      if (role === 'quantity') return roles.includes('date') || dateInHeader(header, today) ? 5 : 1;
+      if (holdsQuantities(role))
+        return roles.includes('date') || dateInHeader(header, today) ? 5 : 1;
       return telling.includes(role) && (!header || headerScore(header, role) >= SURE) ? 3 : 1;
     };
     return roles.reduce((sum, role, index) => sum + (role ? worth(role, headers[index]) : 0), 0);

@@ -10,7 +10,7 @@ import type { Candidate, Mention, Note } from './reading';
 import { holdsQuantities } from './roles';
 import type { SheetRow } from './sheet-row';
 import { unitInHeader, unitOf } from './unit-words';
-import { flagOf, milkingOf, produceIn } from './value-words';
+import { milkingOf, produceIn, withheldOf } from './value-words';
 
 /** What each column of quantities says in its header. */
 export function measuresOf({ roles, headers }: Plan, today: Day) {
@@ -62,6 +62,7 @@ export function readProduction(it: SheetRow, measure: Measure, date?: Day): Cand
     measure.unit ??
     (type === 'eggs' ? { unit: 'count', factor: 1 } : plan.unit);
 
+  const milking = measure.milking ?? milkingOf(it.cell('milking'));
   const variety = it.text('variety');
   const named =
     measure.source ??
@@ -79,10 +80,12 @@ export function readProduction(it: SheetRow, measure: Measure, date?: Day): Cand
       type,
       quantity: unit && unit.factor !== 1 ? tidy(amount.value * unit.factor) : amount.value,
       unit: unit?.unit,
-      milking: type === 'milk' ? (measure.milking ?? milkingOf(it.cell('milking'))) : null,
-      withheld: flagOf(it.cell('withheld')) === 'true',
+      milking: type === 'milk' && milking !== 'midday' ? milking : null,
+      withheld: it.word('withheld', withheldOf) === 'true',
       note: it.notes(named && !plan.roles.includes('note') ? variety : null),
     },
     mentions: source.name || source.tag ? [mention] : [],
+    // They are the row's, so its first entry takes them.
+    remarks: it.remarks.splice(0),
   };
 }

@@ -2,11 +2,20 @@ import type { Day } from '../days';
 import { readDate, readDateNumber, readMonth, readYear } from './dates';
 import { headerScore, SURE } from './header-match';
 import { otherFigureWords } from './header-words';
-import { dateInHeader, quantityColumns } from './quantity-columns';
+import { dateInHeader, quantityColumns, speciesColumns } from './quantity-columns';
 import { holdsDates, rolesOf, type ImportKind, type Role, type Roles } from './roles';
 import { mostly, type SampleColumn } from './sample';
 import { unitOf } from './unit-words';
-import { milkingOf, produceIn, sexOf, speciesIn, speciesOf, statusOf, typeOf } from './value-words';
+import {
+  flagOf,
+  milkingOf,
+  produceIn,
+  sexOf,
+  speciesIn,
+  speciesOf,
+  statusOf,
+  typeOf,
+} from './value-words';
 import { meaningfulWords } from './vocabulary';
 
 /** Whether a column's cells can be what its header suggests. */
@@ -18,9 +27,12 @@ function agrees(
 ): boolean {
   if (filled.length === 0) return score >= SURE;
   if (holdsDates(role)) {
+    // `Sold` and `Died` may hold a yes or a no.
+    const isExit = role === 'leftOn' || role === 'diedOn';
     const isDate = (cell: string) =>
       readDate(cell, today) ||
       readDateNumber(cell, today) ||
+      (isExit && score >= SURE && flagOf(cell)) ||
       (role === 'birthDate' && readYear(cell));
     return (
       mostly(filled, isDate) || (score >= SURE && shape === 'text' && /\d/.test(filled[0] ?? ''))
@@ -30,7 +42,7 @@ function agrees(
   if (role === 'type') return filled.some(produceIn);
   if (role === 'milking') return mostly(filled, milkingOf);
   if (role === 'month') return mostly(filled, readMonth);
-  if (role === 'day' || role === 'year') return shape === 'number';
+  if (role === 'day' || role === 'year' || role === 'head') return shape === 'number';
   if (role === 'unit') return shape !== 'number' && (score >= SURE || mostly(filled, unitOf));
   if (score >= SURE) return true;
   if (role === 'species') return mostly(filled, speciesIn);
@@ -116,7 +128,10 @@ function byContent(kind: ImportKind, columns: SampleColumn[], roles: Roles, toda
         headerScore(it.header, 'day') >
       0;
     const unused = columns.filter((it) => roles[it.index] === null && !isCalendar(it));
-    for (const { index } of quantityColumns(unused, today)) roles[index] = 'quantity';
+    const bySpecies = speciesColumns(unused);
+    for (const { index } of bySpecies) roles[index] = 'sourceQuantity';
+    if (bySpecies.length === 0)
+      for (const { index } of quantityColumns(unused, today)) roles[index] = 'quantity';
     if (hasNoHeader || isWide)
       give('source', (it) => it.shape === 'text' && (hasNoHeader || it.index === 0));
     if (hasNoHeader) give('note', shaped('text'));

@@ -7,7 +7,7 @@ import { readDate, readDateNumber } from './dates';
 import { amountWords, otherFigureWords, runningWords, weightWords } from './header-words';
 import type { SampleColumn } from './sample';
 import { unitInHeader, unitOf } from './unit-words';
-import { milkingOf, typeOf } from './value-words';
+import { milkingOf, speciesOf, typeOf } from './value-words';
 import { meaningfulWords, wordsOf } from './vocabulary';
 
 const firstIn = <Value>(text: string, read: (word: string) => Value | undefined) =>
@@ -78,6 +78,14 @@ function restates(a: SampleColumn, b: SampleColumn): boolean {
 
 const allDiffer = (values: unknown[]) =>
   values.length > 1 && values.every(Boolean) && new Set(values).size === values.length;
+
+/** `Chicken eggs, Duck eggs`: one type, in a column for each species. */
+export function speciesColumns(free: SampleColumn[]): SampleColumn[] {
+  const speciesIn = (it: SampleColumn) => firstIn(it.header, speciesOf)[0];
+  const named = free.filter((it) => it.shape === 'number' && typeIn(it.header) && speciesIn(it));
+  const isOneType = new Set(named.map((it) => typeIn(it.header))).size === 1;
+  return isOneType && allDiffer(named.map(speciesIn)) ? named : [];
+}
 
 /** The columns that hold what was produced. None, if the file leaves it open. */
 export function quantityColumns(free: SampleColumn[], today: Day): SampleColumn[] {

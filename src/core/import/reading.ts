@@ -35,6 +35,8 @@ export interface Candidate {
   parents?: ParentMention[];
   /** What other rows of the file call this animal. */
   ref?: string | null;
+  /** A flock's head count. */
+  head?: number;
   /** What was left out of it. */
   remarks?: MessageDescriptor[];
 }

@@ -22,6 +22,7 @@ export const rolesOf = {
     'diedOn',
     'group',
     'isFlock',
+    'head',
     'note',
   ],
   plant: [
@@ -97,6 +98,7 @@ export const roleLabels: Record<Role, MessageDescriptor> = {
   diedOn: msg`Date of death`,
   group: msg`Group`,
   isFlock: msg`Flock`,
+  head: msg`Head count`,
   note: msg`Notes`,
   variety: msg`Variety`,
   location: msg`Location`,

@@ -2,6 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { Refusal } from '../refusal';
 import { readAnimal } from './animal-row';
 import { cleanCell, isBlank, isComment, isFiller, type Row } from './cells';
+import { datesFromAbove } from './dates-above';
 import type { ExportedLayout } from './exported';
 import { readExported } from './exported-row';
 import type { Plan } from './plan';
@@ -49,6 +50,7 @@ export function sheetReader(
   const read = cellReader(conventions);
   const measures = measuresOf(plan, conventions.today);
   const width = headers.length;
+  const fillDate = datesFromAbove();
   const [pounds = -1, ounces = -1] = ['lb', 'oz'].map(
     (unit) =>
       measures.find((it) => it.unit?.unit === unit && !it.date && !it.type && !it.source)?.column,
@@ -78,6 +80,7 @@ export function sheetReader(
       row.cells[pounds] = [row.cells[pounds], 'lb', row.cells[ounces], 'oz'].join(' ');
       row.cells[ounces] = '';
     }
+    if (!date) fillDate(it);
     const filled = measures.filter(({ column }) => !isBlank(row.cells[column] ?? ''));
     return (filled.length > 0 ? filled : measures.slice(0, 1)).map((measure) =>
       orNote(row, () => readProduction(it, measure, date)),

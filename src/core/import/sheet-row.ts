@@ -49,9 +49,10 @@ export class SheetRow {
     const cell = this.cell(role);
     const value = cell === '' ? null : lookUp(cell);
     if (value !== null && value !== undefined) return value;
-    if (!isBlank(cell)) {
+    const extra = [this.header(role), cell].filter(Boolean).join(': ');
+    if (!isBlank(cell) && !this.extras.includes(extra)) {
       this.remarks.push(leftOut(cell));
-      this.extras.push([this.header(role), cell].filter(Boolean).join(': '));
+      this.extras.push(extra);
     }
     return null;
   }

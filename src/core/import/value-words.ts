@@ -3,7 +3,7 @@ import type { Species } from '../animals/species';
 import type { Sex, Status } from '../records/animal';
 import type { soilTypes } from '../records/plant';
 import type { ProductionType } from '../records/production';
-import { lexicon, phraseSet, remembered, wordsOf } from './vocabulary';
+import { keyOf, lexicon, phraseSet, remembered, wordsOf } from './vocabulary';
 
 export const speciesOf = lexicon<Species>({
   cattle: `Milchkuh,cow,cows,bull,calf,heifer,steer,ox,bovine,beef,dairy cow,dairy cattle,beef cattle,vaca,vacas,
@@ -61,7 +61,7 @@ export const statusOf = lexicon<Status>({
     grávida,incinta,gebe,حامل,عشار`,
   sold: `archived,gone,vendido,vendida,vendu,vendue,verkauft,venduto,venduta,satıldı,satılmış,مباع,مباعة,
     تم بيعه`,
-  deceased: `dead,died,culled,butchered,slaughtered,muerto,muerta,fallecido,fallecida,mort,morte,décédé,
+  deceased: `dead,died,culled,butchered,slaughtered,slaughter,death,muerto,muerta,fallecido,fallecida,mort,morte,décédé,
     décédée,abattu,tot,verstorben,gestorben,verendet,geschlachtet,morto,morta,falecido,abatido,deceduto,
     deceduta,macellato,öldü,ölü,ölmüş,kesildi,نافق,نافقة,ميت,متوفى`,
 });
@@ -82,6 +82,7 @@ export const typeOf = lexicon<ProductionType>({
 
 export const milkingOf = lexicon({
   morning: 'am,a m,mañana,matin,Morgen,morgens,früh,manhã,mattina,mattino,sabah,صباح,صباحا',
+  midday: 'noon,lunch,mediodía,midi,Mittag,mittags,meio dia,mezzogiorno,öğle,öğlen,ظهر,ظهرا',
   evening: `pm,p m,afternoon,night,tarde,noche,soir,Abend,abends,noite,sera,pomeriggio,akşam,مساء`,
 });
 
@@ -94,20 +95,31 @@ export const soilOf = lexicon<(typeof soilTypes)[number]>({
   chalk: 'chalky,calizo,calcáreo,calcaire,Kalk,calcário,kireç,kireçli,كلسي,كلسية,جيرية',
 });
 
-export const flagOf = lexicon({
+const flagWordOf = lexicon({
   true: 'yes,y,x,1,sí,verdadero,oui,vrai,ja,wahr,sim,verdadeiro,vero,evet,doğru,نعم',
   false: 'no,n,0,falso,non,faux,nein,falsch,não,hayır,yanlış,لا',
 });
 
+export const flagOf = (cell: string) => (/^[✓✔☑✅]/.test(cell) ? 'true' : flagWordOf(cell));
+
+export const WITHHELD = `withheld,withhold,dumped,discarded,retenida,retenido,descartada,écarté,jeté,
+  gesperrt,verworfen,Sperrmilch,retido,descartado,scartato,trattenuto,döküldü,imha,محجوز`;
+const withheldWords = phraseSet(WITHHELD);
+export const withheldOf = (cell: string) =>
+  withheldWords.has(keyOf(cell)) ? 'true' : flagOf(cell);
+
 export const totalWords =
   phraseSet(`total,totals,subtotal,sum,average,avg,mean,totales,suma,promedio,media,
   totaux,somme,moyenne,Summe,Gesamt,Gesamtsumme,Zwischensumme,insgesamt,Durchschnitt,Mittelwert,totais,
-  soma,totale,totali,somma,toplam,ortalama,مجموع,إجمالي,متوسط`);
+  soma,totale,totali,somma,toplam,toplamı,ortalama,مجموع,إجمالي,متوسط`);
 
 /** Words that stand beside a total word without making it something else: `Grand total`. */
 export const totalQualifiers =
   phraseSet(`grand,sub,sous,general,geral,generale,genel,ara,day,daily,week,
-  weekly,month,monthly,year,yearly,annual,mensuel,annuel,mensual,anual,كلي,عام`);
+  weekly,month,monthly,year,yearly,annual,mensuel,annuel,mensual,anual,كلي,عام,herd,flock,group,farm,for,día,diario,semana,
+  semanal,mes,año,rebaño,jour,journalier,journée,semaine,hebdomadaire,mois,année,troupeau,Tag,Woche,Monat,
+  Jahr,Herde,mês,mensal,ano,rebanho,giorno,giornaliero,settimana,settimanale,mese,mensile,anno,annuo,
+  gün,günlük,haftalık,ay,aylık,yıllık,sürü,يوم,يومي,أسبوع,أسبوعي,شهر,شهري,سنوي,قطيع`);
 
 export const unknownWords =
   phraseSet(`na,n a,n d,nan,null,nil,none,unknown,unk,tbd,desconocido,desconocida,

@@ -58,7 +58,11 @@ export class Ledger {
   note(note: Note): void {
     const { row, outcome } = note;
     const text = row.cells.filter(Boolean).join(' · ').replace(/\s+/g, ' ').slice(0, 100);
-    this.waiting.push({ file: this.file, line: row.line, outcome, reason: reasonOf(note), text });
+    const reason = reasonOf(note);
+    const last = this.waiting.at(-1);
+    // A faulty row with several quantities is one fault.
+    if (outcome === 'skipped' && last?.line === row.line && last.reason === reason) return;
+    this.waiting.push({ file: this.file, line: row.line, outcome, reason, text });
     this.run.noted[outcome]++;
   }
 

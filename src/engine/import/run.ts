@@ -12,7 +12,9 @@ import { Changes } from '../changes';
 import type { Engine } from '../engine';
 import { startJob, type Job } from '../job';
 import { Ledger } from './ledger';
+import type { NewSources } from './mentions';
 import { linkParents } from './parents';
+import { withheldCheck } from './pooled';
 import { refuseBrokenZip } from './sheets';
 import type { Part, Survey } from './survey';
 import { Writer, type Valid } from './writer';
@@ -47,7 +49,12 @@ async function* batchesOf({ sheet, readRow }: Part, encoding?: string) {
   yield { readings, done: sheet.size };
 }
 
-async function writeFile(changes: Changes, survey: Survey, job: Job, mostRows: number) {
+async function writeFile(
+  changes: Changes,
+  survey: Survey,
+  job: Job,
+  { mostRows = Infinity, isBulk = false },
+) {
   const { file, answers, parts } = survey;
   const open = survey.questions.find((it) => it.isOpen);
   if (open) throw new MustAsk(open);
@@ -55,12 +62,15 @@ async function writeFile(changes: Changes, survey: Survey, job: Job, mostRows: n
   const ledger = new Ledger(changes, file.name);
   const result = { run: ledger.run, isWhole: true, examples: [] as Preview['examples'] };
   const newSources = new Set<string>();
+  const mayHoldWithheld = await withheldCheck(db);
+  if (isBulk) await dropDerived(db);
   const twins = await Twins.open(db);
-  const writer = new Writer(ledger, twins, {
+  const sources: NewSources = {
     create: answers.createSources ?? false,
     species: answers.species ?? parts[0]?.plan?.species,
     seen: (name) => newSources.size < 20 && newSources.add(name),
-  });
+  };
+  const writer = new Writer(ledger, twins, sources, mayHoldWithheld);
   await createFamilyTables(db);
 
   const total = parts.reduce((sum, it) => sum + it.sheet.size, 0) || 1;
@@ -94,9 +104,8 @@ async function writeFile(changes: Changes, survey: Survey, job: Job, mostRows: n
 export const runImport = (engine: Engine, survey: Survey, job = startJob()): Promise<ImportRun> =>
   engine.write(async (changes) => {
     const isBulk = survey.parts.reduce((sum, it) => sum + it.sheet.size, 0) > BULK_BYTES;
-    if (isBulk) await dropDerived(changes.db);
     const writing = job.part(0, isBulk ? 0.85 : 1);
-    const { run } = await writeFile(changes, survey, writing, Infinity).catch(refuseBrokenZip);
+    const { run } = await writeFile(changes, survey, writing, { isBulk }).catch(refuseBrokenZip);
     if (isBulk) await buildDerived(changes.db);
     await putRun(changes.db, run);
     await job.progress(1, 1);
@@ -112,7 +121,9 @@ export async function previewImport(
   const db = await engine.db.startTransaction().execute();
   try {
     const changes = new Changes(db, engine.device);
-    const result = await writeFile(changes, survey, job, PREVIEW_ROWS).catch(refuseBrokenZip);
+    const result = await writeFile(changes, survey, job, { mostRows: PREVIEW_ROWS }).catch(
+      refuseBrokenZip,
+    );
     return { ...result, notes: await listNotes(db, result.run.id) };
   } finally {
     await db.rollback().execute();

@@ -1,3 +1,4 @@
+import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { fingerprintOf } from '@/core/import/fingerprint';
 import type { Candidate, Note } from '@/core/import/reading';
@@ -11,21 +12,28 @@ import { animalsTagged, storedIds, type KnownAnimal } from '@/store/import/looku
 import type { Twins } from '@/store/import/twins';
 import type { Ledger } from './ledger';
 import { Mentions, type NewSources } from './mentions';
+import type { MayHoldWithheld } from './pooled';
 
 export interface Valid {
   candidate: Candidate;
   entry: Entry<KindName>;
   /** Empty for a row of the app's own export, which is known by its id. */
   fingerprint: string;
+  /** A new flock's head count. */
+  count?: Entry<'flockChange'>;
 }
 
 const isNote = (it: object): it is Note => 'outcome' in it;
+
+const remark = (candidate: Candidate, reason: MessageDescriptor) =>
+  (candidate.remarks = [...(candidate.remarks ?? []), reason]);
 
 /** Numbers restart in each file and old tags are used again, so a tag alone does not decide. */
 function isSameAnimal(a: KnownAnimal, b: KnownAnimal): boolean {
   const [born, otherBorn] = [a.birthDate ?? '', b.birthDate ?? ''];
   return (
     a.species === b.species &&
+    (a.sex === b.sex || a.sex === 'unknown' || b.sex === 'unknown') &&
     (!a.name || !b.name || fold(a.name) === fold(b.name)) &&
     (born.startsWith(otherBorn) || otherBorn.startsWith(born))
   );
@@ -40,6 +48,7 @@ export class Writer {
     private readonly ledger: Ledger,
     private readonly twins: Twins,
     private readonly sources: NewSources,
+    private readonly mayHoldWithheld: MayHoldWithheld,
   ) {}
 
   /** Returns what was added. */
@@ -53,7 +62,8 @@ export class Writer {
         orNote(candidate.row, (): Valid => {
           const fingerprint = candidate.draft.id ? '' : fingerprintOf(candidate);
           mentions.link(candidate);
-          return { candidate, entry: ledger.validate(kind, candidate.draft), fingerprint };
+          const entry = ledger.validate(kind, candidate.draft);
+          return { candidate, entry, fingerprint, count: this.countOf(candidate, entry) };
         }),
       ),
     );
@@ -69,14 +79,29 @@ export class Writer {
       entries,
       fresh.map((it) => it.fingerprint),
     );
+    await ledger.add(
+      'flockChange',
+      fresh.flatMap((it) => it.count ?? []),
+    );
     if (kind === 'animal') await this.stageFamily(valid, storedAs);
     for (const { candidate } of storedAs.keys()) this.noteKnown(candidate);
-    for (const { candidate } of fresh) {
+    for (const { candidate, entry, fingerprint } of fresh) {
+      if (kind === 'production' && fingerprint && this.mayHoldWithheld(entry as Production))
+        remark(
+          candidate,
+          msg`An animal was under withdrawal on this day. If its milk or eggs are in this entry, mark it as withheld.`,
+        );
       for (const reason of candidate.remarks ?? [])
         ledger.note({ row: candidate.row, outcome: 'remark', reason });
     }
     await ledger.saveNotes();
     return fresh;
+  }
+
+  private countOf({ head, draft }: Candidate, { id }: { id: string }) {
+    if (!draft.isFlock || head === undefined) return undefined;
+    const date = this.ledger.run.date;
+    return this.ledger.validate('flockChange', { animalId: id, reason: 'counted', date, head });
   }
 
   private keep<Item extends object>(items: (Item | Note)[]): Item[] {
@@ -116,9 +141,7 @@ export class Writer {
   /** An animal with a tag is one animal, however often a file lists it. */
   private async matchTagged(valid: Valid[], storedAs: Map<Valid, string>) {
     const keyOf = (animal: KnownAnimal) => tagKey(animal.tag ?? '');
-    const tagged = valid.filter(
-      (it) => it.fingerprint && !storedAs.has(it) && (it.entry as Animal).tag,
-    );
+    const tagged = valid.filter((it) => !storedAs.has(it) && (it.entry as Animal).tag);
     const byTag = new Map<string, KnownAnimal[]>();
     const list = (it: KnownAnimal) => byTag.set(keyOf(it), [...(byTag.get(keyOf(it)) ?? []), it]);
     (
@@ -129,9 +152,12 @@ export class Writer {
     ).forEach(list);
     for (const it of tagged) {
       const animal = it.entry as Animal;
-      const same = byTag.get(keyOf(animal))?.find((other) => isSameAnimal(animal, other));
+      const others = byTag.get(keyOf(animal)) ?? [];
+      // Other files of an export link to their animal by its id, so that one is always added.
+      const same = it.fingerprint && others.find((other) => isSameAnimal(animal, other));
       if (same) storedAs.set(it, same.id);
       else list(animal);
+      if (!same && others.length > 0) remark(it.candidate, msg`Another animal has this tag.`);
     }
   }
 
