@@ -7,6 +7,9 @@ import type { Device } from '@/device/port';
 import type { Db } from '@/store/connection';
 import { deleteRecords, getRecords, putRecords } from '@/store/records';
 import { putSettings, readSettings } from '@/store/settings';
+import type { Job } from './job';
+
+export const RECORDS_A_STEP = 250;
 
 /** One transaction. Every record passes through here, is validated, and can be taken back. */
 export class Changes {
@@ -19,6 +22,7 @@ export class Changes {
     /** The transaction's own handle: the engine's would wait for it for ever. */
     readonly db: Db,
     readonly device: Device,
+    private readonly job?: Job,
   ) {
     const now = device.clock.now();
     ({ day: this.today, time: this.time } = device.clock.local(now));
@@ -35,7 +39,10 @@ export class Changes {
       const merged = { createdAt: this.at, ...stored.get(id), ...draft, id, updatedAt: this.at };
       return validate(kindOf(kind), merged, this.today);
     });
-    await putRecords(this.db, kind, entries);
+    for (let done = 0; done < entries.length; done += RECORDS_A_STEP) {
+      await this.job?.progress(done, entries.length);
+      await putRecords(this.db, kind, entries.slice(done, done + RECORDS_A_STEP));
+    }
     const added = entries.map((entry) => entry.id).filter((id) => !stored.has(id));
     this.reversals.unshift(async (db) => {
       await putRecords(db, kind, before);

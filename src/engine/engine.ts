@@ -7,6 +7,7 @@ import type { Db } from '@/store/connection';
 import { readSettings } from '@/store/settings';
 import { Changes } from './changes';
 import { OWN_FARM, photosOf } from './farm';
+import type { Job } from './job';
 import { openDatabase } from './open-database';
 
 /**
@@ -32,7 +33,7 @@ export interface Engine<OnDevice extends Device = Device> {
   today(): Day;
   /** One transaction: all of it is stored and announced, or none of it. */
   write<Result>(work: (changes: Changes) => Promise<Result>): Promise<Result>;
-  writeUndoable(work: (changes: Changes) => Promise<unknown>): Promise<Undo>;
+  writeUndoable(work: (changes: Changes) => Promise<unknown>, job?: Job): Promise<Undo>;
   subscribe(listener: (event: EngineEvent) => void): () => void;
   announce(event: EngineEvent): void;
   close(): Promise<void>;
@@ -61,10 +62,10 @@ export async function openEngine<OnDevice extends Device>(
     }
   }
 
-  async function write<Result>(work: (changes: Changes) => Promise<Result>) {
+  async function write<Result>(work: (changes: Changes) => Promise<Result>, job?: Job) {
     const [result, latest] = await db.transaction().execute(async (it) => {
       await noteChange(it, today());
-      return [await work(new Changes(it, device)), await readSettings(it)] as const;
+      return [await work(new Changes(it, device, job)), await readSettings(it)] as const;
     });
     if (JSON.stringify(latest) !== JSON.stringify(settings)) settings = latest;
     announce('write');
@@ -88,11 +89,11 @@ export async function openEngine<OnDevice extends Device>(
     settings: () => settings,
     today,
     write,
-    writeUndoable: (work) =>
+    writeUndoable: (work, job) =>
       write(async (changes) => {
         await work(changes);
         return () => write((later) => changes.reverse(later.db));
-      }),
+      }, job),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -38,3 +38,26 @@ test('an unknown address says so, and leads back', async ({ page }) => {
   await press(page, 'Back');
   await expect(shown(page, 'No tasks today')).toBeVisible();
 });
+
+test('a change to 1,000 animals shows its progress', async ({ page }) => {
+  await page.goto('/import');
+  await press(page, 'Paste rows');
+  const rows = Array.from({ length: 1000 }, (_, index) => `Ewe ${index},Sheep,F`);
+  await fill(page, { 'Pasted rows': ['Name,Species,Sex', ...rows].join('\n') });
+  await press(page, 'Preview');
+  await press(page, 'Import');
+  await expect(shown(page, 'Every row was taken.')).toBeVisible({ timeout: 30_000 });
+  await page.goto('/animals');
+  await press(page, 'Select all');
+  await press(page, 'Vaccinate');
+  await fill(page, { Name: 'Heptavac' });
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      window.barLabel ??= document.querySelector('[role=progressbar]')?.ariaLabel;
+    }).observe(document.body, { subtree: true, childList: true }),
+  );
+  await press(page, 'Save');
+  await expect(shown(page, 'Saved for 1,000 animals')).toBeVisible({ timeout: 30_000 });
+  expect(await page.evaluate(() => window.barLabel)).toBe('Saving');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

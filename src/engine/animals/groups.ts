@@ -5,6 +5,7 @@ import { groupNamed, leaveGroupNameOnProduction } from '@/store/livestock/groups
 import { getRecord } from '@/store/records';
 import type { Changes } from '../changes';
 import type { Engine } from '../engine';
+import type { Job } from '../job';
 import { needAnimals } from './batch';
 
 /** The group of this name, which is made if there is none. No name is no group. */
@@ -14,11 +15,16 @@ export async function groupIdFor(changes: Changes, name: string | null): Promise
   return ((await groupNamed(changes.db, name)) ?? (await refusedAs({ name: 'groupName' }, add))).id;
 }
 
-export const moveToGroup = (engine: Engine, animalIds: string[], groupName: string | null) =>
+export const moveToGroup = (
+  engine: Engine,
+  animalIds: string[],
+  groupName: string | null,
+  job?: Job,
+) =>
   engine.writeUndoable(async (changes) => {
     needAnimals(animalIds);
     await changes.patch('animal', animalIds, { groupId: await groupIdFor(changes, groupName) });
-  });
+  }, job);
 
 export const saveGroup = (engine: Engine, draft: Draft<'animalGroup'>) =>
   engine.write(async (changes) => {

@@ -9,6 +9,7 @@ import { listAnimals, matchingIds } from '@/store/named';
 import { getRecord } from '@/store/records';
 import { openFarm, openTasks } from '../../../tests/support/farm';
 import { recordBirth } from '../breeding/birth';
+import { Cancelled, startJob } from '../job';
 import { saveProduction } from '../production';
 import { saveRecord } from '../records';
 import { saveAnimal } from './actions';
@@ -46,6 +47,16 @@ test('5,000 animals vaccinated together are one task, and one undo takes it all 
   expect(await rowsOf(db, 'healthEvent')).toEqual([]);
   expect(await openTasks(engine)).toEqual([]);
 }, 120_000);
+
+test('a change to many animals tells how far it is, and a cancel leaves nothing', async () => {
+  const { engine, db, ids } = await farmOf(1000);
+  const control = new AbortController();
+  const shares = [];
+  const job = startJob(control.signal, (it) => shares.push(it) === 3 && control.abort());
+  const sale = { animalIds: ids, direction: 'departure', sold: true, date: today };
+  await expect(moveAnimals(engine, sale, job)).rejects.toBeInstanceOf(Cancelled);
+  expect([shares, await rowsOf(db, 'movement')]).toEqual([[0, 0.25, 0.5], []]);
+});
 
 test('a link to an older selection names no animals, and a form for none is refused', async () => {
   const { engine, db } = await farmOf(3);

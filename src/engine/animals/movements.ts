@@ -2,6 +2,7 @@ import { hasLeft, type Animal } from '@/core/records/animal';
 import type { Draft } from '@/core/records/registry';
 import { getRecord, getRecords } from '@/store/records';
 import type { Engine } from '../engine';
+import type { Job } from '../job';
 import { needAnimals } from './batch';
 import { checkBorn } from './born';
 
@@ -12,7 +13,11 @@ export type MovementValues = Draft<'movement'> & {
 };
 
 /** A sale also marks the animals as sold, and a later arrival brings a sold one back. */
-export const moveAnimals = (engine: Engine, { animalIds, sold, ...draft }: MovementValues) =>
+export const moveAnimals = (
+  engine: Engine,
+  { animalIds, sold, ...draft }: MovementValues,
+  job?: Job,
+) =>
   engine.writeUndoable(async (changes) => {
     needAnimals(animalIds);
     const animals = await getRecords(changes.db, 'animal', animalIds);
@@ -31,7 +36,7 @@ export const moveAnimals = (engine: Engine, { animalIds, sold, ...draft }: Movem
       const leaving = idsOf((it) => !hasLeft(it.status));
       await changes.patch('animal', leaving, { status: 'sold', leftOn: date });
     }
-  });
+  }, job);
 
 /** The date of a sale follows that of its departure. */
 export const editMovement = (engine: Engine, draft: Draft<'movement'>) =>

@@ -3,14 +3,16 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Draft, Entry, KindName } from '@/core/records/registry';
 import { changeForAnimals, saveForAnimals } from '@/engine/animals/batch';
-import type { Changes } from '@/engine/changes';
+import { RECORDS_A_STEP, type Changes } from '@/engine/changes';
 import type { Engine, Undo } from '@/engine/engine';
+import type { Job } from '@/engine/job';
 import { batchMembers, readAnimals, type Animals, type BatchKind, type Who } from '@/store/herd';
 import { choose, confirm } from '@/ui/overlays';
 import { Text } from '@/ui/text';
 import { AnimalsField } from './animals-field';
 import { RecordForm } from './form';
 import { offerUndo } from './use-action';
+import type { JobRunner } from './use-job';
 import { useLive } from './use-live';
 import { Loaded, WithDraft } from './with-record';
 
@@ -46,6 +48,17 @@ export const WithAnimals = <Name extends KindName>({
 
 export const savedFor = (count: number, undo: Undo) =>
   offerUndo(plural(count, { one: 'Saved for # animal', other: 'Saved for # animals' }), undo);
+
+/** Shows progress where that takes a while. False if it was cancelled, or failed and said so. */
+export async function saveForMany(
+  count: number,
+  runJob: JobRunner['run'],
+  write: (job?: Job) => Promise<Undo>,
+): Promise<boolean> {
+  const undo = await (count > RECORDS_A_STEP ? runJob(t`Saving`, write) : write());
+  if (undo) savedFor(count, undo);
+  return undo !== undefined;
+}
 
 export type ForAnimals<Values> = Values & { animalIds: string[] };
 
@@ -94,10 +107,11 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
     return answer === null ? null : answer === 0 ? [id] : batch;
   }
 
-  async function save(engine: Engine, values: ForAnimals<Values>) {
+  async function save(engine: Engine, values: ForAnimals<Values>, runJob: JobRunner['run']) {
     const draft = prepare ? await prepare(values, engine) : values;
     if (draft === false) return false;
     let write = (changes: Changes) => saveForAnimals(changes, kind, draft, values.animalIds);
+    let count = values.animalIds.length;
     if (storedId) {
       const change = changedFrom(initial, draft) as Draft<Name>;
       delete (change as { animalIds?: unknown }).animalIds;
@@ -109,18 +123,19 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
         }),
       );
       if (ids === null) return false;
+      count = ids?.length ?? 1;
       // A record that now differs from the rest of its batch must not share their task.
       const apart = ids?.length === 1 ? { batchId: null } : {};
       write = (changes) =>
         changeForAnimals(changes, kind, { ...change, ...apart }, ids ?? [storedId]);
     }
-    let count = 0;
-    const undo = await engine.writeUndoable(async (changes) => {
+    async function work(changes: Changes) {
       const entries = await write(changes);
-      count = entries.length;
       await afterSave?.(changes, entries);
-    });
-    if (count > 1) savedFor(count, undo);
+    }
+    return count > 1
+      ? saveForMany(count, runJob, (job) => engine.writeUndoable(work, job))
+      : engine.write(work);
   }
 
   async function remove(engine: Engine, id: string) {

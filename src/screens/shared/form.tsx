@@ -17,6 +17,7 @@ import { useEngine } from './engine-context';
 import { FormWork } from './form-work';
 import { takeRecoveredValues } from './recovered-form';
 import { saveFailed, useAction } from './use-action';
+import { useJob, type JobRunner } from './use-job';
 
 const RefusedContext = createContext(false);
 
@@ -25,7 +26,7 @@ interface RecordFormProps<Name extends KindName, Values> {
   title: string;
   initial: Values;
   /** For kinds with an action of their own. Returning false keeps the form open. */
-  save?: (engine: Engine, values: Values) => Promise<unknown>;
+  save?: (engine: Engine, values: Values, runJob: JobRunner['run']) => Promise<unknown>;
   /** Asks and deletes, where a record does not simply go. Returning false keeps the form open. */
   remove?: (engine: Engine, id: string) => Promise<boolean>;
   /** Plants and animals are deleted from their own page. */
@@ -45,6 +46,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
   const engine = useEngine();
   const navigation = useNavigation();
   const run = useAction();
+  const job = useJob();
   // A new record has its id from the start, so saving twice stores one.
   const [id] = useState(() => initial.id ?? engine.device.newId());
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
@@ -74,7 +76,9 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
     form.clearErrors();
     const values = { ...form.getValues(), id };
     try {
-      if ((await (save ? save(engine, values) : saveRecord(engine, kind, values))) !== false)
+      if (
+        (await (save ? save(engine, values, job.run) : saveRecord(engine, kind, values))) !== false
+      )
         finish();
     } catch (error) {
       if (!(error instanceof Refusal)) return setFailure(saveFailed(error));
@@ -117,6 +121,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
           onPress={() => run(remove)}
         />
       ) : null}
+      {job.dialog}
     </Screen>
   );
 }

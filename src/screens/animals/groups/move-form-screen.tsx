@@ -4,8 +4,9 @@ import { refuse } from '@/core/refusal';
 import { moveToGroup } from '@/engine/animals/groups';
 import type { Engine } from '@/engine/engine';
 import { AnimalsField } from '../../shared/animals-field';
-import { savedFor, useAnimals } from '../../shared/animals-form';
+import { saveForMany, useAnimals } from '../../shared/animals-form';
 import { RecordForm } from '../../shared/form';
+import type { JobRunner } from '../../shared/use-job';
 import { Loaded } from '../../shared/with-record';
 import { GroupField } from './group-field';
 
@@ -16,9 +17,11 @@ interface Move {
   groupName: string | null;
 }
 
-async function save(engine: Engine, { animalIds, groupName }: Move) {
+async function save(engine: Engine, { animalIds, groupName }: Move, runJob: JobRunner['run']) {
   if (groupName?.trim() === '') refuse('groupName', msg`Choose a group, or type a new name.`);
-  savedFor(animalIds.length, await moveToGroup(engine, animalIds, groupName));
+  return saveForMany(animalIds.length, runJob, (job) =>
+    moveToGroup(engine, animalIds, groupName, job),
+  );
 }
 
 export function MoveFormScreen() {

@@ -5,13 +5,14 @@ import { directionLabels } from '@/core/records/movement';
 import { editMovement, moveAnimals, type MovementValues } from '@/engine/animals/movements';
 import type { Engine } from '@/engine/engine';
 import { AnimalsField } from '../../shared/animals-field';
-import { savedFor, WithAnimals } from '../../shared/animals-form';
+import { saveForMany, WithAnimals } from '../../shared/animals-form';
 import { useToday } from '../../shared/engine-context';
 import { ChoiceField, DateField, optionsOf, SwitchField, TextField } from '../../shared/fields';
 import { RecordForm } from '../../shared/form';
+import type { JobRunner } from '../../shared/use-job';
 import { askBeforeSelling } from '../ask-before-selling';
 
-async function saveNew(engine: Engine, values: MovementValues) {
+async function saveNew(engine: Engine, values: MovementValues, runJob: JobRunner['run']) {
   const { animalIds, direction, sold, date } = values;
   if (
     direction === 'departure' &&
@@ -20,7 +21,7 @@ async function saveNew(engine: Engine, values: MovementValues) {
     !(await askBeforeSelling(engine, animalIds, date))
   )
     return false;
-  savedFor(animalIds.length, await moveAnimals(engine, values));
+  return saveForMany(animalIds.length, runJob, (job) => moveAnimals(engine, values, job));
 }
 
 function MovementFields({ isNew, isSale }: { isNew: boolean; isSale: boolean }) {
