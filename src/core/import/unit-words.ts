@@ -57,7 +57,10 @@ export function unitOf(text: string): FileUnit | undefined {
 export function unitInHeader(header: string): FileUnit | undefined {
   const words = wordsOf(header.replace(/\/\s*\p{L}+\s*[)\]]?$|\bl['’]/giu, ' '));
   const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
-  const singles = words.filter((word, index) => word.length > 1 || index === words.length - 1);
+  const bracketed = /[([](\p{L})[)\]]/u.exec(header)?.[1]?.toLowerCase();
+  const singles = words.filter(
+    (word, index) => word.length > 1 || index === words.length - 1 || word === bracketed,
+  );
   const found = [...pairs.filter((it) => /^(fl|imp|uk)/.test(it)), ...singles].flatMap(
     (it) => unitOf(it) ?? [],
   );

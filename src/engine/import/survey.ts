@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
 import { plantNamed } from '@/core/encyclopedia/search';
+import { findGrid } from '@/core/import/calendar-grid';
 import { isFiller, type Row } from '@/core/import/cells';
 import { findExported, type ExportedLayout } from '@/core/import/exported';
 import { makePlan, proposeKind, type Plan } from '@/core/import/plan';
@@ -21,6 +22,7 @@ import { kindNames, type KindName } from '@/core/records/registry';
 import { refuse } from '@/core/refusal';
 import { loadEncyclopedia } from '@/i18n/encyclopedia/load';
 import { startJob, type Job } from '../job';
+import { listOfGrid } from './calendar-list';
 import { refuseBrokenZip } from './sheets';
 
 /** A sheet, and how it is to be read. */
@@ -30,6 +32,8 @@ export interface Part {
   readRow: RowReader;
   /** Its first rows. */
   head: Row[];
+  /** Whether `sheet` and `head` are the list that was made of a wall chart. */
+  isChart?: boolean;
   /** Absent for the app's own export, whose columns are known. */
   plan?: Plan;
   questions: Question[];
@@ -93,7 +97,7 @@ async function speciesFinder() {
 
 const exportedIn = (head: Row[]): ExportedLayout | null => (head[0] ? findExported(head[0]) : null);
 
-async function surveySheet(
+async function surveyList(
   sheet: Sheet,
   head: Row[],
   answers: Answers,
@@ -136,6 +140,20 @@ async function surveySheet(
   };
 }
 
+const surveySheet: typeof surveyList = async (sheet, head, answers, today, job) => {
+  const grid = (answers.kind ?? 'production') === 'production' && findGrid(head, today);
+  if (!grid) return surveyList(sheet, head, answers, today, job);
+  const list = listOfGrid(sheet, head, grid, answers.date);
+  const given: Answers = {
+    ...answers,
+    kind: 'production',
+    headerLine: grid.header.line,
+    columns: { ...Object.fromEntries(list.roles.entries()), ...answers.columns },
+  };
+  const part = await surveyList(list.sheet, list.head, given, today, job);
+  return { ...part, isChart: true, questions: [list.question, ...part.questions] };
+};
+
 async function partsOf(file: ImportFile, answers: Answers, today: Day, job: Job): Promise<Part[]> {
   const heads: Row[][] = [];
   for (const sheet of file.sheets) heads.push(await headOf(sheet, answers.encoding));
@@ -153,6 +171,7 @@ async function partsOf(file: ImportFile, answers: Answers, today: Day, job: Job)
   }
   // A workbook may start with a cover or a summary, or keep each kind on a sheet of its own.
   const fits = heads.map((head) => {
+    if (findGrid(head, today)) return (answers.kind ?? 'production') === 'production' ? 2 : 0;
     const kind = proposeKind(head, today);
     const plan = makePlan(head, answers.kind ?? kind, {}, today);
     const isUsable = plan.headerLine > 0 && !plan.questions.some((it) => it.topic === 'columns');

@@ -21,7 +21,8 @@ const FIRST_SHOWN = 12;
 
 interface ColumnsProps {
   plan: Plan;
-  head: FileRow[];
+  /** Absent where the header is beyond doubt. */
+  head?: FileRow[];
   onAnswer: (change: Answers) => void;
 }
 
@@ -43,7 +44,7 @@ export function Columns({ plan, head, onAnswer }: ColumnsProps) {
     setChanging(null);
   }
   function setHasHeader(hasHeader: boolean) {
-    const first = head.find((row) => row.line > plan.dataAfterLine && !isFiller(row));
+    const first = head?.find((row) => row.line > plan.dataAfterLine && !isFiller(row));
     onAnswer({ headerLine: hasHeader ? first?.line : 0, columns: undefined });
   }
 
@@ -66,11 +67,13 @@ export function Columns({ plan, head, onAnswer }: ColumnsProps) {
       {shown.length < columns.length && (
         <Button label={t`Show all columns`} onPress={() => setShowsAll(true)} />
       )}
-      <SwitchRow
-        label={t`The file has a row of column names`}
-        value={plan.headerLine > 0}
-        onChange={setHasHeader}
-      />
+      {head && (
+        <SwitchRow
+          label={t`The file has a row of column names`}
+          value={plan.headerLine > 0}
+          onChange={setHasHeader}
+        />
+      )}
       {changing !== null && (
         <Sheet label={titleOf(changing)} onClose={() => setChanging(null)}>
           <ScrollView contentContainerStyle={{ padding: 16, gap: 8 }}>

@@ -148,7 +148,9 @@ export function ImportPreview({ file, onDone, onClose }: ImportPreviewProps) {
         <Text variant="strong">{t`Nothing new to import`}</Text>
       )}
       {preview && <Outcome preview={preview} />}
-      {part && plan && <Columns plan={plan} head={part.head} onAnswer={answer} />}
+      {part && plan && (
+        <Columns plan={plan} head={part.isChart ? undefined : part.head} onAnswer={answer} />
+      )}
       <Rows title={t`Rows to check`}>
         {(preview?.notes ?? []).slice(0, NOTES_SHOWN).map((it) => (
           <NoteRow key={it.id} note={it} />
