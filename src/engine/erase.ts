@@ -18,12 +18,15 @@ async function eraseTraces({ device, farm, photos }: Omit<Farm, 'db'>) {
 }
 
 /**
- * The copies go first: once the app shows onboarding, nobody would think to delete again.
- * `onEmptied` is called at the last moment before it does.
+ * The copies go before the commit: once the app shows onboarding, nobody would think to delete
+ * again. `onEmptied` is called at the last moment before it does.
  */
 export async function eraseEverything(engine: Engine, onEmptied?: () => void): Promise<void> {
-  await eraseCopies(engine);
-  await engine.write((changes) => startOver(changes.db).then(onEmptied));
+  await engine.write(async ({ db }) => {
+    await startOver(db);
+    await eraseCopies(engine);
+    onEmptied?.();
+  });
   await Promise.all([compact(engine.db), eraseTraces(engine)]);
 }
 

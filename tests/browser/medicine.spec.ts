@@ -88,6 +88,32 @@ test('a treatment entered afterwards asks about milk with no source', async ({ p
   await expect(shown(page, /Withheld/)).toBeVisible();
 });
 
+test('deleting a dose asks about the milk that its course then covers', async ({ page }) => {
+  await openTab(page, 'Animals');
+  await addGoat(page, 'Clover', 'Female');
+  await openRow(page, 'Clover');
+  await fromMenu(page, 'Treat');
+  await pick(page, 'Yesterday');
+  await fill(page, { Name: 'Drench', 'Number of doses': '2', 'Milk withdrawal (days)': '1' });
+  await save(page);
+  await page.goto('/');
+  await press(page, 'Done: Give a dose to Clover');
+  await expect(shown(page, 'Clover · Withhold milk through 17 Apr')).toBeVisible();
+  await setDay(page, '2027-04-20');
+  await page.goto('/');
+  await press(page, 'Milk');
+  await fill(page, { Quantity: '5' });
+  await save(page);
+  await openTab(page, 'Animals');
+  for (const row of ['Clover', 'Drench', 'Dose 2']) await openRow(page, row);
+  await press(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await press(page, 'Yes, mark it as withheld');
+  await expect(page.getByRole('button', { name: 'Record a dose' })).toBeVisible();
+  await page.goto('/production');
+  await expect(shown(page, /Withheld/)).toBeVisible();
+});
+
 test('an early dose, a sale with a blank period and a change of type each ask first', async ({
   page,
 }) => {

@@ -94,6 +94,16 @@ test('no kind is missing from backup, export or erase', async () => {
   expect(engine.device.files.shared.size).toBe(0);
 });
 
+test('an erase that fails keeps the safety copies with the records', async () => {
+  const engine = await farmOfEveryKind();
+  await restoreBytes(engine, await backupBytes(engine));
+  engine.device.sqlite.beforeStatement = (sql) => {
+    if (/^drop table/i.test(sql)) throw new Error('injected failure');
+  };
+  await expect(eraseEverything(engine)).rejects.toThrow('injected failure');
+  expect(await listSafetyCopies(engine.device, 'farm')).toHaveLength(1);
+});
+
 test('a table of several pages, the last of them full, comes back whole', async () => {
   const engine = await openFarm();
   await addEggs(engine, 4000);

@@ -33,6 +33,13 @@ export const saveDose = (
     await markWithheld(changes, withhold);
   });
 
+/** A course that lacks the dose is unfinished again, so its period may cover more entries. */
+export const deleteDose = (engine: Engine, id: string, withhold: string[]) =>
+  engine.write(async (changes) => {
+    await changes.remove('dose', [id]);
+    await markWithheld(changes, withhold);
+  });
+
 /** Only a medicine has doses. */
 export async function dropStrayDoses(changes: Changes, events: HealthEvent[]): Promise<void> {
   const ids = events.filter((it) => !isMedicine(it.type)).map((it) => it.id);

@@ -17,12 +17,15 @@ export function withheldInPool(
   return withheldOn(db, { produce, day, group: groupId ? { id: groupId, sinceAt } : undefined });
 }
 
-/** The ids of pooled milk and egg entries that saving this event, or a dose of it, would newly put inside a period. */
+/**
+ * The ids of pooled milk and egg entries that saving this event, or a dose of it, would newly put
+ * inside a period. A dose without a date is one to be deleted.
+ */
 export async function newlyCoveredEntries(
   { db, device }: Engine,
   event: HealthEvent,
   animalIds: string[],
-  dose?: { id: string; date: Day },
+  dose?: { id: string; date?: Day },
 ) {
   const stored = await dosesOf(db, event.id);
   const changedAt = await lastChangedAt(db, animalIds);
@@ -38,6 +41,7 @@ export async function newlyCoveredEntries(
     return (await Promise.all(lists)).flat().map((entry) => entry.id);
   }
   const before = new Set(await coveredBy(await getRecord(db, 'healthEvent', event.id), stored));
-  const doses = dose ? [...stored.filter((it) => it.id !== dose.id), dose] : stored;
+  const others = stored.filter((it) => it.id !== dose?.id);
+  const doses = dose?.date ? [...others, { date: dose.date }] : others;
   return (await coveredBy(event, doses)).filter((id) => !before.has(id));
 }

@@ -7,10 +7,10 @@ import { RECORDS_A_STEP, type Changes } from '@/engine/changes';
 import type { Engine, Undo } from '@/engine/engine';
 import type { Job } from '@/engine/job';
 import { batchMembers, readAnimals, type Animals, type BatchKind, type Who } from '@/store/herd';
-import { choose, confirm } from '@/ui/overlays';
+import { choose } from '@/ui/overlays';
 import { Text } from '@/ui/text';
 import { AnimalsField } from './animals-field';
-import { RecordForm } from './form';
+import { confirmDelete, RecordForm } from './form';
 import { offerUndo } from './use-action';
 import type { JobRunner } from './use-job';
 import { useLive } from './use-live';
@@ -146,8 +146,7 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
       }),
     );
     if (ids === null) return false;
-    if (!ids && !(await confirm(t`Delete this record? It cannot be brought back.`, t`Delete`)))
-      return false;
+    if (!ids && !(await confirmDelete())) return false;
     await engine.write((changes) => changes.remove(kind, ids ?? [id]));
     return true;
   }

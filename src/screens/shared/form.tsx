@@ -21,6 +21,9 @@ import { useJob, type JobRunner } from './use-job';
 
 const RefusedContext = createContext(false);
 
+export const confirmDelete = () =>
+  confirm(t`Delete this record? It cannot be brought back.`, t`Delete`);
+
 interface RecordFormProps<Name extends KindName, Values> {
   kind: Name;
   title: string;
@@ -90,7 +93,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
 
   async function remove() {
     if (removeOwn) return void ((await removeOwn(engine, id)) && finish());
-    if (!(await confirm(t`Delete this record? It cannot be brought back.`, t`Delete`))) return;
+    if (!(await confirmDelete())) return;
     await deleteRecord(engine, kind, id);
     finish();
   }

@@ -145,7 +145,7 @@ test('a group’s milk is asked about for the days before its treated animal mov
   ]);
 });
 
-test('a dose that is moved later brings pooled milk into the period', async () => {
+test('a dose that is moved later or deleted brings pooled milk into the period', async () => {
   const { engine, treat } = await openGoats();
   const event = await treat({ date: '2027-04-12', doseCount: 2, milkWithdrawalDays: 1 });
   const dose = await saveRecord(engine, 'dose', { healthEventId: event.id, date: '2027-04-13' });
@@ -153,6 +153,7 @@ test('a dose that is moved later brings pooled milk into the period', async () =
   await saveRecord(engine, 'production', milk);
   const covered = (date) => newlyCoveredEntries(engine, event, ['Clover'], { ...dose, date });
   expect([await covered('2027-04-14'), await covered('2027-04-15')]).toEqual([[], ['tank']]);
+  expect(await covered(undefined)).toEqual(['tank']);
 });
 
 test('milk follows a treatment that is entered, edited or deleted afterwards', async () => {

@@ -5,11 +5,11 @@ import type { Draft } from '@/core/records/registry';
 import { Refusal } from '@/core/refusal';
 import { deleteFlockChange, saveFlockChange } from '@/engine/animals/flocks';
 import type { Engine } from '@/engine/engine';
-import { confirm, toast } from '@/ui/overlays';
+import { toast } from '@/ui/overlays';
 import { WithAnimals } from '../../shared/animals-form';
 import { useToday } from '../../shared/engine-context';
 import { ChoiceField, DateField, NumberField, optionsOf, TextField } from '../../shared/fields';
-import { RecordForm } from '../../shared/form';
+import { confirmDelete, RecordForm } from '../../shared/form';
 import { askBeforeSelling } from '../ask-before-selling';
 
 async function save(engine: Engine, draft: Draft<'flockChange'>) {
@@ -20,7 +20,7 @@ async function save(engine: Engine, draft: Draft<'flockChange'>) {
 }
 
 async function remove(engine: Engine, id: string) {
-  if (!(await confirm(t`Delete this record? It cannot be brought back.`, t`Delete`))) return false;
+  if (!(await confirmDelete())) return false;
   try {
     await deleteFlockChange(engine, id);
     return true;
