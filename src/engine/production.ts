@@ -1,4 +1,5 @@
-import { daysBetween } from '@/core/days';
+import { daysBetween, laterDay } from '@/core/days';
+import { nextYearsHarvest } from '@/core/garden/season';
 import type { Draft } from '@/core/records/registry';
 import { EARLY_HARVEST_DAYS } from '@/core/tasks/task';
 import { getRecord } from '@/store/records';
@@ -7,8 +8,8 @@ import type { Engine } from './engine';
 import { markTasks } from './tasks/marks';
 
 export type ProductionValues = Draft<'production'> & {
-  /** Asked of a new harvest. A finished crop is archived. */
-  finished?: boolean;
+  /** Asked of a new harvest. A finished crop is archived, unless it bears again next year. */
+  finished?: boolean | 'thisYear';
   /** The form was opened by ticking off the plant's harvest task. */
   closesTask?: boolean;
 };
@@ -23,7 +24,19 @@ export const saveProduction = (
     const entry = await changes.save('production', { ...draft, ...pooled, [otherSource]: null });
     await checkBorn(changes.db, [entry]);
     const plant = await getRecord(changes.db, 'plant', entry.plantId ?? '');
-    if (plant && finished) await changes.patch('plant', [plant.id], { archivedOn: changes.today });
+    if (plant && finished) {
+      const change =
+        finished === 'thisYear'
+          ? {
+              harvestOn: nextYearsHarvest(
+                plant.harvestOn ?? laterDay(plant.plantedOn, entry.date),
+                entry.date,
+              ),
+            }
+          : { archivedOn: entry.date };
+      await changes.patch('plant', [plant.id], change);
+      return entry;
+    }
     // An entry near the harvest date closes the task by itself; a much earlier one needs a mark.
     if (
       closesTask &&

@@ -3,6 +3,7 @@ import { TASK_LEEWAY_DAYS, type Suits } from '@/core/almanac/suits';
 import { addDays, type Day } from '@/core/days';
 import type { Task } from '@/core/tasks/task';
 import type { Db } from './connection';
+import { isOfSpecies } from './plants';
 import { listOf } from './records';
 
 /** A card has room for this many of each. */
@@ -15,8 +16,7 @@ type SuitedTask = Pick<
 
 /** The first of the user's growing plants, and of their open tasks near a day, that suit it. */
 export async function listSuited(db: Db, day: Day, suits: Suits) {
-  const plantSuits = sql`(plant.speciesId in ${listOf(suits.speciesIds)}
-    or plant.speciesId is null and plant.searchKey in ${listOf(suits.nameKeys)})`;
+  const plantSuits = isOfSpecies(suits);
   const plants =
     suits.speciesIds.length === 0
       ? { rows: [] }

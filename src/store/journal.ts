@@ -52,9 +52,10 @@ const strands = {
     time: 'time',
   },
   bedTaskDone: {
-    from: `${tasksDone} join plant on plant.bedId = task.bedId`,
+    from: `${tasksDone} join bed on bed.id = task.bedId join plant on plant.bedId = bed.id`,
     owners: { plant: 'plant.id' },
     where: `task.plantId is null and it.date between plantedOn and coalesce(archivedOn, it.date)`,
+    type: 'bed.name',
     text: 'title',
   },
   taskDone: {
@@ -87,7 +88,7 @@ export interface JournalEvent {
   /** A birth may be a year alone. */
   date: Day;
   place: number;
-  /** The record's own choice, such as a vaccination. */
+  /** The record's own choice, such as a vaccination, or the location that a task was for. */
   type: string | null;
   text: string | null;
   quantity: number | null;

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { addDays, type Day } from '@/core/days';
+import type { SpeciesKeys } from '@/core/encyclopedia/search';
 import type { Db } from './connection';
+import { isOfSpecies } from './plants';
 import { listOf } from './records';
 
 export const MOST_NAMED = 50;
@@ -11,16 +13,30 @@ const isOutside = (today: Day) => sql<boolean>`plant.plantedOn <= ${today}
   and not exists (select 1 from task sowing where sowing.ownerId = plant.id and sowing.kind = 'plant')`;
 
 /** Up to MOST_NAMED plants of these species that stand outside. */
-export const listOutside = (db: Db, speciesIds: string[], today: Day) =>
+export const listOutside = (db: Db, keys: SpeciesKeys, today: Day) =>
   db
     .selectFrom('plant')
     .leftJoin('bed as place', 'place.id', 'plant.bedId')
     .select(['plant.id', 'plant.name', 'place.name as place'])
-    .where('speciesId', 'in', listOf(speciesIds))
+    // Without names, the species' index serves.
+    .where((eb) =>
+      keys.nameKeys.length > 0 ? isOfSpecies(keys) : eb('speciesId', 'in', listOf(keys.speciesIds)),
+    )
     .where('archivedOn', 'is', null)
     .where(isOutside(today))
     .limit(MOST_NAMED)
     .execute();
+
+export const isAnyWithoutSpecies = async (db: Db): Promise<boolean> =>
+  (
+    await db
+      .selectFrom('plant')
+      .select('id')
+      .where('speciesId', 'is', null)
+      .where('archivedOn', 'is', null)
+      .limit(1)
+      .execute()
+  ).length > 0;
 
 /** Outdoor plants that want water by tomorrow, and have had none today. */
 export const thirstyOutside = (db: Db, today: Day) =>

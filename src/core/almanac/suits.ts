@@ -1,8 +1,8 @@
 import type { PlantEntry, PlantPart } from '../encyclopedia/entries';
-import { withPlurals } from '../encyclopedia/search';
+import { speciesKeys, type SpeciesKeys } from '../encyclopedia/search';
 import type { Moon } from '../moon';
 import type { TaskKind } from '../tasks/task';
-import { fold, searchKey } from '../text';
+import { fold } from '../text';
 
 /** One of the two things that a day stands for. */
 export type Omen = { advice: Moon['advice'] } | { part: PlantPart };
@@ -10,10 +10,7 @@ export type Omen = { advice: Moon['advice'] } | { part: PlantPart };
 /** A task suits a day that is at most this far from its own. */
 export const TASK_LEEWAY_DAYS = 7;
 
-export interface Suits {
-  speciesIds: string[];
-  /** The search keys of those species' names, for plants that were entered without a species. */
-  nameKeys: string[];
+export interface Suits extends SpeciesKeys {
   /** Tasks of these kinds suit when their plant does. */
   kindsByPlant: TaskKind[];
   /** The species whose planned sowings suit: a day to prune a tree is none to plant it. */
@@ -36,8 +33,7 @@ export function suitsOf(omen: Omen, species: Iterable<PlantEntry>, tag: string):
   const suited = [...species].filter((it) => suitsSpecies(omen, it));
   const advice = 'advice' in omen ? omen.advice : null;
   return {
-    speciesIds: suited.map(({ id }) => id),
-    nameKeys: suited.flatMap(({ name }) => withPlurals(name).flatMap((it) => searchKey(it) ?? [])),
+    ...speciesKeys(suited),
     kindsByPlant: advice ? [] : ['harvest', 'custom'],
     sownIds: suited.filter(({ part }) => advice !== 'prune' || part === 'root').map(({ id }) => id),
     kinds: advice === 'harvest' ? ['harvest'] : [],

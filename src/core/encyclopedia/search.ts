@@ -9,8 +9,17 @@ export type Found = { id: string } & (
 const plain = (text: string) => fold(text.replace(/-/g, ' ')).replace(/(^| )ال(?=\S\S)/g, '$1');
 
 /** A name with the endings that make most plurals in the app's languages. */
-export const withPlurals = (name: string): string[] =>
+const withPlurals = (name: string): string[] =>
   ['', 's', 'es', 'n', 'en', 'x', 'ler', 'lar'].map((ending) => name + ending);
+
+/** What the store needs to find the plants of these species, also those with only a name. */
+export const speciesKeys = (species: { id: string; name?: string }[]) => ({
+  speciesIds: species.map(({ id }) => id),
+  nameKeys: species.flatMap(({ name }) =>
+    (name ? withPlurals(name) : []).flatMap((it) => searchKey(it) ?? []),
+  ),
+});
+export type SpeciesKeys = ReturnType<typeof speciesKeys>;
 
 const keyOf = (names: string[]) => searchKey(...names.map(plain)) ?? '';
 

@@ -23,7 +23,14 @@ export function seasonIn({ starts, ends }: Season, year: number): { startsOn: Da
   return { startsOn, endsOn: endsOn > startsOn ? endsOn : addMonths(endsOn, 12) };
 }
 
-/** A last frost in these months means a southern garden. */
+/** The same day as `harvestOn`, in the first year that leaves six months after the last picking. */
+export function nextYearsHarvest(harvestOn: Day, pickedOn: Day): Day {
+  let next = harvestOn;
+  while (next < addMonths(pickedOn, 6)) next = addMonths(next, 12);
+  return next;
+}
+
+/** A last frost in these months, with the first in the next year, means a southern garden. */
 export const SOUTHERN_SPRING = ['06-01', '11-30'] as const;
 
 /** By the location, or else by the frost dates. store/tasks/watering-due.ts says the same in SQL. */
@@ -31,7 +38,8 @@ export function isSouthern(settings: { location: { lat: number } | null; season:
   const { location, season } = settings;
   if (location) return location.lat < 0;
   const [from, to] = SOUTHERN_SPRING;
-  return season !== null && season.hasFrost && season.starts >= from && season.starts <= to;
+  if (!season?.hasFrost) return false;
+  return season.starts >= from && season.starts <= to && season.ends < season.starts;
 }
 
 /** Winter is the four months from this one: November to February, or May to August. */

@@ -25,6 +25,11 @@ const WINTERED_DAYS = 180;
 /** A season without frost that is this long has no end. */
 const ALL_YEAR_DAYS = 350;
 
+/** The encyclopedia's weeks are for a garden with up to this many days between its frosts. */
+const TEMPERATE_DAYS = 182;
+/** From this week after the last frost, what stands frost is sown for the autumn. */
+const SUMMER_WEEK = 6;
+
 /** Harvests that lie closer than this run into each other. */
 const HARVEST_GAP_DAYS = 14;
 
@@ -54,12 +59,25 @@ export function daysToHarvest(crop: Crop, start?: Start | null): number | null {
 const autumnStart = ({ weeks }: Crop): Start =>
   weeks?.plantOut && !weeks.sow ? 'plantOut' : 'sow';
 
+/** In a longer season a tender crop can be started for longer, and sowings for autumn come later. */
+function weeksInSeason(crop: Crop, stage: Start, days: number): Range[] {
+  if (!crop.weeks?.[stage]) return [];
+  const [low, high] = crop.weeks[stage];
+  const extra = Math.floor((days - TEMPERATE_DAYS) / 7);
+  if (extra <= 0 || crop.life === 'perennial') return [[low, high]];
+  if (crop.frost === 'tender') return [[low, high + extra]];
+  const summer = SUMMER_WEEK - (stage === 'startIndoors' ? nurseryDays(crop) / 7 : 0);
+  if (high <= summer) return [[low, high]];
+  const forAutumn: Range = [Math.max(low, summer) + extra, high + extra];
+  return low < summer ? [[low, high], forAutumn] : [forAutumn];
+}
+
 /** Counted from the frost dates. What frost kills must ripen before it comes. */
 function withFrost(crop: Crop, startsOn: Day, endsOn: Day): Window<Start>[] {
   if (crop.frost === 'tender' && crop.life === 'perennial') return [];
   const windows = starts.flatMap((stage) => {
-    const weeks = crop.weeks?.[stage];
-    return weeks ? [{ stage, ...weeksFrom(startsOn, weeks) }] : [];
+    const ranges = weeksInSeason(crop, stage, daysBetween(startsOn, endsOn));
+    return ranges.map((range) => ({ stage, ...weeksFrom(startsOn, range) }));
   });
   if (crop.autumnWeeks)
     windows.push({ stage: autumnStart(crop), ...weeksFrom(endsOn, crop.autumnWeeks) });

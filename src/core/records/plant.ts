@@ -14,7 +14,7 @@ import {
   text,
   whole,
 } from './field';
-import { defineKind, type EntryOf } from './kind';
+import { defineKind, notInFuture, type EntryOf } from './kind';
 
 export const soilTypes = ['sand', 'loam', 'clay', 'silt', 'peat', 'chalk'] as const;
 
@@ -41,7 +41,8 @@ export const plant = defineKind({
     createdAt: instant,
     updatedAt: instant,
   },
-  rules: ({ plantedOn, harvestOn }) => [
+  rules: ({ plantedOn, harvestOn, archivedOn }, today) => [
+    archivedOn !== null && notInFuture('archivedOn', archivedOn, today),
     harvestOn !== null &&
       harvestOn < plantedOn && {
         field: 'harvestOn',

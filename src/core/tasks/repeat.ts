@@ -22,7 +22,7 @@ export const splitMonths = (months: string | null): number[] =>
 export const joinMonths = (months: number[]): string | null =>
   months.length % 12 === 0 ? null : [...months].sort((a, b) => a - b).join(' ');
 
-const isInSeason = (day: Day, months: string | null) =>
+export const isInSeason = (day: Day, months: string | null) =>
   months === null || splitMonths(months).includes(Number(day.slice(5, 7)));
 
 /** The day itself, or else the first day of the next chosen month. */
@@ -51,4 +51,14 @@ export function nextDueOn(routine: Repeat, doneOn: Day): Day {
   const onBeat = firstAfter(addDays(seasonOpensOn, -1));
   // A long interval can step right over the chosen months.
   return isInSeason(onBeat, repeatMonths) ? onBeat : seasonOpensOn;
+}
+
+/** The due date that the latest tick closed. `earlierOn` is the tick before that one. */
+export function previousDueOn(routine: Repeat, earlierOn?: Day): Day {
+  let day = routine.startOn ?? routine.dueOn;
+  if (!earlierOn) return day;
+  if (routine.repeatFrom === 'done') return laterDay(day, nextDueOn(routine, earlierOn));
+  const after = (dueOn: Day) => nextDueOn({ ...routine, dueOn }, dueOn);
+  while (after(day) < routine.dueOn) day = after(day);
+  return day;
 }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
+import { speciesKeys } from '@/core/encyclopedia/search';
 import { compareKeys, sortKey } from '@/core/text';
 import {
   findAlerts,
@@ -8,10 +9,10 @@ import {
   type Warning,
   type WeatherAlert,
 } from '@/core/weather/alerts';
-import { loadFacts } from '@/i18n/encyclopedia/load';
+import { loadEncyclopedia, loadFacts } from '@/i18n/encyclopedia/load';
 import { joinFacts } from '@/i18n/format';
 import type { Db } from '@/store/connection';
-import { listOutside } from '@/store/outdoor-plants';
+import { isAnyWithoutSpecies, listOutside } from '@/store/outdoor-plants';
 import { readWeather } from '@/store/weather';
 import type { Engine } from '../engine';
 import { alertAdvice, alertTitle } from './wording';
@@ -20,11 +21,13 @@ export type WithTender<Spell> = Spell & { tender: Awaited<ReturnType<typeof list
 
 async function withTender<Spell extends Warning>(db: Db, spell: Spell, today: Day) {
   const harmed = harmedBy(spell);
+  // Its texts are much larger than its figures, and are needed only for their names.
+  const load =
+    harmed.length > 0 && ((await isAnyWithoutSpecies(db)) ? loadEncyclopedia : loadFacts);
   // An alert must come even when the encyclopedia cannot be loaded.
-  const facts = harmed.length > 0 && (await loadFacts().catch(() => null));
+  const facts = load && (await load().catch(() => null));
   const species = facts ? [...facts.plants.values()].filter((it) => harmed.includes(it.frost)) : [];
-  const ids = species.map((it) => it.id);
-  const tender = ids.length > 0 ? await listOutside(db, ids, today) : [];
+  const tender = species.length > 0 ? await listOutside(db, speciesKeys(species), today) : [];
   return { ...spell, tender: tender.sort((a, b) => compareKeys(sortKey(a.name), sortKey(b.name))) };
 }
 

@@ -131,6 +131,16 @@ describe('with plants', () => {
     expect([words.title.replace(/\s/g, ' '), words.body]).toEqual([title, body]);
   });
 
+  test('a plant without a species is known by its name', async () => {
+    await farm.write((changes) =>
+      changes.patch('plant', ['Tomatoes', 'Apple'], { speciesId: null }),
+    );
+    await forecastOf(-2);
+    expect((await readAlerts(farm))[0].describe(farm.today()).body).toBe(
+      'Cover Basil and Tomatoes',
+    );
+  });
+
   test('ground frost is a hint and no alert, and only while a tender plant stands outside', async () => {
     await forecastOf(2);
     const outlook = () => readOutlook(farm.db, clock.now(), farm.today());

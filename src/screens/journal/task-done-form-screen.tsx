@@ -1,9 +1,12 @@
 import { t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
+import type { Entry } from '@/core/records/registry';
+import type { Engine } from '@/engine/engine';
+import { correctTimeDone } from '@/engine/tasks/custom';
 import type { Db } from '@/store/connection';
 import { getRecord } from '@/store/records';
-import { useLocalSearchParams } from 'expo-router';
 import { DateField } from '../shared/fields';
-import { RecordForm } from '../shared/form';
+import { confirmDelete, RecordForm } from '../shared/form';
 import { useLive } from '../shared/use-live';
 import { Loaded } from '../shared/with-record';
 
@@ -13,12 +16,24 @@ async function readDone(db: Db, id: string) {
   return task && { done, title: task.title };
 }
 
+async function remove(engine: Engine, done: Entry<'taskDone'>) {
+  const isSure = await confirmDelete();
+  if (isSure) await correctTimeDone(engine, done, 'delete');
+  return isSure;
+}
+
 export function TaskDoneFormScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Loaded live={useLive(readDone, id)}>
       {({ done, title }) => (
-        <RecordForm kind="taskDone" title={t`Done: ${title}`} initial={done}>
+        <RecordForm
+          kind="taskDone"
+          title={t`Done: ${title}`}
+          initial={done}
+          save={(engine, { date }) => correctTimeDone(engine, done, { date })}
+          remove={(engine) => remove(engine, done)}
+        >
           <DateField name="date" label={t`Date`} />
         </RecordForm>
       )}

@@ -42,7 +42,7 @@ export function PlantFacts({ plant }: { plant: PlantDetail }) {
             !archivedOn && {
               icon: 'harvest',
               tone: 'harvest',
-              label: harvestText(harvestOn, today),
+              label: plant.plannedOn ? t`Expected harvest date` : harvestText(harvestOn, today),
               value: formatDay(harvestOn),
             },
           archivedOn !== null && {

@@ -52,7 +52,7 @@ function WinterWateringField() {
   );
 }
 
-const PlantForm = ({ initial, method }: { initial: PlantValues; method: Method | null }) => (
+const PlantForm = ({ initial, method }: { initial: PlantValues; method: Method }) => (
   <RecordForm
     kind="plant"
     title={initial.id ? t`Edit plant` : t`New plant`}
@@ -66,8 +66,9 @@ const PlantForm = ({ initial, method }: { initial: PlantValues; method: Method |
     <NumberField name="waterEveryDays" label={t`Watering interval in days`} />
     <DateField name="plantedOn" label={t`Planted date`} />
     {!initial.id && <LastWateredField />}
-    {!initial.id && <RepeatSowingsField />}
+    {!initial.id && <RepeatSowingsField method={method} />}
     <DateField ahead name="harvestOn" label={t`Expected harvest date`} />
+    {initial.archivedOn ? <DateField name="archivedOn" label={t`Archived`} /> : null}
     <MoreFields>
       <WinterWateringField />
       <ChoiceField
@@ -106,7 +107,7 @@ export function NewPlantScreen() {
   const plantedOn = isPlantingDay(params.plantedOn) ? params.plantedOn : today;
   const start = starts.find((it) => it === params.start);
   const { season } = useSettings();
-  const method = start ? { start, season } : null;
+  const method = { start, season };
   const place = { location, ...(start === 'startIndoors' && { cover: 'indoors' as const }) };
   return (
     <WithEntry speciesId={speciesId}>
@@ -123,7 +124,7 @@ export function NewPlantScreen() {
 export function EditPlantScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { season } = useSettings();
-  const methods = [null, ...starts.map((start) => ({ start, season }))];
+  const methods = [{ season }, { season: null }, ...starts.map((start) => ({ start, season }))];
   return (
     <Loaded live={useLive(readPlant, id)}>
       {(plant) => (
@@ -133,7 +134,7 @@ export function EditPlantScreen() {
             const method = methods.find(
               (it) => harvestDate(entry, plant.plantedOn, it) === plant.harvestOn,
             );
-            return <PlantForm initial={plant} method={method ?? null} />;
+            return <PlantForm initial={plant} method={method ?? { season }} />;
           }}
         </WithEntry>
       )}

@@ -46,12 +46,13 @@ function PlantMenu({ plant }: { plant: PlantDetail }) {
     await deletePlant(engine, plant);
     goBack();
   }
+  const logWatering: MenuItem = {
+    icon: 'water',
+    label: t`Log a watering with amount or date`,
+    onPress: () => router.push(`/waterings/new?plantId=${id}`),
+  };
   const items: MenuItem[] = [
-    {
-      icon: 'water',
-      label: t`Log a watering with amount or date`,
-      onPress: () => router.push(`/waterings/new?plantId=${id}`),
-    },
+    ...(plant.plannedOn ? [] : [logWatering]),
     addTask({ link: 'plantId', id }),
     {
       icon: 'chart',

@@ -15,13 +15,12 @@ import type { PlantValues } from '@/engine/plants/actions';
 import { formatDay } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { ToggleChips } from '@/ui/chips';
-import { useSettings } from '../shared/engine-context';
 import { Field } from '../shared/fields';
 import { SpeciesField } from '../shared/species-field';
 import { useEncyclopedia, usePlantEntry } from '../shared/use-encyclopedia';
 
 /** A species fills what is empty or came from the species before, and leaves what the user typed. */
-export function SpeciesChoice({ method }: { method: Method | null }) {
+export function SpeciesChoice({ method }: { method: Method }) {
   const { getValues, setValue } = useFormContext<PlantValues>();
   const { id, name, speciesId, plantedOn } = useWatch<PlantValues>();
   const entry = usePlantEntry(speciesId);
@@ -64,13 +63,12 @@ export function SpeciesChoice({ method }: { method: Method | null }) {
 }
 
 /** For crops that are sown little and often. */
-export function RepeatSowingsField() {
+export function RepeatSowingsField({ method }: { method: Method }) {
   const { setValue } = useFormContext<PlantValues>();
   const { speciesId, plantedOn } = useWatch<PlantValues>();
   const entry = usePlantEntry(speciesId);
-  const { season } = useSettings();
   useEffect(() => setValue('sowAgainOn', undefined), [speciesId, plantedOn, setValue]);
-  const days = entry && isPlantingDay(plantedOn) ? repeatDays(entry, plantedOn, season) : [];
+  const days = entry && isPlantingDay(plantedOn) ? repeatDays(entry, plantedOn, method) : [];
   if (days.length === 0) return null;
   return (
     <Field<Day[]> name="sowAgainOn" label={t`Sow again`}>

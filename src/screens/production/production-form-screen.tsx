@@ -22,7 +22,6 @@ import {
   optionsOf,
   SwitchField,
   TextField,
-  YesNoField,
 } from '../shared/fields';
 import { RecordForm } from '../shared/form';
 import { RecordField } from '../shared/record-picker';
@@ -102,7 +101,15 @@ function EntryFields({ defaultsFor }: { defaultsFor: Defaults }) {
       )}
       {type !== 'crop' && !animalId && <GroupSource />}
       {!id && type === 'crop' && plantId ? (
-        <YesNoField name="finished" label={t`Is this crop finished? Yes archives the plant.`} />
+        <ChoiceField<boolean | string>
+          name="finished"
+          label={t`Is this crop finished? Yes archives the plant.`}
+          options={[
+            { value: true, label: t`Yes` },
+            { value: false, label: t`No` },
+            { value: 'thisYear', label: t`Until next year` },
+          ]}
+        />
       ) : null}
       {id && !animalId && (type === 'milk' || type === 'eggs') ? (
         <SwitchField name="withheld" label={t`Withheld`} />

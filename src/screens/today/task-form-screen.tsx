@@ -1,17 +1,21 @@
-import { msg, t } from '@lingui/core/macro';
+import { msg, plural, t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { Draft } from '@/core/records/registry';
 import { joinMonths, splitMonths } from '@/core/tasks/repeat';
-import { saveCustomTask } from '@/engine/tasks/custom';
+import type { Engine } from '@/engine/engine';
+import { deleteRecord } from '@/engine/records';
+import { endRoutine, saveCustomTask } from '@/engine/tasks/custom';
 import { formatDay } from '@/i18n/format';
 import { listBeds } from '@/store/beds';
+import { timesDone } from '@/store/tasks/custom-queries';
 import { Button } from '@/ui/button';
 import { Chips, ToggleChips } from '@/ui/chips';
 import { NumberInput } from '@/ui/input';
 import { Labelled } from '@/ui/layout';
 import { LoadFailure } from '@/ui/list';
+import { choose } from '@/ui/overlays';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { useToday } from '../shared/engine-context';
@@ -24,7 +28,7 @@ import {
   TextField,
   TimeField,
 } from '../shared/fields';
-import { MoreFields, RecordForm } from '../shared/form';
+import { confirmDelete, MoreFields, RecordForm } from '../shared/form';
 import { RecordField } from '../shared/record-picker';
 import { usePaged } from '../shared/use-live';
 import { WithDraft } from '../shared/with-record';
@@ -132,6 +136,25 @@ function SubjectFields() {
   );
 }
 
+async function remove(engine: Engine, id: string, isDone: boolean) {
+  const times = await timesDone(engine.db, id);
+  const count = times.length;
+  if (times[0]) {
+    const answers = [...(isDone ? [] : [t`End it and keep its history`]), t`Delete`];
+    const answer = await choose(
+      plural(count, {
+        one: 'This task was done # time. Deleting it also deletes that from the journal.',
+        other: 'This task was done # times. Deleting it also deletes those from the journal.',
+      }),
+      answers,
+    );
+    if (answer === null) return false;
+    if (answer < answers.length - 1) return endRoutine(engine, id, times[0].date).then(() => true);
+  } else if (!(await confirmDelete())) return false;
+  await deleteRecord(engine, 'customTask', id);
+  return true;
+}
+
 export function TaskFormScreen() {
   const { plantId, bedId, animalId } =
     useLocalSearchParams<Record<(typeof links)[number], string>>();
@@ -144,6 +167,7 @@ export function TaskFormScreen() {
           title={t`Task`}
           initial={{ ...defaults, plantId, bedId, animalId, ...stored }}
           save={saveCustomTask}
+          remove={(engine, id) => remove(engine, id, Boolean(stored.done))}
         >
           <TextField name="title" label={t`Title`} autoFocus={!stored.id} />
           <DateField ahead name="dueOn" label={t`Due date`} />

@@ -35,3 +35,12 @@ export function listCustomTasks(
       : tasks
   ).execute();
 }
+
+/** The times that a task was done, latest first. */
+export const timesDone = (db: Db, customTaskId: string) =>
+  db
+    .selectFrom('taskDone')
+    .select(['id', 'date'])
+    .where('customTaskId', '=', customTaskId)
+    .orderBy('date', 'desc')
+    .execute();

@@ -1,27 +1,29 @@
 import { EARLY_HARVEST_DAYS } from '@/core/tasks/task';
-import { watch } from '../derived/projection';
+import { watch, type Watch } from '../derived/projection';
 import { plusDays, type TaskSource } from './source';
 import { watchHemisphere, wateringDueOn } from './watering-due';
 
 const ofPlant = { ownerId: 'plant.id', refId: 'plant.id', plantId: 'plant.id' };
 
+/** What has been watered is in the ground. */
+const isPlan = '(planned and not exists (select 1 from watering where plantId = plant.id))';
+const watchFirstWatering: Watch = {
+  ...watch('watering', 'plantId', []),
+  when: (row) => `(select planned from plant where id = ${row}.plantId)`,
+};
+
 export const plantSources: TaskSource[] = [
   {
     kind: 'plant',
     ...ofPlant,
-    // What has been watered is in the ground.
-    from: `plant where planned and archivedOn is null
-      and not exists (select 1 from watering where plantId = plant.id)`,
+    from: `plant where archivedOn is null and ${isPlan}`,
     dueOn: 'plant.plantedOn',
-    watches: [
-      watch('plant', 'id', ['plantedOn', 'planned', 'archivedOn']),
-      watch('watering', 'plantId', []),
-    ],
+    watches: [watch('plant', 'id', ['plantedOn', 'planned', 'archivedOn']), watchFirstWatering],
   },
   {
     kind: 'water',
     ...ofPlant,
-    from: 'plant where archivedOn is null',
+    from: `plant where archivedOn is null and not ${isPlan}`,
     dueOn: wateringDueOn,
     watches: [
       watch('plant', 'id', [
@@ -38,12 +40,13 @@ export const plantSources: TaskSource[] = [
   {
     kind: 'harvest',
     ...ofPlant,
-    from: `plant where archivedOn is null and not exists (
+    from: `plant where archivedOn is null and not ${isPlan} and not exists (
       select 1 from production where plantId = plant.id 
         and date >= ${plusDays('plant.harvestOn', -EARLY_HARVEST_DAYS)})`,
     dueOn: 'plant.harvestOn',
     watches: [
-      watch('plant', 'id', ['harvestOn', 'archivedOn']),
+      watch('plant', 'id', ['harvestOn', 'planned', 'archivedOn']),
+      watchFirstWatering,
       { ...watch('production', 'plantId', ['date']), when: (row) => `${row}.plantId is not null` },
     ],
   },

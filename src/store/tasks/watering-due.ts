@@ -5,7 +5,7 @@ import { plusDays } from './source';
 const isSouthern = `coalesce(
   (select (value ->> 'lat') < 0 from setting where key = 'location'),
   (select (value ->> 'hasFrost') and (value ->> 'starts') between '${SOUTHERN_SPRING.join("' and '")}'
-    from setting where key = 'season'))`;
+    and (value ->> 'ends') < (value ->> 'starts') from setting where key = 'season'))`;
 
 const monthsIntoWinter = `(strftime('%m', day) + 12 -
   iif(${isSouthern}, ${WINTER_STARTS.south}, ${WINTER_STARTS.north})) % 12`;

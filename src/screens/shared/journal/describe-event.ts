@@ -71,6 +71,6 @@ export function describeEvent(
       return { title: text ?? t`Photo` };
     case 'taskDone':
     case 'bedTaskDone':
-      return { title: text ?? '' };
+      return { title: text ?? '', detail: event.type };
   }
 }
