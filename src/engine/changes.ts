@@ -22,7 +22,8 @@ export class Changes {
     /** The transaction's own handle: the engine's would wait for it for ever. */
     readonly db: Db,
     readonly device: Device,
-    private readonly job?: Job,
+    /** Told how far each saving is. */
+    public job?: Job,
   ) {
     const now = device.clock.now();
     ({ day: this.today, time: this.time } = device.clock.local(now));

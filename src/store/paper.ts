@@ -48,14 +48,25 @@ export const allMedicines = (db: Db, scope: BookScope) =>
       order by ${sql.join(order)} limit ${ROWS_A_READ}`.execute(db);
   });
 
+/** Such a record shows that a later first arrival was a return. */
+const hasRecordBy = (day: Day) =>
+  sql.join(
+    ['production', 'healthEvent', 'weighing', 'breeding'].map(
+      (table) =>
+        sql`exists (select 1 from ${sql.table(table)} where animalId = animal.id and date <= ${day})`,
+    ),
+    sql` or `,
+  );
+
 /** One that left on an unknown day is listed: a register may hold too much, but never too little. */
 const heldIn = ({ from, to, species }: BookScope) => sql`
   animal left join animal dam on dam.id = animal.motherId
   where ${species ? sql`animal.species = ${species}` : true}
     and coalesce(animal.birthDate, '') <= ${to} and coalesce(animal.leftOn, ${from}) >= ${from}
-    and not coalesce((
-      select direction = 'arrival' and date > ${to} from movement
-      where animalId = animal.id order by date, id limit 1), false)`;
+    and (not coalesce((
+        select direction = 'arrival' and date > ${to} from movement
+        where animalId = animal.id order by date, direction desc limit 1), false)
+      or ${hasRecordBy(to)})`;
 
 export const countHeld = (db: Db, scope: BookScope) => countOf(db, heldIn(scope));
 

@@ -93,9 +93,10 @@ export function Overlays() {
       </View>
       {question && (
         <Dialog label={question.text} onClose={() => answer(null)}>
-          <Text variant="prose" style={{ paddingBottom: 8 }}>
-            {question.text}
-          </Text>
+          {/* It takes a browser's focus, so that an Enter meant for the form answers nothing. */}
+          <View tabIndex={-1} style={styles.question}>
+            <Text variant="prose">{question.text}</Text>
+          </View>
           {question.answers.map((label, index) => (
             <Button
               key={label}
@@ -130,6 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     boxShadow: '0 4px 16px #0005',
   },
+  question: { paddingBottom: 8, outlineStyle: 'solid', outlineWidth: 0 },
   words: { flexGrow: 1, flexBasis: '55%', padding: 16 },
   undo: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: 16 },
 });

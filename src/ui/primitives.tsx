@@ -12,7 +12,8 @@ import {
 type Common = 'children' | 'role' | 'testID' | (keyof AriaAttributes & keyof NativeViewProps);
 type WebAria = Pick<AriaAttributes, 'aria-haspopup' | 'aria-level' | 'aria-pressed'>;
 
-export type ViewProps = Pick<NativeViewProps, Common | 'style' | 'accessible'> & WebAria;
+export type ViewProps = Pick<NativeViewProps, Common | 'style' | 'accessible' | 'tabIndex'> &
+  WebAria;
 export type WordsProps = Pick<
   TextProps,
   Common | 'style' | 'selectable' | 'maxFontSizeMultiplier'

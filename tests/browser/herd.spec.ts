@@ -124,6 +124,8 @@ test('the round takes one key for each animal, survives a restart and doubts a s
   await expect(page.getByRole('textbox', { name: 'Fern' })).toHaveValue('1.9');
   await enter(page, '', '15');
   await expect(shown(page, 'Ivy usually gives 1.5 L. Is 15 L a typing slip?')).toBeVisible();
+  // Typing on without looking up answers nothing.
+  await enter(page, '1.9');
   await press(page, 'Correct it');
   await expect(page.getByRole('textbox', { name: 'Ivy' })).toBeFocused();
   await enter(page, '1.5');
@@ -139,6 +141,29 @@ test('the round takes one key for each animal, survives a restart and doubts a s
   await expect(shown(page, 'Last 7 days · 5 L withheld')).toBeVisible();
   await page.goto('/animals/Fern/production');
   await expect(shown(page, '5 L withheld')).toBeVisible();
+});
+
+test('the round goes on where it was after a correction, and after a restart past midnight', async ({
+  page,
+}) => {
+  await page.clock.setSystemTime('2027-04-16T23:50:00Z');
+  await press(page, 'Milk');
+  await expect(page.getByRole('textbox', { name: 'Clover' })).toBeFocused();
+  await enter(page, '1', '1.1');
+  await expect(row(page, /^Fern/)).toContainText('1.1 L');
+  await row(page, /^Clover/).click();
+  await enter(page, '1.2');
+  await expect(row(page, /^Clover/)).toContainText('1.2 L');
+  await expect(page.getByRole('textbox', { name: 'Ivy' })).toBeFocused();
+
+  await page.clock.setSystemTime('2027-04-17T00:05:00Z');
+  await page.goto('/');
+  await press(page, 'Milk');
+  await expect(page.getByRole('textbox', { name: 'Ivy' })).toBeFocused();
+  await expect(page.getByRole('radio', { name: 'Evening' })).toBeChecked();
+  await press(page, 'Done');
+  await press(page, 'Milk');
+  await expect(page.getByRole('radio', { name: 'Morning' })).toBeChecked();
 });
 
 test('a group is weighed in one round, which follows the typing and has one undo', async ({
@@ -207,6 +232,20 @@ test('selling inside a meat period asks first, and the departure names the holdi
   await expect(shown(page, 'Sold · 16 Apr 2027')).toBeVisible();
   await press(page, 'More actions');
   await expectAccessible(page);
+
+  await page.goto('/animals/Fern/edit');
+  await pick(page, 'Healthy');
+  await press(page, 'Save');
+  await press(page, 'It was never sold');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+  await page.goto('/movements');
+  await expect(shown(page, 'To Hill Farm')).toHaveCount(1);
+  await row(page, /Bruno/).click();
+  await press(page, 'Delete');
+  await press(page, 'It was never sold');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+  await page.goto('/animals');
+  await expect(shown(page, '64 animals')).toBeVisible();
 });
 
 test('a flock is one record with a head count and a laying rate', async ({ page }) => {

@@ -50,6 +50,8 @@ test('a change to 1,000 animals shows its progress', async ({ page }) => {
   await page.goto('/animals');
   await press(page, 'Select all');
   await press(page, 'Vaccinate');
+  await press(page, 'Save');
+  await expect(shown(page, 'Check the marked fields.')).toBeVisible();
   await fill(page, { Name: 'Heptavac' });
   await page.evaluate(() =>
     new MutationObserver(() => {

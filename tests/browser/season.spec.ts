@@ -22,7 +22,7 @@ const gardens = [
     timezoneId: 'Australia/Melbourne',
     place: ['-37.81', '144.96'],
     frosts: ['2027-09-15', '2028-05-20'],
-    tomatoYear: 'Start indoors · 21 Jul to 4 Aug · Plant out · 22 Sept to 13 Oct',
+    tomatoYear: 'Start indoors · 21 Jul to 6 Oct · Plant out · 22 Sept to 15 Dec',
     sowing: '2028-07-27T08:00+10:00',
     plantingOut: '2028-09-25T08:00+10:00',
     rain: '2028-09-27T08:00+10:00',

@@ -5,13 +5,16 @@ import type { Draft } from '@/core/records/registry';
 import { refuse, refusedAs } from '@/core/refusal';
 import { descendsFrom, leaveNameOnRecords, youngOf } from '@/store/animals';
 import type { Db } from '@/store/connection';
+import { saleDepartures } from '@/store/livestock/movements';
 import { leaveNameOnProduction } from '@/store/production';
 import { getRecord } from '@/store/records';
 import type { Changes } from '../changes';
 import type { Engine } from '../engine';
 import { sweepPhotos } from '../photos';
 import { checkBorn } from './born';
+import { leaveFlockHistory } from './flocks';
 import { groupIdFor } from './groups';
+import { checkArrived } from './movements';
 
 const parentSexes = [
   ['motherId', 'female'],
@@ -45,6 +48,8 @@ export type AnimalValues = Draft<'animal'> & {
   /** A new animal's arrival from another holding. */
   arrivedOn?: Day | null;
   holding?: string | null;
+  /** Why a sold animal is no longer sold, where its sale has a departure. */
+  unsold?: 'cameBack' | 'mistake';
 };
 
 async function saveArrival(changes: Changes, animal: Animal, { arrivedOn, holding }: AnimalValues) {
@@ -55,9 +60,27 @@ async function saveArrival(changes: Changes, animal: Animal, { arrivedOn, holdin
   );
 }
 
+/** Keeps the departure of a sale in step with the animal. */
+async function followSale(
+  changes: Changes,
+  departureId: string,
+  animal: Animal,
+  { unsold }: AnimalValues,
+) {
+  const { id, status, leftOn } = animal;
+  if (status === 'sold' && leftOn) {
+    await refusedAs({ date: 'leftOn' }, () => checkArrived(changes, [id], leftOn));
+    await changes.patch('movement', [departureId], { date: leftOn });
+  }
+  if (unsold === 'mistake') await changes.remove('movement', [departureId]);
+  if (unsold === 'cameBack')
+    await changes.save('movement', { animalId: id, direction: 'arrival', date: changes.today });
+}
+
 export const saveAnimal = (engine: Engine, draft: AnimalValues) =>
   engine.write(async (changes) => {
     const before = await getRecord(changes.db, 'animal', draft.id ?? '');
+    const [sale] = before?.status === 'sold' ? await saleDepartures(changes.db, [before.id]) : [];
     const leaving = draft.status
       ? { leftOn: hasLeft(draft.status) ? (draft.leftOn ?? changes.today) : null }
       : {};
@@ -67,6 +90,7 @@ export const saveAnimal = (engine: Engine, draft: AnimalValues) =>
     if (animal.sex === 'male' && animal.status === 'pregnant')
       refuse('status', msg`A male cannot be pregnant.`);
     await checkFamily(changes.db, animal, before);
+    if (sale) await followSale(changes, sale.id, animal, draft);
     if (before) return animal;
     await saveArrival(changes, animal, draft);
     if (animal.isFlock && head !== undefined) {
@@ -78,6 +102,7 @@ export const saveAnimal = (engine: Engine, draft: AnimalValues) =>
 
 export async function deleteAnimal(engine: Engine, animal: Animal) {
   await engine.write(async (changes) => {
+    if (animal.isFlock) await leaveFlockHistory(changes, animal.id);
     await leaveNameOnRecords(changes.db, animal);
     await leaveNameOnProduction(changes.db, 'animalId', animal.id, animalLabel(animal));
     await changes.remove('animal', [animal.id]);

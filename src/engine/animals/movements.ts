@@ -1,6 +1,12 @@
-import { hasLeft, type Animal } from '@/core/records/animal';
+import { msg } from '@lingui/core/macro';
+import type { Day } from '@/core/days';
+import { animalLabel, hasLeft, type Animal } from '@/core/records/animal';
 import type { Draft } from '@/core/records/registry';
+import { refuse } from '@/core/refusal';
+import type { Db } from '@/store/connection';
+import { firstArrivedAfter, saleDepartures } from '@/store/livestock/movements';
 import { getRecord, getRecords } from '@/store/records';
+import type { Changes } from '../changes';
 import type { Engine } from '../engine';
 import type { Job } from '../job';
 import { needAnimals } from './batch';
@@ -12,7 +18,29 @@ export type MovementValues = Draft<'movement'> & {
   sold?: boolean;
 };
 
-/** A sale also marks the animals as sold, and a later arrival brings a sold one back. */
+const ON_THE_FARM = { status: 'healthy', leftOn: null } as const;
+
+/** A sale cannot come before the animal's last arrival. */
+export async function checkArrived({ db }: Changes, animalIds: string[], date: Day) {
+  const late = await firstArrivedAfter(db, animalIds, date);
+  const name = late && animalLabel(late);
+  if (name) refuse('date', msg`${name} arrived after this date.`);
+}
+
+/** A sale that was only a status becomes a departure, so that the register keeps it. */
+async function bringBack(changes: Changes, animals: Animal[]) {
+  const ids = animals.map((it) => it.id);
+  const logged = new Set((await saleDepartures(changes.db, ids)).map((it) => it.animalId));
+  await changes.saveAll(
+    'movement',
+    animals
+      .filter((it) => !logged.has(it.id))
+      .map((it) => ({ animalId: it.id, direction: 'departure', date: it.leftOn })),
+  );
+  await changes.patch('animal', ids, ON_THE_FARM);
+}
+
+/** A sale also marks the animals as sold, and an arrival since brings a sold one back. */
 export const moveAnimals = (
   engine: Engine,
   { animalIds, sold, ...draft }: MovementValues,
@@ -28,24 +56,40 @@ export const moveAnimals = (
     await checkBorn(changes.db, movements);
     if (!movements[0]) return;
     const { date, direction } = movements[0];
-    const idsOf = (test: (it: Animal) => boolean) => animals.filter(test).map((it) => it.id);
+    changes.job = job?.part(0.5, 1);
     if (direction === 'arrival') {
-      const back = idsOf((it) => it.status === 'sold' && it.leftOn !== null && it.leftOn < date);
-      await changes.patch('animal', back, { status: 'healthy', leftOn: null });
+      const isBack = (it: Animal) =>
+        it.status === 'sold' && it.leftOn !== null && it.leftOn <= date;
+      await bringBack(changes, animals.filter(isBack));
     } else if (sold) {
-      const leaving = idsOf((it) => !hasLeft(it.status));
+      const leaving = animals.filter((it) => !hasLeft(it.status)).map((it) => it.id);
+      await checkArrived(changes, leaving, date);
       await changes.patch('animal', leaving, { status: 'sold', leftOn: date });
     }
-  }, job);
+  }, job?.part(0, 0.5));
 
-/** The date of a sale follows that of its departure. */
+/** The animal that this movement is the sale of, if it is one. */
+export async function animalSoldBy(db: Db, movementId: string) {
+  const animalId = (await getRecord(db, 'movement', movementId))?.animalId;
+  const sales = animalId ? await saleDepartures(db, [animalId]) : [];
+  return sales.find((it) => it.id === movementId)?.animalId;
+}
+
+/** A sale follows its departure. */
 export const editMovement = (engine: Engine, draft: Draft<'movement'>) =>
   engine.write(async (changes) => {
-    const before = await getRecord(changes.db, 'movement', draft.id ?? '');
-    const { animalId, date, direction } = await changes.save('movement', draft);
-    const animal = await getRecord(changes.db, 'animal', animalId ?? '');
-    if (!animal) return;
-    await checkBorn(changes.db, [{ animalId, date }]);
-    if (direction === 'departure' && animal.status === 'sold' && animal.leftOn === before?.date)
-      await changes.patch('animal', [animal.id], { leftOn: date });
+    const soldId = await animalSoldBy(changes.db, draft.id ?? '');
+    const movement = await changes.save('movement', draft);
+    await checkBorn(changes.db, [movement]);
+    if (!soldId) return;
+    const isSale = movement.direction === 'departure';
+    if (isSale) await checkArrived(changes, [soldId], movement.date);
+    await changes.patch('animal', [soldId], isSale ? { leftOn: movement.date } : ON_THE_FARM);
+  });
+
+/** `unsoldId` is an animal whose sale was a mistake too. */
+export const deleteMovement = (engine: Engine, id: string, unsoldId?: string | null) =>
+  engine.write(async (changes) => {
+    await changes.remove('movement', [id]);
+    if (unsoldId) await changes.patch('animal', [unsoldId], ON_THE_FARM);
   });

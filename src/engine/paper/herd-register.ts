@@ -1,11 +1,12 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { flockReasonLabels, signedHead } from '@/core/animals/flock';
+import { signedHead } from '@/core/animals/flock';
 import { speciesLabels } from '@/core/animals/species';
 import { lines, table, tableRow, type Markup } from '@/core/paper/html';
 import { hasLeft, sexLabels, statusLabels } from '@/core/records/animal';
 import type { FlockChange } from '@/core/records/flock-change';
 import type { Movement } from '@/core/records/movement';
+import { flockChangeText } from '@/i18n/flock';
 import { formatDay, formatNumber, joinFacts } from '@/i18n/format';
 import {
   allHeld,
@@ -28,17 +29,13 @@ function groupBy<Row>(rows: Row[], keyOf: (row: Row) => string | null) {
 export const movementLines = (movements: Movement[], direction: Movement['direction']) =>
   movements
     .filter((it) => it.direction === direction)
-    .flatMap((it) => lines(formatDay(it.date), it.holding));
+    .flatMap((it) => lines(formatDay(it.date), it.holding ?? (it.animalId ? null : it.notes)));
 
 const isGain = (it: FlockChange) => signedHead(it) > 0;
 const headOf = (changes: FlockChange[]) =>
   formatNumber(changes.reduce((sum, it) => sum + signedHead(it), 0));
 const changeLines = (changes: FlockChange[]) =>
-  lines(
-    ...changes.map((it) =>
-      joinFacts(formatDay(it.date), i18n._(flockReasonLabels[it.reason]), formatNumber(it.head)),
-    ),
-  );
+  lines(...changes.map((it) => joinFacts(formatDay(it.date), flockChangeText(it))));
 
 function rowOf(it: HeldRow, scope: BookScope, movements: Movement[], changes: FlockChange[]) {
   const during = changes.filter(({ date }) => date >= scope.from);
@@ -55,7 +52,7 @@ function rowOf(it: HeldRow, scope: BookScope, movements: Movement[], changes: Fl
     lines(
       left && i18n._(statusLabels[it.status]),
       left && it.leftOn && formatDay(it.leftOn),
-      it.isFlock && fact(t`Head at the end`, headOf(changes)),
+      it.isFlock && fact(left ? t`Head count` : t`Head at the end`, headOf(changes)),
     ),
   );
 }

@@ -86,6 +86,21 @@ test('the register lists whoever was there at any time of the period', async () 
   expect(text).not.toMatch(/Latecomer|Unborn|Gone/);
 });
 
+test('the register keeps an animal that came back later, and a deleted flock', async () => {
+  const { engine } = await openHerd([{ name: 'Grazer' }, { name: 'Layers', isFlock: true }]);
+  await engine.write(async (changes) => {
+    await changes.save('weighing', { animalId: 'a0', date: '2026-05-01', weight: 40, unit: 'kg' });
+    await changes.save('movement', { animalId: 'a0', direction: 'arrival', date: '2027-04-01' });
+    await changes.saveAll('flockChange', [
+      { animalId: 'a1', reason: 'bought', head: 50, date: '2027-01-10' },
+      { animalId: 'a1', reason: 'sold', head: 50, date: '2027-02-10', notes: 'Hill Farm' },
+    ]);
+  });
+  await deleteAnimal(engine, await getRecord(engine.db, 'animal', 'a1'));
+  const text = textOf(await herdRegister(engine, year, startJob()));
+  expect(text).toMatch(/Grazer.*Layers.*Bought · 50.*Sold · 50 · Hill Farm/);
+});
+
 test('a long book holds each animal once, tells its progress and can be cancelled', async () => {
   const { engine, treat } = await openHerd(
     Array.from({ length: 900 }, (_, at) => ({ tag: `T${at}` })),

@@ -8,10 +8,12 @@ import { saveAnimal, type AnimalValues } from '@/engine/animals/actions';
 import type { Engine } from '@/engine/engine';
 import { lastSpecies } from '@/store/animals';
 import type { Db } from '@/store/connection';
+import { saleDepartures } from '@/store/livestock/movements';
 import { getRecord } from '@/store/records';
 import { Chips } from '@/ui/chips';
 import { Input } from '@/ui/input';
 import { MomentInput } from '@/ui/moment-input';
+import { choose } from '@/ui/overlays';
 import { ChoiceField, DateField, Field, NumberField, optionsOf, TextField } from '../shared/fields';
 import { MoreFields, RecordForm } from '../shared/form';
 import { PhotoField } from '../shared/photo';
@@ -118,7 +120,16 @@ function AnimalForm({ stored }: { stored: Partial<Animal> }) {
     const isSale = id && values.status === 'sold' && stored.status !== 'sold';
     if (isSale && !(await askBeforeSelling(engine, [id], values.leftOn ?? engine.today())))
       return false;
-    return saveAnimal(engine, values);
+    const isUnsold = id && stored.status === 'sold' && values.status && !hasLeft(values.status);
+    if (!isUnsold || (await saleDepartures(engine.db, [id])).length === 0)
+      return saveAnimal(engine, values);
+    const answer = await choose(t`Its sale is in the register as a departure. What happened?`, [
+      t`It came back today`,
+      t`It was never sold`,
+    ]);
+    return (
+      answer !== null && saveAnimal(engine, { ...values, unsold: answer ? 'mistake' : 'cameBack' })
+    );
   }
   return (
     <Loaded live={useLive(readDefaults, stored.groupId ?? params.groupId ?? '')}>

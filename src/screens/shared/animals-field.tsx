@@ -21,11 +21,20 @@ export function toggled(ids: ReadonlySet<string>, id: string): Set<string> {
   return next;
 }
 
+interface Reach {
+  /** Also offers animals that have left. */
+  withGone?: boolean;
+}
+
 /** It lists the chosen animals, so that one can be left out; a search reaches all the others. */
-function Choices({ ids, onDone }: { ids: string[]; onDone: (ids: string[]) => void }) {
+function Choices({
+  ids,
+  onDone,
+  withGone,
+}: Reach & { ids: string[]; onDone: (ids: string[]) => void }) {
   const [query, setQuery] = useState<string | null>(null);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set(ids));
-  const among = query || ids.length < 2 ? { gone: false, query } : { ids };
+  const among = query || ids.length < 2 ? { gone: withGone ? undefined : false, query } : { ids };
   return (
     <>
       <List
@@ -52,7 +61,7 @@ function Choices({ ids, onDone }: { ids: string[]; onDone: (ids: string[]) => vo
   );
 }
 
-function AnimalsInput({ label, value, onChange }: InputProps<string[]>) {
+function AnimalsInput({ label, value, onChange, withGone }: InputProps<string[]> & Reach) {
   const ids = value ?? [];
   const only = useLive(describeAnimals, ids.length === 1 ? ids : []).data?.label;
   const chosen = ids.length === 0 ? null : (only ?? countAnimals(ids.length));
@@ -61,6 +70,7 @@ function AnimalsInput({ label, value, onChange }: InputProps<string[]>) {
       {(close) => (
         <Choices
           ids={ids}
+          withGone={withGone}
           onDone={(ticked) => {
             close();
             onChange(ticked);
@@ -72,8 +82,8 @@ function AnimalsInput({ label, value, onChange }: InputProps<string[]>) {
 }
 
 /** Who a form is for, as its value `animalIds`. */
-export const AnimalsField = () => (
+export const AnimalsField = (reach: Reach) => (
   <Field<string[]> name="animalIds" label={t({ message: 'For', context: 'which animals' })}>
-    {(input) => <AnimalsInput {...input} />}
+    {(input) => <AnimalsInput {...input} {...reach} />}
   </Field>
 );

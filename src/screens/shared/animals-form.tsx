@@ -49,13 +49,15 @@ export const WithAnimals = <Name extends KindName>({
 export const savedFor = (count: number, undo: Undo) =>
   offerUndo(plural(count, { one: 'Saved for # animal', other: 'Saved for # animals' }), undo);
 
-/** Shows progress where that takes a while. False if it was cancelled, or failed and said so. */
+/** Shows progress where that takes a while. False if it was cancelled. */
 export async function saveForMany(
   count: number,
   runJob: JobRunner['run'],
   write: (job?: Job) => Promise<Undo>,
 ): Promise<boolean> {
-  const undo = await (count > RECORDS_A_STEP ? runJob(t`Saving`, write) : write());
+  const undo = await (count > RECORDS_A_STEP
+    ? runJob(t`Saving`, write, { throws: true })
+    : write());
   if (undo) savedFor(count, undo);
   return undo !== undefined;
 }

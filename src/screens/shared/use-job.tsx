@@ -28,7 +28,8 @@ export interface JobRunner {
   run<Result>(
     title: string,
     work: (job: Job) => Promise<Result>,
-    options?: { cancellable: boolean },
+    /** With `throws`, a failure is left to the caller, such as a form that marks its fields. */
+    options?: { cancellable?: boolean; throws?: boolean },
   ): Promise<Result | undefined>;
   /** Render this: it holds the progress bar, Cancel, and the reason for a failure. */
   dialog: ReactNode;
@@ -41,7 +42,7 @@ export function useJob(): JobRunner {
   const cancel = () => running.current?.abort();
   useEffect(() => cancel, []);
 
-  const run: JobRunner['run'] = async (title, work, { cancellable } = { cancellable: true }) => {
+  const run: JobRunner['run'] = async (title, work, { cancellable = true, throws } = {}) => {
     if (running.current) return undefined;
     running.current = new AbortController();
     setPercent(0);
@@ -52,9 +53,9 @@ export function useJob(): JobRunner {
       show(null);
       return result;
     } catch (error) {
-      show(
-        error instanceof Cancelled ? null : { title, cancellable, failure: describeFailure(error) },
-      );
+      const hasFailed = !(error instanceof Cancelled);
+      show(hasFailed && !throws ? { title, cancellable, failure: describeFailure(error) } : null);
+      if (hasFailed && throws) throw error;
       return undefined;
     } finally {
       running.current = null;

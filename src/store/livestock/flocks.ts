@@ -58,3 +58,6 @@ export async function hatchedOn(db: Db, animalId: string, date: Day, head: numbe
     .executeTakeFirst();
   return gain?.id;
 }
+
+export const changesOfFlock = (db: Db, id: string) =>
+  db.selectFrom('flockChange').selectAll().where('animalId', '=', id).execute();

@@ -30,6 +30,21 @@ export const roundDraft = localState(
   v.object({ round: v.string(), animalId: v.string(), value: v.number() }),
 );
 
+/** The milking round that is on screen, and when its last number was stored. */
+export const roundUnderWay = localState(
+  'roundUnderWay',
+  v.object({
+    at: v.number(),
+    choice: v.object({
+      date: v.string(),
+      milking: v.picklist(['morning', 'evening']),
+      unit: v.picklist(units),
+      groupId: v.nullable(v.string()),
+      everyFemale: v.boolean(),
+    }),
+  }),
+);
+
 /** Null for a unit of another measure. */
 const factorTo = (target: Unit) =>
   sql.raw(

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { createContext, use, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import {
   lastYield,
   milkingAt,
@@ -12,12 +12,18 @@ import {
 import type { Day } from '@/core/days';
 import { milkingLabels, unitsByType } from '@/core/records/production';
 import { displayUnits, type Unit } from '@/core/units';
-import { keepMilk } from '@/engine/animals/rounds';
+import { keepMilk, type Keep } from '@/engine/animals/rounds';
 import { formatQuantity, joinFacts } from '@/i18n/format';
 import { withheldText } from '@/i18n/medicine';
 import type { Db } from '@/store/connection';
 import { listGroups } from '@/store/livestock/groups';
-import { milkingStops, recentYields, type MilkerFilter, type Stop } from '@/store/livestock/rounds';
+import {
+  milkingStops,
+  recentYields,
+  roundUnderWay,
+  type MilkerFilter,
+  type Stop,
+} from '@/store/livestock/rounds';
 import { withdrawalsOf } from '@/store/medicine/withdrawals';
 import { lastEntries } from '@/store/production';
 import { Button } from '@/ui/button';
@@ -75,12 +81,24 @@ function AboutMilker({ stop, near, children }: StopProps) {
   );
 }
 
-function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
+/** A round that the app was closed in goes on within this time, also past noon or midnight. */
+const RESUME_MS = 2 * 60 * 60 * 1000;
+
+async function readStart(db: Db) {
+  const [last, underWay] = await Promise.all([lastEntries(db), roundUnderWay.read(db)]);
+  return { lastUnit: last.find((it) => it.type === 'milk')?.unit, underWay };
+}
+
+function MilkingRound({ lastUnit, underWay }: Awaited<ReturnType<typeof readStart>>) {
   const engine = useEngine();
+  const { clock } = engine.device;
   const params = useLocalSearchParams<{ groupId?: string }>();
   const groups = usePaged(listGroups, null).data ?? [];
   const [choice, setChoice] = useState<Choice>(() => {
-    const { day, time } = engine.device.clock.local(engine.device.clock.now());
+    const isOtherGroup = params.groupId && params.groupId !== underWay?.choice.groupId;
+    if (underWay && !isOtherGroup && Math.abs(clock.now() - underWay.at) < RESUME_MS)
+      return underWay.choice;
+    const { day, time } = clock.local(clock.now());
     return {
       date: day,
       milking: milkingAt(time),
@@ -91,6 +109,12 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
   });
   const { date, milking, unit, groupId } = choice;
   const slot = { date, milking };
+
+  useEffect(() => () => void roundUnderWay.write(engine.db, null).catch(console.warn), [engine]);
+  const keep: Keep = async (changes, animalId, value) => {
+    await keepMilk(slot, unit)(changes, animalId, value);
+    await roundUnderWay.write(changes.db, { at: clock.now(), choice });
+  };
 
   async function doubt({ id, label: name }: Stop, value: number) {
     const yields = (await recentYields(engine.db, [id], date))[id] ?? [];
@@ -156,9 +180,8 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
           title: t`Milking round`,
           empty: t`No milkers here. Add a cow, a doe or a ewe, and she joins the round.`,
           load: (db) => milkingStops(db, choice, slot, unit),
-          keep: keepMilk(slot, unit),
           About: AboutMilker,
-          ...{ unit, doubt, header, total },
+          ...{ unit, keep, doubt, header, total },
         }}
       />
     </ChoiceContext>
@@ -166,7 +189,5 @@ function MilkingRound({ lastUnit }: { lastUnit: Unit | undefined }) {
 }
 
 export const MilkingRoundScreen = () => (
-  <Loaded live={useLive(lastEntries)}>
-    {(last) => <MilkingRound lastUnit={last.find((it) => it.type === 'milk')?.unit} />}
-  </Loaded>
+  <Loaded live={useLive(readStart)}>{(start) => <MilkingRound {...start} />}</Loaded>
 );

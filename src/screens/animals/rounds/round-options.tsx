@@ -37,7 +37,11 @@ export function RoundOptions<Chosen extends Unit>(props: RoundOptionsProps<Chose
         <Card>
           <MomentInput mode="date" label={t`Date`} value={typedDate} onChange={setTypedDate} />
           {typedDate && typedDate !== date && (
-            <Button label={t`Use this date`} onPress={() => onChange({ date: typedDate })} />
+            <Button
+              primary
+              label={t`Use this date`}
+              onPress={() => onChange({ date: typedDate })}
+            />
           )}
           <Chips
             label={t`Unit`}

@@ -54,6 +54,8 @@ function Stops<Roster>({
   const { stops, cursor, current, goTo, type, count, undo } = useRound(start, rules);
   const navigation = useNavigation();
   const input = useRef<TextInput>(null);
+  /** Where to go on after a correction further up. */
+  const placeInRound = useRef<number | null>(null);
   const settled = (change: () => void) => void goTo(cursor.index).then((ok) => ok && change());
   const move = (index: number) => {
     input.current?.focus();
@@ -75,7 +77,18 @@ function Stops<Roster>({
   };
   const kept = stops.filter((it) => it.kept !== null);
   const [done, all] = [formatNumber(kept.length), formatNumber(stops.length)];
-  const next = () => move(cursor.index + 1);
+  function next() {
+    move(placeInRound.current ?? cursor.index + 1);
+    placeInRound.current = null;
+  }
+  function jumpTo(index: number) {
+    const place =
+      placeInRound.current ??
+      (current?.kept === null ? cursor.index + Number(cursor.value !== null) : null);
+    const isCorrection = place !== null && index < place && stops[index]?.kept !== null;
+    placeInRound.current = isCorrection ? place : null;
+    move(index);
+  }
   const entry = current && (
     <Card>
       <About stop={current} near={nearOf(cursor.index)}>
@@ -137,7 +150,7 @@ function Stops<Roster>({
                 detail={detail}
                 below={warnings}
                 current={index === cursor.index}
-                onPress={() => move(index)}
+                onPress={() => jumpTo(index)}
               >
                 <Text variant="strong" tone={stop.kept === null ? 'neutral' : 'leaf'}>
                   {stop.kept === null ? '–' : formatQuantity(stop.kept, unit)}
