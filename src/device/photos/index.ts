@@ -3,16 +3,9 @@ import { Platform } from 'react-native';
 import { pick, takePending } from './picker';
 import type { Photos } from './port';
 
-const temporary = {
-  read: (uri: string) => new File(uri).bytes(),
-  discard(uri: string) {
-    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
-  },
-};
-
 export const photos: Photos = {
-  pick: (source) => pick(source, temporary),
-  takePending: Platform.OS === 'android' ? () => takePending(temporary) : undefined,
+  pick,
+  takePending: Platform.OS === 'android' ? takePending : undefined,
   folder(folderName) {
     const directory = () => new Directory(Paths.document, folderName);
     const existing = (name: string) => {

@@ -1,13 +1,8 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { Photos } from './port';
 
-const temporary = {
-  read: async (uri: string) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
-  discard: (uri: string) => URL.revokeObjectURL(uri),
-};
-
 export const photos: Photos = {
-  pick: async (source) => (await import('./picker')).pick(source, temporary),
+  pick: async (source) => (await import('./picker')).pick(source),
   folder(folderName) {
     const store = createStore(folderName, 'files');
     const read = async (name: string) => (await get<Uint8Array<ArrayBuffer>>(name, store)) ?? null;
