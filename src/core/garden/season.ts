@@ -23,10 +23,11 @@ export function seasonIn({ starts, ends }: Season, year: number): { startsOn: Da
   return { startsOn, endsOn: endsOn > startsOn ? endsOn : addMonths(endsOn, 12) };
 }
 
-/** The same day as `harvestOn`, in the first year that leaves six months after the last picking. */
+/** The same day as `harvestOn`, a year on and past the last picking. One that is far ahead stays. */
 export function nextYearsHarvest(harvestOn: Day, pickedOn: Day): Day {
-  let next = harvestOn;
-  while (next < addMonths(pickedOn, 6)) next = addMonths(next, 12);
+  if (harvestOn > addMonths(pickedOn, 4)) return harvestOn;
+  let next = addMonths(harvestOn, 12);
+  while (next < addMonths(pickedOn, 1)) next = addMonths(next, 12);
   return next;
 }
 

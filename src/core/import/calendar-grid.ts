@@ -4,9 +4,10 @@ import { fold } from '../text';
 import { isFiller, mentionsTotal, type Row } from './cells';
 import { readDate, readMonth } from './dates';
 import { headerScore, namesQuantity } from './header-match';
+import { typeIn } from './quantity-columns';
 import type { Role } from './roles';
 import { mostly } from './sample';
-import { milkingOf, typeOf } from './value-words';
+import { milkingOf } from './value-words';
 import { wordsOf } from './vocabulary';
 
 export interface DateParts {
@@ -85,11 +86,14 @@ export function findGrid(head: Row[], today: Day): Grid | null {
   const cellsOf = (column: number) => below.map((row) => row.cells[column] ?? '');
   const names = header.cells;
   const left = [...names.keys()].slice(0, dated.first);
-  // Beside whole dates, `1, 2, 3` and `May, June` are animals.
-  if (left.some((it) => mostly(cellsOf(it), (cell) => readDate(cell, today) && !/-01$/.test(cell))))
-    return null;
-
+  const right = [...names.keys()].slice(dated.first + dated.parts.length);
   const isHeaded = (column: number, role: Role) => headerScore(names[column] ?? '', role) > 0;
+  // Beside whole dates, `1, 2, 3` and `May, June` are animals.
+  const holdsDates = (column: number) =>
+    !isHeaded(column, 'month') && mostly(cellsOf(column), (cell) => readDate(cell, today));
+  const isDated = (name = '') => !mentionsTotal(name) && (dayIn(name) ?? periodIn(name).month);
+  if (left.some(holdsDates) || right.some((it) => isDated(names[it]))) return null;
+
   const titles = rows.slice(0, rows.indexOf(header)).flatMap((row) => row.cells);
   const isOfOneMonth = titles.flatMap(wordsOf).filter((it) => periodIn(it).month).length === 1;
   const holdsMonths = (column: number) =>
@@ -105,14 +109,19 @@ export function findGrid(head: Row[], today: Day): Grid | null {
     : { day: left.find(holdsDays) };
   if (!hasDaysAcross && rowParts.day === undefined) return null;
 
-  const right = [...names.keys()].slice(dated.first + dated.parts.length);
   const labels = [
     ...left.filter((it) => !Object.values(rowParts).includes(it) && cellsOf(it).some(Boolean)),
     ...right.filter((it) => names[it]),
   ].filter((it) => !mentionsTotal(names[it] ?? ''));
+  // So are `April, May` beside `Daisy`, or under the title of one month.
+  if (
+    !hasDaysAcross &&
+    ((isOfOneMonth && dated.parts.length < 4) || labels.some((it) => !isHeaded(it, 'note')))
+  )
+    return null;
   const [first = dated.first] = labels;
   if (first >= dated.first || namesLabel(names[first] ?? '')) return { header, rowParts, labels };
   const filled = cellsOf(first).filter(Boolean);
-  const lead = mostly(filled, typeOf) ? 'type' : mostly(filled, milkingOf) ? 'milking' : 'source';
+  const lead = filled.some(typeIn) ? 'type' : mostly(filled, milkingOf) ? 'milking' : 'source';
   return { header, rowParts, labels, lead };
 }

@@ -1,3 +1,4 @@
+import type { MessageDescriptor } from '@lingui/core';
 import type { Day } from '../days';
 import { unguardFormula } from '../export/csv';
 import { readAmount } from './amounts';
@@ -18,6 +19,8 @@ export interface Row {
   /** Where it starts in the file, counted from 1. */
   line: number;
   cells: string[];
+  /** Why it cannot be taken, where that is known before it is read. */
+  fault?: MessageDescriptor;
 }
 
 const invisible = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;

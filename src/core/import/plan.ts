@@ -9,7 +9,7 @@ import { headerScore, SURE } from './header-match';
 import { cattleRegisterHeaders } from './header-words';
 import { findLayout, type Layout } from './layout';
 import { proposeRoles } from './propose';
-import { dateInHeader, namesSeveralTypes, typeIn } from './quantity-columns';
+import { dateInHeader, namesSeveralTypes, quantityScore, typeIn } from './quantity-columns';
 import type { Answers, Question, Topic } from './questions';
 import { holdsQuantities, importKinds, type ImportKind, type Role, type Roles } from './roles';
 import { isRepeatedHeader, isTotalRow } from './row-sorts';
@@ -133,6 +133,11 @@ function questionsOf(plan: Plan, columns: SampleColumn[], answers: Answers, toda
   return questions;
 }
 
+/** `Milk (L)` or `Eggs in dozens`, but no price. */
+const statesUnit = (title: string) =>
+  /[([]|\b(in|en|em) /i.test(title) &&
+  (unitInHeader(title)?.unit !== 'count' || quantityScore(title) >= 0);
+
 const SAMPLE_ROWS = 500;
 
 export function makePlan(head: Row[], kind: ImportKind, answers: Answers, today: Day): Plan {
@@ -143,9 +148,7 @@ export function makePlan(head: Row[], kind: ImportKind, answers: Answers, today:
     .slice(0, SAMPLE_ROWS);
   const columns = sampleColumns(layout.headers, rows, today);
   const roles = withAnswers(proposeRoles(kind, columns, today), answers.columns);
-  const titleUnit = sole(
-    layout.titles.filter((it) => /[([]|\b(in|en|em) /i.test(it)).map(unitInHeader),
-  );
+  const titleUnit = sole(layout.titles.filter(statesUnit).map(unitInHeader));
   const plan: Plan = {
     ...layout,
     kind,

@@ -60,7 +60,7 @@ export function readProduction(it: SheetRow, measure: Measure, date?: Day): Cand
     amount.unit ??
     rowUnit ??
     measure.unit ??
-    (type === 'eggs' ? { unit: 'count', factor: 1 } : plan.unit);
+    (type === 'eggs' && plan.unit?.unit !== 'count' ? { unit: 'count', factor: 1 } : plan.unit);
 
   const milking = measure.milking ?? milkingOf(it.cell('milking'));
   const variety = it.text('variety');

@@ -45,7 +45,7 @@ function isRunningTotal(sums: number[], parts: number[]): boolean {
 }
 
 /** Negative for a column that is surely something else. */
-function quantityScore(header: string): number {
+export function quantityScore(header: string): number {
   const words = meaningfulWords(header.replace(/(\/|\bper |\bpar |\bpor |\bpro ).*/i, ''));
   const has = (set: Set<string>) => words.some((word) => set.has(word));
   const [type, unit] = [typeIn(header), unitInHeader(header)];

@@ -58,9 +58,10 @@ export function sheetReader(
 
   return (raw) => {
     const row = cleanRow(raw);
+    const skip = (reason: Note['reason']): Note[] => [{ row, outcome: 'skipped', reason }];
+    if (raw.fault) return skip(raw.fault);
     if (row.line <= plan.dataAfterLine || isFiller(row) || isRepeatedHeader(row, headers))
       return [];
-    const skip = (reason: Note['reason']): Note[] => [{ row, outcome: 'skipped', reason }];
     if (isComment(row)) return skip(msg`It is a comment.`);
     if (plan.headerLine > 0 && row.cells.slice(width).some(Boolean)) {
       // A separator in a number would shift every cell after it. In a last note it does no harm.

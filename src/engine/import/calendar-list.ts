@@ -1,7 +1,8 @@
 // Turns a wall chart into a list with a row for each quantity, which is then read like any other.
-import { i18n } from '@lingui/core';
+import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
+import { readAmount } from '@/core/import/amounts';
 import {
   dateColumnsOf,
   dayIn,
@@ -11,130 +12,133 @@ import {
   type DateParts,
   type Grid,
 } from '@/core/import/calendar-grid';
-import { readAmount } from '@/core/import/amounts';
-import { isBlank, isFiller, isTotalLabel, type Row } from '@/core/import/cells';
+import { ChartMonths } from '@/core/import/calendar-months';
+import { isBlank, isTotalLabel, type Row } from '@/core/import/cells';
+import { otherFigureWords } from '@/core/import/header-words';
+import { typeIn } from '@/core/import/quantity-columns';
 import type { Question } from '@/core/import/questions';
 import { roleLabels, type Role } from '@/core/import/roles';
 import { cleanRow } from '@/core/import/rows';
 import type { Sheet } from '@/core/import/sheet';
+import { meaningfulWords } from '@/core/import/vocabulary';
 
-const twoDigits = (part?: number) => part && String(part).padStart(2, '0');
-
-/** Reads from the top, since titles and earlier rows say which month a row belongs to. */
 class Unfolder {
-  /** Whether a date rests on a year or month that the sheet does not state. */
-  needsStart = false;
-  private period: DateParts;
-  private title: DateParts = {};
+  readonly months = new ChartMonths();
+  private readonly titles: string[] = [];
   private block?: DateColumns & { labels: number[] };
-  private lastLabels?: string;
+  /** What the last row without figures named. It may be a title, or an animal with no yields. */
+  private named: DateParts = {};
+  /** From here to the next header or title, the month is not known. */
+  private isLost = false;
+  private lastLead = '';
   private readonly seen = new Set<string>();
 
   constructor(
     private readonly grid: Grid,
-    sheetName: string,
-    private readonly start?: Day,
-  ) {
-    this.period = periodIn(sheetName.replace(/\.\w+$|_/g, ' ').trim());
-  }
+    private readonly sheetName: string,
+    private readonly start?: DateParts,
+  ) {}
 
   unfold(row: Row): Row[] {
-    const filled = row.cells.filter(Boolean);
     const dated = row.line >= this.grid.header.line && dateColumnsOf(row);
     if (dated) return this.startBlock(row, dated);
-    if (this.block && isFiller(row)) return [];
-    const entries = this.entriesOf(row);
-    const hasFigures = entries.some(({ cells }) => readAmount(cells[1] ?? ''));
-    const named = hasFigures ? {} : periodIn(filled.join(' '));
-    const isTitle = Boolean(named.year ?? named.month);
-    if (hasFigures || isTitle) this.title = this.block ? named : this.over(this.title, named);
-    if (!this.block) return [row];
-    // A month alone may be an animal with no yields, so it counts only above a header.
-    if (named.year && named.month && filled.length === 1) this.period = named;
-    if (isTitle) return [];
-    const total = row.cells.slice(0, this.block.first).find(isTotalLabel);
-    return total ? [{ line: row.line, cells: [total] }] : entries;
+    const filled = row.cells.filter(Boolean);
+    if (!this.block) {
+      this.titles.push(...filled);
+      return [row];
+    }
+    const { first, parts } = this.block;
+    const total = row.cells.slice(0, first).find(isTotalLabel);
+    if (total) return [{ line: row.line, cells: [total] }];
+
+    const { year = -1, month = -1 } = this.grid.rowParts;
+    const own = periodIn([row.cells[year], row.cells[month]].join(' ').trim());
+    this.months.moveTo({ year: own.year, month: own.month ?? dayIn(row.cells[month]) });
+    if (row.cells.slice(first, first + parts.length).some(readAmount))
+      return this.entriesOf(row, this.block);
+    this.readTitle(filled);
+    return [];
   }
 
-  /** A January that follows a December is that of the next year. */
-  private over(earlier: DateParts, later: DateParts, isInTurn = true): DateParts {
-    const turns = isInTurn && !later.year && earlier.month === 12 && later.month === 1;
-    this.needsStart ||= turns;
-    return {
-      year: later.year ?? (earlier.year && earlier.year + Number(turns)),
-      month: later.month ?? earlier.month,
-    };
+  private readTitle(cells: string[]) {
+    const named = periodIn(cells.join(' '));
+    if (named.year && named.month && cells.length === 1) this.moveTo(named);
+    else if (named.year ?? named.month) this.named = named;
+  }
+
+  private moveTo(period: DateParts) {
+    this.months.moveTo(period);
+    [this.named, this.isLost] = [{}, false];
   }
 
   private startBlock({ line, cells }: Row, dated: DateColumns): Row[] {
     const { header, labels, lead } = this.grid;
     const isFirst = !this.block;
     const corner = cells.slice(0, dated.first);
-    this.period = this.over(this.period, this.over(this.title, periodIn(corner.join(' '))));
-    if (isFirst && this.start) this.period = periodIn(this.start.slice(0, 7));
-    this.title = {};
-    this.lastLabels = undefined;
     // What stands behind the days moves with the length of the month.
     const placeOf = (it: number) => (it < dated.first ? it : cells.indexOf(header.cells[it] ?? ''));
     this.block = { ...dated, labels: labels.map(placeOf) };
-    if (!isFirst) return [];
-
+    if (!isFirst) {
+      [this.named, periodIn(corner.join(' '))].forEach((it) => this.moveTo(it));
+      return [];
+    }
+    this.months.begin([...this.titles, ...corner], this.sheetName, this.start);
     const names = labels.map((it) => cells[it] ?? '');
     if (lead) names[0] = i18n._(roleLabels[lead]);
     const quantity = corner.find(namesMeasure) ?? i18n._(roleLabels.quantity);
     return [{ line, cells: [i18n._(roleLabels.date), quantity, ...names] }];
   }
 
-  private entriesOf({ line, cells }: Row): Row[] {
-    if (!this.block) return [];
-    const { first, parts } = this.block;
-    const cellAt = (column = -1) => cells[column] ?? '';
-    const quantities = parts.map((_, index) => cellAt(first + index));
-    const labels = this.block.labels.map(cellAt);
-    const { year, month, day } = this.grid.rowParts;
-    const own = periodIn(`${cellAt(year)} ${cellAt(month)}`.trim());
-    own.month ??= dayIn(cellAt(month));
-    this.period = this.over(this.period, own, labels.join() === this.lastLabels);
-    this.lastLabels = labels.join();
-    if (quantities.every(isBlank)) return [];
-
-    let period = this.period;
-    const dates = parts.map((part, index) => {
-      period = this.over(period, part, index > 0);
-      return [period.year, twoDigits(period.month), twoDigits(part.day ?? dayIn(cellAt(day)))];
+  private entriesOf({ line, cells }: Row, block: DateColumns & { labels: number[] }): Row[] {
+    const { lead, rowParts } = this.grid;
+    const refused = (fault: MessageDescriptor) => [{ line, cells, fault }];
+    const labels = block.labels.map((column) => cells[column] ?? '');
+    const names = labels.filter((_, index) => (this.grid.labels[index] ?? 0) < block.first);
+    if (names.length > 0) {
+      if (!names.some(Boolean)) return refused(msg`It does not say what its figures are of.`);
+      // A name that is merged over several rows is saved only in the first.
+      this.lastLead = labels[0] = names[0] ||= this.lastLead;
+      if (lead === 'type') labels[0] = typeIn(this.lastLead) ?? '';
+      const isOther = meaningfulWords(this.lastLead).some((it) => otherFigureWords.has(it));
+      if (lead && (isOther || !labels[0]))
+        return refused(msg`It holds other figures than what was produced.`);
+    }
+    const dates = block.parts.map((part) => {
+      this.months.moveTo(part);
+      const day = part.day ?? dayIn(cells[rowParts.day ?? -1]) ?? 0;
+      return `${this.months.current()}-${String(day).padStart(2, '0')}`;
     });
-    this.needsStart ||= !period.year || !period.month;
-    // The same row again is of another month or year, which the sheet does not name.
-    const key = [dates[0], labels].join();
-    const isRepeat = this.seen.has(key);
+    const key = [dates[0], names].join();
+    const nextMonth = ((this.months.month ?? 0) % 12) + 1;
+    this.isLost ||=
+      this.seen.has(key) || (rowParts.month === undefined && this.named.month === nextMonth);
     this.seen.add(key);
-    return quantities.flatMap((quantity, index) => {
-      const date = (dates[index] ?? []).slice(isRepeat ? 2 : 0).join('-');
+    this.named = {};
+    if (this.isLost)
+      return refused(msg`Its month is not clear. Write the month and year above it.`);
+    return dates.flatMap((date, index) => {
+      const quantity = cells[block.first + index] ?? '';
       return isBlank(quantity) ? [] : { line, cells: [date, quantity, ...labels] };
     });
   }
 }
 
-/** `start` is a day in the chart's first month, and wins over its title. */
-export function listOfGrid(sheet: Sheet, head: Row[], grid: Grid, start?: Day) {
+/** `startOn` is a day in the chart's first month, and wins over its title. */
+export function listOfGrid(sheet: Sheet, head: Row[], grid: Grid, startOn?: Day) {
+  const start = startOn ? periodIn(startOn.slice(0, 7)) : undefined;
   const run = (rows: Row[], unfolder: Unfolder) => rows.flatMap((row) => unfolder.unfold(row));
   async function* read(encoding?: string) {
     const unfolder = new Unfolder(grid, sheet.name, start);
     for await (const { rows, done } of sheet.read(encoding))
       yield { rows: run(rows.map(cleanRow), unfolder), done };
   }
-  const unaided = new Unfolder(grid, sheet.name);
-  run(head, unaided);
+  const first = new Unfolder(grid, sheet.name, start);
+  const listed = run(head, first).filter((row) => !row.fault);
   const question: Question = {
     topic: 'date',
     message: msg`In which month does this sheet begin? Choose any day of it.`,
-    isOpen: unaided.needsStart && !start,
+    isOpen: first.months.isInDoubt && !start,
   };
   const roles: Role[] = ['date', 'quantity', ...(grid.lead ? [grid.lead] : [])];
-  return {
-    roles,
-    sheet: { ...sheet, read },
-    head: run(head, new Unfolder(grid, sheet.name, start)),
-    question,
-  };
+  return { roles, sheet: { ...sheet, read }, head: listed, question };
 }

@@ -112,7 +112,7 @@ test('a block that does not name its month is not taken for the one above', asyn
   const block = [`Flock,${days(31)}`, `Layers,${across(31, { 3: 9 })}`];
   expect(await read(['Eggs July 2026', ...block, ...block])).toEqual({
     entries: ['2026-07-03 eggs 9 count Layers'],
-    notes: ['5 “03” is not a date.'],
+    notes: ['5 Its month is not clear. Write the month and year above it.'],
   });
 });
 
@@ -129,8 +129,49 @@ test.each([
   ['animals named after months', ['Milk (L) 2026', 'Date,May,June', '2026-03-02,4,5']],
   ['numbered animals', ['Milk (L) March 2026', `Date,${days(30)}`, `2026-03-02,${days(30)}`]],
   ['monthly recordings', ['Milk', 'Cow,2026-01-01,2026-02-01', ...down({ 2: '3,4' })]],
+  ['goats named after months', ['Milk (L) 2026', 'Day,Daisy,April,May', ...down({ 1: '1,2,3' })]],
+  ['two goats in one month', ['Milk (L) March 2026', 'Day,April,May', ...down({ 1: '1,2' })]],
+  ['months with a gap', ['Eggs 2026', 'Day,Jan,Feb,May,Jun', ...down({ 1: '1,2,3,4' })]],
+  ['months side by side', ['Milk (L) 2026', `Cow,${days(31)},${days(28)}`, 'Bo,1']],
+  ['numbered animals on the 1st', ['Milk (L)', `Date,${days(30)}`, `2026-03-01,${days(30)}`]],
   ['totals by month', ['Milk (L) 2026', 'Tag,Jan,Feb', '1,300,280', '2,310,290']],
 ])('%s are no chart', async (_, lines) => {
   const { parts } = await surveyOf(await openFarm(), lines.join('\n'));
   expect(parts.map((it) => it.isChart)).toEqual([undefined]);
+});
+
+test.each(['Born:,14/03/2021', 'Calved 12 November 2026', 'Cow: May'])(
+  'a second title line, %s, asks for the month',
+  async (line) => {
+    const lines = ['Milk (L) March 2026', line, `Cow,${days(31)}`, 'Bo,4'];
+    expect(await openTopics(lines)).toEqual(['date']);
+    expect((await read(lines, { date: '2026-03-09' })).entries).toEqual(['2026-03-01 milk 4 L Bo']);
+  },
+);
+
+test('months down that go back ask, and are then of the next year', async () => {
+  const lines = ['Eggs (dozen) 2025-26', `Month,Hens,${days(31)}`, 'Nov,12,1', 'Feb,11,2'];
+  expect(await openTopics(lines)).toEqual(['date']);
+  const { entries } = await read(lines, { date: '2025-11-01' });
+  expect(entries).toEqual(['2025-11-01 eggs 12 count', '2026-02-01 eggs 24 count']);
+});
+
+test('rows of other figures, or without a name, are reported and not counted', async () => {
+  const rows = ['Eggs collected,10', 'Eggs sold,6', 'Hens,14', 'Weather,3', ',33'];
+  const { entries, notes } = await read(['March 2026', `Day,${days(31)}`, ...rows]);
+  expect([entries, notes.length]).toEqual([['2026-03-01 eggs 10 count'], 4]);
+});
+
+test('a merged name reaches its second row, and a bare month ends the trust in dates', async () => {
+  const rows = ['Daisy,AM,1', ',PM,2', 'February', 'Bella,AM,3'];
+  const { entries, notes } = await read([
+    'Milk (L) January 2026',
+    `Cow,Milking,${days(31)}`,
+    ...rows,
+  ]);
+  expect(entries).toEqual([
+    '2026-01-01 milk 1 L Daisy morning',
+    '2026-01-01 milk 2 L Daisy evening',
+  ]);
+  expect(notes).toEqual([expect.stringMatching(/^6 Its month is not clear/)]);
 });

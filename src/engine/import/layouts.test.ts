@@ -115,3 +115,11 @@ test('pooled milk from a day of withdrawal is pointed out', async () => {
     expect.stringMatching(/^3 An animal was under withdrawal/),
   ]);
 });
+
+test.each([
+  ['Eggs in dozens', '24'],
+  ['Eggs (sold by the dozen)', '2'],
+])('under the title %s, 2 is %s eggs', async (title, count) => {
+  const file = `${title}\nDate,Eggs\n2026-03-01,2`;
+  expect((await read('production', ['quantity'], file)).lines).toEqual([count]);
+});

@@ -76,7 +76,7 @@ async function settleSpelling(
   const decimalMark = () => spelling.decimalMark ?? answers.decimalMark;
   for await (const { rows, done } of sheet.read(answers.encoding)) {
     for (const row of rows) {
-      if (row.line > columns.afterLine)
+      if (row.line > columns.afterLine && !row.fault)
         spelling.observe(cleanRow(row), columns.isDate, columns.isNumber);
     }
     if (!(spelling.dateDoubt && !dateOrder()) && !(spelling.numberDoubt && !decimalMark())) break;

@@ -283,7 +283,7 @@ describe('a last harvest', () => {
     expect(await harvest('2025-09-01', true)).toEqual(['2025-09-01', []]);
   });
 
-  test.each(['2026-08-01', '2026-10-30'])(
+  test.each(['2026-08-01', '2026-10-30', '2027-03-30'])(
     'of the year, on %s, brings a task next year',
     async (date) => {
       expect(await harvest(date, 'thisYear')).toEqual([null, ['harvest 2027-08-20']]);

@@ -120,3 +120,12 @@ test('a month that is added brings back a routine that waits for next year', asy
   await saveCustomTask(engine, { id, repeatMonths: '6 7 8' });
   expect(await dueDates(engine)).toEqual(['2027-08-03']);
 });
+
+test('a late tick that is dated back brings back the time that it skipped', async () => {
+  const engine = await openFarm({ today: '2027-04-23' });
+  const { id } = await saveCustomTask(engine, weekly);
+  await tick(engine);
+  const [last] = await timesDone(engine.db, id);
+  await correctTimeDone(engine, { ...last, customTaskId: id }, { date: '2027-04-16' });
+  expect(await dueDates(engine)).toEqual(['2027-04-23']);
+});

@@ -1,4 +1,4 @@
-import type { Day } from '@/core/days';
+import { laterDay, type Day } from '@/core/days';
 import type { CustomTask } from '@/core/records/custom-task';
 import type { Draft, Entry } from '@/core/records/registry';
 import { isInSeason, nextDueOn, nextInSeason, previousDueOn } from '@/core/tasks/repeat';
@@ -9,6 +9,8 @@ import type { Engine } from '../engine';
 
 type Routine = CustomTask & { repeatEvery: number };
 const isRoutine = (task: CustomTask | null): task is Routine => Boolean(task?.repeatEvery);
+
+const dueAfter = (routine: Routine, day: Day) => nextDueOn({ ...routine, dueOn: day }, day);
 
 const ENDED = { done: true, repeatEvery: null };
 const subjectOf = (task: CustomTask) => task.plantId ?? task.bedId ?? task.animalId;
@@ -33,7 +35,7 @@ async function leaveHistory(changes: Changes, before: Routine) {
 /** A routine that waits for its months comes back sooner when one is added. */
 async function dueWithMonths({ db }: Changes, before: CustomTask, routine: Routine) {
   const [last] = await timesDone(db, routine.id);
-  const next = last && nextDueOn({ ...routine, dueOn: last.date }, last.date);
+  const next = last && dueAfter(routine, last.date);
   return next && next < routine.dueOn && !isInSeason(next, before.repeatMonths)
     ? next
     : routine.dueOn;
@@ -89,6 +91,12 @@ export const correctTimeDone = (
     if (!isRoutine(task) || task.dueOn === task.startOn) return;
     if (change === 'delete') {
       if (old?.date === wasOn) await follow({ dueOn: previousDueOn(task, isOn) });
-    } else if (isOn && isOn !== wasOn && task.repeatFrom === 'done')
-      await follow({ dueOn: nextDueOn(task, isOn) });
+    } else if (isOn && isOn !== wasOn) {
+      const [, earlier] = await timesDone(changes.db, customTaskId);
+      const closedOn = laterDay(
+        task.startOn ?? isOn,
+        earlier ? dueAfter(task, earlier.date) : isOn,
+      );
+      await follow({ dueOn: nextDueOn({ ...task, dueOn: closedOn }, isOn) });
+    }
   });
