@@ -5,7 +5,7 @@ import { EARLY_HARVEST_DAYS } from '@/core/tasks/task';
 import { getRecord } from '@/store/records';
 import { checkBorn } from './animals/born';
 import type { Engine } from './engine';
-import { markTasks } from './tasks/marks';
+import { markTasks, unmarkTasks } from './tasks/marks';
 
 export type ProductionValues = Draft<'production'> & {
   /** Asked of a new harvest. A finished crop is archived, unless it bears again next year. */
@@ -48,4 +48,11 @@ export const saveProduction = (
       });
     }
     return entry;
+  });
+
+export const deleteProduction = (engine: Engine, id: string) =>
+  engine.write(async (changes) => {
+    const entry = await getRecord(changes.db, 'production', id);
+    await changes.remove('production', [id]);
+    if (entry?.plantId) await unmarkTasks(changes, 'harvest', [entry.plantId], entry.date);
   });

@@ -121,7 +121,9 @@ test('a deleted animal leaves its name on treatments and production', async () =
   });
   await deleteAnimal(engine, doe);
   expect(await getRecord(engine.db, 'animal', kid.id)).toMatchObject({ motherId: null });
-  expect(await getRecord(engine.db, 'production', milk.id)).toMatchObject({ sourceName: 'Clover' });
+  expect(await getRecord(engine.db, 'production', milk.id)).toMatchObject({
+    sourceName: 'Clover (0412)',
+  });
   expect(await getRecord(engine.db, 'healthEvent', event.id)).toMatchObject({
     animalName: 'Clover',
     animalTag: '0412',

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { poultry } from '@/core/animals/species';
+import { tagKey } from '@/core/text';
 import type { Animal } from '@/core/records/animal';
 import { shownAs } from './animal-label';
 import type { Db } from './connection';
@@ -43,10 +44,17 @@ const isGone = {
   animal: sql`(status in ('sold', 'deceased'))`,
 };
 
+/** A tag may be typed with spaces that it was not stored with. */
+const spellingsOf = (query: string) => (/ \d/.test(query) ? [query, tagKey(query)] : [query]);
+
 function conditionOf(filter: NamedFilter) {
   const { kind, query, gone, parentId, ids, isPoultry } = filter;
   const conditions = [
-    query && matches('searchKey', query),
+    query &&
+      sql`(${sql.join(
+        spellingsOf(query).map((it) => matches('searchKey', it)),
+        sql` or `,
+      )})`,
     gone !== undefined && !filter.status && sql`${isGone[kind]} = ${gone}`,
     isPoultry !== undefined &&
       sql`(species = 'other' or (species in ${listOf(poultry)}) = ${isPoultry})`,

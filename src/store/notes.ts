@@ -6,6 +6,7 @@ import { matches, PAGE_SIZE } from './page';
 
 const animal = (id: string) => `(select ${animalLabelSql()} from animal where id = ${id})`;
 const plant = (id: string) => `(select name from plant where id = ${id})`;
+const group = '(select name from animalGroup where id = groupId)';
 const kept = `coalesce(${animal('animalId')}, animalName, animalTag)`;
 const either = `coalesce(${animal('animalId')}, ${plant('plantId')})`;
 
@@ -18,7 +19,7 @@ const noted = {
   vetVisit: [animal('animalId'), 'reason', 'date'],
   breeding: [animal('animalId'), 'notes', 'date'],
   movement: [kept, 'notes', 'date'],
-  production: [`coalesce(${either}, sourceName)`, 'note', 'date'],
+  production: [`coalesce(${either}, ${group}, sourceName)`, 'note', 'date'],
   customTask: ['title', 'notes', 'dueOn'],
 } as const;
 

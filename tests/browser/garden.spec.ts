@@ -163,3 +163,18 @@ test('a routine keeps to its months, and shows in the journal of its animal', as
   await expect(row(page, /^Trim hooves 16 Apr$/)).toBeVisible();
   await expectAccessible(page);
 });
+
+test('a routine that was done can be ended in place of deleting it', async ({ page }) => {
+  await page.goto('/tasks/new');
+  await fill(page, { Title: 'Spray' });
+  await page.getByRole('switch', { name: 'Repeat' }).click();
+  await save(page);
+  await press(page, 'Done: Spray');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await press(page, /^Spray/);
+  await press(page, 'Delete');
+  await expect(shown(page, /^This task was done 1 time/)).toBeVisible();
+  await press(page, 'End it and keep its history');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+  await expect(shown(page, 'Spray')).toBeHidden();
+});

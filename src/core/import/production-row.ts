@@ -56,11 +56,11 @@ export function readProduction(it: SheetRow, measure: Measure, date?: Day): Cand
   const rowUnit = isBlank(unitCell)
     ? null
     : (unitOf(unitCell) ?? refuse('', msg`“${unitCell}” is not a unit that the app knows.`));
+  const columnUnit = measure.unit ?? (type === 'eggs' ? { unit: 'count', factor: 1 } : plan.unit);
+  // A header of `Eggs` leaves it to the title to say that they are dozens.
+  const isBareCount = columnUnit?.unit === 'count' && columnUnit.factor === 1;
   const unit =
-    amount.unit ??
-    rowUnit ??
-    measure.unit ??
-    (type === 'eggs' && plan.unit?.unit !== 'count' ? { unit: 'count', factor: 1 } : plan.unit);
+    amount.unit ?? rowUnit ?? (isBareCount && plan.unit?.unit === 'count' ? plan.unit : columnUnit);
 
   const milking = measure.milking ?? milkingOf(it.cell('milking'));
   const variety = it.text('variety');

@@ -76,3 +76,6 @@ export const animal = defineKind({
   }),
 });
 export type Animal = EntryOf<typeof animal>;
+
+export const nameAndTag = (name: string | null, tag: string | null): string =>
+  name && tag ? `${name} (${tag})` : (name ?? tag ?? '');

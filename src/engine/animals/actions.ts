@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Day } from '@/core/days';
-import { animalLabel, bornAfter, hasLeft, type Animal } from '@/core/records/animal';
+import { animalLabel, bornAfter, hasLeft, nameAndTag, type Animal } from '@/core/records/animal';
 import type { Draft } from '@/core/records/registry';
 import { refuse, refusedAs } from '@/core/refusal';
 import { descendsFrom, leaveNameOnRecords, youngOf } from '@/store/animals';
@@ -104,7 +104,12 @@ export async function deleteAnimal(engine: Engine, animal: Animal) {
   await engine.write(async (changes) => {
     if (animal.isFlock) await leaveFlockHistory(changes, animal.id);
     await leaveNameOnRecords(changes.db, animal);
-    await leaveNameOnProduction(changes.db, 'animalId', animal.id, animalLabel(animal));
+    await leaveNameOnProduction(
+      changes.db,
+      'animalId',
+      animal.id,
+      nameAndTag(animal.name, animal.tag),
+    );
     await changes.remove('animal', [animal.id]);
   });
   await sweepPhotos(engine);

@@ -17,10 +17,16 @@ const TASKS_A_PAGE = 500;
 async function* calendarOf(engine: Engine, job: Job): AsyncGenerator<Uint8Array> {
   const { db } = engine;
   const today = engine.today();
+  const ids = new Set<string>();
+  /** By batch, so that it outlasts any one animal. A part that is due on another day has its own. */
+  function idOf({ kind, batchKey, refId }: Task) {
+    const id = `${kind}-${batchKey}`;
+    return ids.has(id) ? `${id}-${refId}` : (ids.add(id), id);
+  }
   const eventOf = (task: Task) =>
     calendarEvent(
       {
-        id: `${task.kind}-${task.refId}`,
+        id: idOf(task),
         title: taskTitle(task, (message) => i18n._(message)),
         day: task.kind === 'feed' ? today : task.showOn,
         time: task.time,

@@ -3,7 +3,13 @@ import { t } from '@lingui/core/macro';
 import { speciesLabels } from '@/core/animals/species';
 import { produceLabels } from '@/core/medicine/withdrawal';
 import { lines, markup, table, tableRow, type Markup } from '@/core/paper/html';
-import { animalLabel, sexLabels, statusLabels, type Animal } from '@/core/records/animal';
+import {
+  nameAndTag,
+  animalLabel,
+  sexLabels,
+  statusLabels,
+  type Animal,
+} from '@/core/records/animal';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { formatInbreeding, withholdText } from '@/i18n/medicine';
 import { readPedigree } from '@/store/animals';
@@ -15,7 +21,7 @@ import type { Engine } from '../engine';
 import type { Job } from '../job';
 import { movementLines } from './herd-register';
 import { eventCells } from './medicine-book';
-import { birthText, fact, nameAndTag, nothingRecorded, page } from './page';
+import { birthText, fact, nothingRecorded, page } from './page';
 
 /** iOS prints no local files, so the photo stands in the page itself. */
 async function photoUri(engine: Engine, name: string | null) {

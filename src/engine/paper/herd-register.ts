@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { signedHead } from '@/core/animals/flock';
 import { speciesLabels } from '@/core/animals/species';
 import { lines, table, tableRow, type Markup } from '@/core/paper/html';
-import { hasLeft, sexLabels, statusLabels } from '@/core/records/animal';
+import { nameAndTag, hasLeft, sexLabels, statusLabels } from '@/core/records/animal';
 import type { FlockChange } from '@/core/records/flock-change';
 import type { Movement } from '@/core/records/movement';
 import { flockChangeText } from '@/i18n/flock';
@@ -18,7 +18,7 @@ import {
 } from '@/store/paper';
 import type { Engine } from '../engine';
 import { counter, type Job } from '../job';
-import { birthText, fact, nameAndTag, nothingRecorded, page, scopeText } from './page';
+import { birthText, fact, nothingRecorded, page, scopeText } from './page';
 
 function groupBy<Row>(rows: Row[], keyOf: (row: Row) => string | null) {
   const groups = new Map<string | null, Row[]>();

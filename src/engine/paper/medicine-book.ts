@@ -5,13 +5,14 @@ import { healthLabels } from '@/core/medicine/labels';
 import { producesOf } from '@/core/medicine/withdrawal';
 import { isMedicine } from '@/core/records/health-event';
 import { lines, markup, table, tableRow, type Content, type Markup } from '@/core/paper/html';
+import { nameAndTag } from '@/core/records/animal';
 import { formatDay, joinFacts } from '@/i18n/format';
 import { courseText, doseText, periodWithEnd, shownProduces } from '@/i18n/medicine';
 import type { EventRow } from '@/store/medicine/events';
 import { allMedicines, countMedicines, type BookScope } from '@/store/paper';
 import type { Engine } from '../engine';
 import { counter, type Job } from '../job';
-import { fact, nameAndTag, nothingRecorded, page, scopeText } from './page';
+import { fact, nothingRecorded, page, scopeText } from './page';
 
 /** The cells that the medicine book and an animal's sheet share. */
 export function eventCells(it: EventRow) {

@@ -62,8 +62,5 @@ export const nothingRecorded = () => markup`<p>${t`Nothing is recorded.`}</p>`;
 export const fact = (label: string, value: string | null): Content =>
   value && markup`<span class="small">${label}:</span> <bdi class="whole">${value}</bdi>`;
 
-export const nameAndTag = (name: string | null, tag: string | null): string =>
-  name && tag ? `${name} (${tag})` : (name ?? tag ?? '');
-
 export const birthText = (birthDate: string | null): string | null =>
   birthDate?.includes('-') ? formatDay(birthDate) : birthDate;

@@ -27,3 +27,17 @@ export async function markTasks(
     })),
   );
 }
+
+/** Reopens the tasks that were marked as done on a day. */
+export async function unmarkTasks(
+  changes: Changes,
+  kind: TaskMark['kind'],
+  refIds: string[],
+  doneOn: Day,
+) {
+  const marks = (await marksOf(changes.db, kind, refIds)).filter((it) => it.doneOn === doneOn);
+  await changes.remove(
+    'taskMark',
+    marks.map((it) => it.id),
+  );
+}

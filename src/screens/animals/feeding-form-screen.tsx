@@ -2,6 +2,7 @@ import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { joinTimes, splitTimes } from '@/core/records/feeding';
 import { displayUnits, unitLabels } from '@/core/units';
+import { reopenFeeding } from '@/engine/tasks/feeding';
 import { Button } from '@/ui/button';
 import type { InputProps } from '@/ui/input';
 import { Columns } from '@/ui/layout';
@@ -45,6 +46,7 @@ export function FeedingFormScreen() {
           title={t`Feeding schedule`}
           initial={{ unit, times: '07:00', active: true, ...stored }}
           prepare={async (values) => ({ ...values, times: joinTimes(splitTimes(values.times)) })}
+          afterSave={(changes, [saved]) => reopenFeeding(changes, stored, saved)}
         >
           <TextField name="feed" label={t`Feed`} />
           <Columns>

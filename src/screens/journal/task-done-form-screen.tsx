@@ -1,12 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
-import type { Entry } from '@/core/records/registry';
-import type { Engine } from '@/engine/engine';
 import { correctTimeDone } from '@/engine/tasks/custom';
 import type { Db } from '@/store/connection';
 import { getRecord } from '@/store/records';
 import { DateField } from '../shared/fields';
-import { confirmDelete, RecordForm } from '../shared/form';
+import { afterAsking, RecordForm } from '../shared/form';
 import { useLive } from '../shared/use-live';
 import { Loaded } from '../shared/with-record';
 
@@ -14,12 +12,6 @@ async function readDone(db: Db, id: string) {
   const done = await getRecord(db, 'taskDone', id);
   const task = done && (await getRecord(db, 'customTask', done.customTaskId));
   return task && { done, title: task.title };
-}
-
-async function remove(engine: Engine, done: Entry<'taskDone'>) {
-  const isSure = await confirmDelete();
-  if (isSure) await correctTimeDone(engine, done, 'delete');
-  return isSure;
 }
 
 export function TaskDoneFormScreen() {
@@ -32,7 +24,7 @@ export function TaskDoneFormScreen() {
           title={t`Done: ${title}`}
           initial={done}
           save={(engine, { date }) => correctTimeDone(engine, done, { date })}
-          remove={(engine) => remove(engine, done)}
+          remove={afterAsking((engine) => correctTimeDone(engine, done, 'delete'))}
         >
           <DateField name="date" label={t`Date`} />
         </RecordForm>

@@ -8,7 +8,7 @@ import {
   type ProductionType,
 } from '@/core/records/production';
 import { displayUnits, unitLabels, type Unit } from '@/core/units';
-import type { ProductionValues } from '@/engine/production';
+import { deleteProduction, type ProductionValues } from '@/engine/production';
 import type { Db } from '@/store/connection';
 import { listGroups } from '@/store/livestock/groups';
 import { lastEntries, usualLayer } from '@/store/production';
@@ -23,7 +23,7 @@ import {
   SwitchField,
   TextField,
 } from '../shared/fields';
-import { RecordForm } from '../shared/form';
+import { afterAsking, RecordForm } from '../shared/form';
 import { RecordField } from '../shared/record-picker';
 import { useLive, usePaged } from '../shared/use-live';
 import { Loaded, WithDraft } from '../shared/with-record';
@@ -57,14 +57,17 @@ type Defaults = (type: ProductionType) => { unit: Unit; animalId: string | undef
 
 function EntryFields({ defaultsFor }: { defaultsFor: Defaults }) {
   const { setValue } = useFormContext<ProductionValues>();
-  const { id, type, unit, animalId, plantId, sourceName } = useWatch<ProductionValues>();
-  const source = { label: t`Source`, keptName: sourceName };
+  const { id, type, unit, date, animalId, plantId, sourceName } = useWatch<ProductionValues>();
+  const dropKeptName = () => setValue('sourceName', null, { shouldDirty: Boolean(sourceName) });
+  const source = { label: t`Source`, keptName: sourceName, onChoose: dropKeptName };
+  // An earlier day's entry may be of an animal that has left since.
+  const gone = date === useToday() ? false : undefined;
 
-  /** A stored quantity keeps its unit wherever it can, and a chosen source stays. */
+  /** A stored quantity keeps its unit wherever it can, and a chosen source stays if it fits. */
   function followType(from: ProductionType, to: ProductionType) {
     if (!(id && unit && unitsByType[to].includes(unit))) setValue('unit', defaultsFor(to).unit);
-    if (!id && (animalId ?? undefined) === defaultsFor(from).animalId)
-      setValue('animalId', defaultsFor(to).animalId ?? null);
+    if ([from, to].includes('eggs'))
+      setValue('animalId', (!id && defaultsFor(to).animalId) || null);
   }
   return (
     <>
@@ -96,7 +99,7 @@ function EntryFields({ defaultsFor }: { defaultsFor: Defaults }) {
           key="animal"
           name="animalId"
           {...source}
-          filter={{ kind: 'animal', gone: false, isPoultry: type === 'eggs' }}
+          filter={{ kind: 'animal', gone, isPoultry: type === 'eggs' }}
         />
       )}
       {type !== 'crop' && !animalId && <GroupSource />}
@@ -145,6 +148,7 @@ export function ProductionFormScreen() {
                 title={t`Production entry`}
                 initial={{ ...prefill, type, ...defaultsFor(type), ...stored }}
                 save={saveAskingIfWithheld}
+                remove={afterAsking(deleteProduction)}
               >
                 <EntryFields defaultsFor={defaultsFor} />
               </RecordForm>

@@ -24,6 +24,15 @@ const RefusedContext = createContext(false);
 export const confirmDelete = () =>
   confirm(t`Delete this record? It cannot be brought back.`, t`Delete`);
 
+/** For a form's `remove`, where a kind has its own way to delete but asks nothing else. */
+export const afterAsking =
+  (remove: (engine: Engine, id: string) => Promise<unknown>) =>
+  async (engine: Engine, id: string) => {
+    const isSure = await confirmDelete();
+    if (isSure) await remove(engine, id);
+    return isSure;
+  };
+
 interface RecordFormProps<Name extends KindName, Values> {
   kind: Name;
   title: string;
@@ -42,7 +51,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
   title,
   initial,
   save,
-  remove: removeOwn,
+  remove = afterAsking((engine, id) => deleteRecord(engine, kind, id)),
   deletable = true,
   children,
 }: RecordFormProps<Name, Values>) {
@@ -91,13 +100,6 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
     }
   }
 
-  async function remove() {
-    if (removeOwn) return void ((await removeOwn(engine, id)) && finish());
-    if (!(await confirmDelete())) return;
-    await deleteRecord(engine, kind, id);
-    finish();
-  }
-
   return (
     <Screen
       title={title}
@@ -121,7 +123,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
           icon="delete"
           tone="alarm"
           label={t`Delete`}
-          onPress={() => run(remove)}
+          onPress={() => run(async () => void ((await remove(engine, id)) && finish()))}
         />
       ) : null}
       {job.dialog}

@@ -38,9 +38,17 @@ interface PickerProps {
   filter: NamedFilter;
   /** Shown while no record is chosen: the name that a deleted one left behind. */
   keptName?: string | null;
+  onChoose?: () => void;
 }
 
-function Picker({ filter, keptName, label, value, onChange }: InputProps<string> & PickerProps) {
+function Picker({
+  filter,
+  keptName,
+  onChoose,
+  label,
+  value,
+  onChange,
+}: InputProps<string> & PickerProps) {
   const chosen = useLive(labelOf, filter.kind, value ?? '').data;
   return (
     <PickerInput label={label} chosen={chosen ?? keptName}>
@@ -50,6 +58,7 @@ function Picker({ filter, keptName, label, value, onChange }: InputProps<string>
           onChoose={(id) => {
             close();
             onChange(id);
+            onChoose?.();
           }}
         />
       )}

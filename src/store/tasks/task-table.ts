@@ -27,7 +27,7 @@ export interface TaskRow {
   ownerId: string;
   batchKey: string;
   dueOn: Day;
-  /** Null once it is ticked off, which takes it out of every day's range. */
+  /** Null once it is ticked off or snoozed past its end, which takes it out of every day's range. */
   showOn: Day | null;
   endsOn: Day | null;
   /** Empty for none, so that it can be part of a paging key. */
@@ -47,7 +47,8 @@ const insert = (it: TaskSource, condition = 'true') => `
   from ${it.from} and taskDueOn is not null and ${condition}`;
 
 const applyMarks = `update task set showOn = (
-  select iif(max(mark.doneOn) is null, coalesce(max(mark.snoozedToOn), task.dueOn), null)
+  select iif(max(mark.doneOn) is not null or max(mark.snoozedToOn) >= task.endsOn, null,
+    coalesce(max(mark.snoozedToOn), task.dueOn))
   from taskMark mark
   where mark.refId = task.refId and mark.kind = task.kind and mark.dueOn = task.dueOn)`;
 

@@ -10,6 +10,7 @@ import { WithAnimals } from '../../shared/animals-form';
 import { useToday } from '../../shared/engine-context';
 import { ChoiceField, DateField, NumberField, optionsOf, TextField } from '../../shared/fields';
 import { confirmDelete, RecordForm } from '../../shared/form';
+import { describeFailure } from '../../shared/use-job';
 import { askBeforeSelling } from '../ask-before-selling';
 
 async function save(engine: Engine, draft: Draft<'flockChange'>) {
@@ -26,7 +27,7 @@ async function remove(engine: Engine, id: string) {
     return true;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    toast(t`The flock would then have lost more animals than it had at the time.`);
+    toast(describeFailure(error));
     return false;
   }
 }
