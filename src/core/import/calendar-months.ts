@@ -32,6 +32,6 @@ export class ChartMonths {
     this.firstMonth ??= month;
     const turns = (month ?? 0) < (this.firstMonth ?? 0);
     this.isInDoubt ||= turns || !year || !month;
-    return `${(year ?? 0) + Number(turns)}-${String(month ?? 0).padStart(2, '0')}`;
+    return `${year ? year + Number(turns) : '????'}-${String(month ?? '??').padStart(2, '0')}`;
   }
 }

@@ -125,7 +125,8 @@ class Unfolder {
 
 /** `startOn` is a day in the chart's first month, and wins over its title. */
 export function listOfGrid(sheet: Sheet, head: Row[], grid: Grid, startOn?: Day) {
-  const start = startOn ? periodIn(startOn.slice(0, 7)) : undefined;
+  // Months across name the first one themselves, and need only its year.
+  const start = startOn ? periodIn(startOn.slice(0, 'day' in grid.rowParts ? 4 : 7)) : undefined;
   const run = (rows: Row[], unfolder: Unfolder) => rows.flatMap((row) => unfolder.unfold(row));
   async function* read(encoding?: string) {
     const unfolder = new Unfolder(grid, sheet.name, start);
