@@ -8,7 +8,6 @@ import { typeIn } from './quantity-columns';
 import type { Role } from './roles';
 import { mostly } from './sample';
 import { milkingOf } from './value-words';
-import { wordsOf } from './vocabulary';
 
 export interface DateParts {
   year?: number;
@@ -18,7 +17,8 @@ export interface DateParts {
 
 /** The year and month that a text names: `Eggs, March 2026`, `Mar-26`, or a sheet's `2026-03-01`. */
 export function periodIn(text: string): DateParts {
-  const plain = fold(text);
+  // Excel's `sep=;` line is not September.
+  const plain = fold(text).replace(/^sep=/, '');
   const [, before, after] = /\b\d{4}-(\d\d)(?:-01)?$|(?:^| )(\d\d?)[./]\d{4}\b/.exec(plain) ?? [];
   const month = Number(before ?? after) || readMonth(plain.replace(/\d+/g, ' '));
   const short = month && /^\D+-(\d\d)$/.exec(plain)?.[1];
@@ -27,7 +27,7 @@ export function periodIn(text: string): DateParts {
 }
 
 export const dayIn = (cell = ''): number | undefined =>
-  Number(/^(\d\d?)(\.|st|nd|rd|th)?$/.exec(fold(cell))?.[1]) || undefined;
+  Number(/^(\d\d?)(\.0?|st|nd|rd|th)?$/.exec(fold(cell))?.[1]) || undefined;
 
 /** How far the cells count from 1, if that is the length of a month. */
 function daysCounted(cells: (string | undefined)[]): number {
@@ -95,14 +95,17 @@ export function findGrid(head: Row[], today: Day): Grid | null {
   if (left.some(holdsDates) || right.some((it) => isDated(names[it]))) return null;
 
   const titles = rows.slice(0, rows.indexOf(header)).flatMap((row) => row.cells);
-  const isOfOneMonth = titles.flatMap(wordsOf).filter((it) => periodIn(it).month).length === 1;
+  const isOfOneMonth =
+    titles.flatMap((it) => it.split(/[\s–-]/)).filter((it) => periodIn(it).month).length === 1;
   const holdsMonths = (column: number) =>
     isHeaded(column, 'month') ||
     (!isOfOneMonth &&
       !namesLabel(names[column] ?? '') &&
       mostly(cellsOf(column).filter(Boolean), (cell) => periodIn(cell).month));
   const holdsDays = (column: number) =>
-    (isHeaded(column, 'day') || !namesLabel(names[column] ?? '')) && daysCounted(cellsOf(column));
+    (isHeaded(column, 'day') || !namesLabel(names[column] ?? '')) &&
+    // A row of units may stand above the first day.
+    [0, 1].some((skipped) => daysCounted(cellsOf(column).slice(skipped)));
   const hasDaysAcross = dated.parts[0]?.day === 1;
   const rowParts = hasDaysAcross
     ? { year: left.find((it) => isHeaded(it, 'year')), month: left.find(holdsMonths) }

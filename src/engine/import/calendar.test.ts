@@ -175,3 +175,9 @@ test('a merged name reaches its second row, and a bare month ends the trust in d
   ]);
   expect(notes).toEqual([expect.stringMatching(/^6 Its month is not clear/)]);
 });
+
+test('a sep= line, a row of units and days with a point change nothing', async () => {
+  const rows = days(31).map((day) => `${day}.0,${day === 2 ? 3 : ''}`);
+  const { entries } = await read(['sep=,', 'Eggs 2026,Jan,Feb', ',count,count', ...rows]);
+  expect(entries).toEqual(['2026-01-02 eggs 3 count']);
+});
