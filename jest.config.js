@@ -46,6 +46,8 @@ const unit = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: '100%',
   // Field tests read data that is not in the repository, so they run only where it is named.
   projects: [unit, phone('ios'), phone('android'), ...(process.env.FIELD_DATA ? [field] : [])],
 };
