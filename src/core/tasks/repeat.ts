@@ -53,12 +53,15 @@ export function nextDueOn(routine: Repeat, doneOn: Day): Day {
   return isInSeason(onBeat, repeatMonths) ? onBeat : seasonOpensOn;
 }
 
+/** When a routine falls due after a day on which it was both due and done. */
+export const dueAfter = (routine: Repeat, day: Day): Day =>
+  nextDueOn({ ...routine, dueOn: day }, day);
+
 /** The due date that the latest tick closed. `earlierOn` is the tick before that one. */
 export function previousDueOn(routine: Repeat, earlierOn?: Day): Day {
   let day = routine.startOn ?? routine.dueOn;
   if (!earlierOn) return day;
   if (routine.repeatFrom === 'done') return laterDay(day, nextDueOn(routine, earlierOn));
-  const after = (dueOn: Day) => nextDueOn({ ...routine, dueOn }, dueOn);
-  while (after(day) < routine.dueOn) day = after(day);
+  while (dueAfter(routine, day) < routine.dueOn) day = dueAfter(routine, day);
   return day;
 }

@@ -21,7 +21,9 @@ async function* calendarOf(engine: Engine, job: Job): AsyncGenerator<Uint8Array>
   /** By batch, so that it outlasts any one animal. A part that is due on another day has its own. */
   function idOf({ kind, batchKey, refId }: Task) {
     const id = `${kind}-${batchKey}`;
-    return ids.has(id) ? `${id}-${refId}` : (ids.add(id), id);
+    if (ids.has(id)) return `${id}-${refId}`;
+    ids.add(id);
+    return id;
   }
   const eventOf = (task: Task) =>
     calendarEvent(

@@ -1,7 +1,7 @@
 import { laterDay, type Day } from '@/core/days';
 import type { CustomTask } from '@/core/records/custom-task';
 import type { Draft, Entry } from '@/core/records/registry';
-import { isInSeason, nextDueOn, nextInSeason, previousDueOn } from '@/core/tasks/repeat';
+import { dueAfter, isInSeason, nextDueOn, nextInSeason, previousDueOn } from '@/core/tasks/repeat';
 import { getRecord, getRecords } from '@/store/records';
 import { timesDone } from '@/store/tasks/custom-queries';
 import type { Changes } from '../changes';
@@ -9,8 +9,6 @@ import type { Engine } from '../engine';
 
 type Routine = CustomTask & { repeatEvery: number };
 const isRoutine = (task: CustomTask | null): task is Routine => Boolean(task?.repeatEvery);
-
-const dueAfter = (routine: Routine, day: Day) => nextDueOn({ ...routine, dueOn: day }, day);
 
 const ENDED = { done: true, repeatEvery: null };
 const subjectOf = (task: CustomTask) => task.plantId ?? task.bedId ?? task.animalId;
