@@ -3,7 +3,7 @@ import { TASK_LEEWAY_DAYS, type Suits } from '@/core/almanac/suits';
 import { addDays, type Day } from '@/core/days';
 import type { Task } from '@/core/tasks/task';
 import type { Db } from './connection';
-import { isOfSpecies } from './plants';
+import { speciesList } from './growing';
 import { listOf } from './records';
 
 /** A card has room for this many of each. */
@@ -16,20 +16,19 @@ type SuitedTask = Pick<
 
 /** The first of the user's growing plants, and of their open tasks near a day, that suit it. */
 export async function listSuited(db: Db, day: Day, suits: Suits) {
-  const plantSuits = isOfSpecies(suits);
-  const plants =
-    suits.speciesIds.length === 0
-      ? { rows: [] }
-      : await sql<{ id: string; name: string }>`
-          select id, name from plant where archivedOn is null and ${plantSuits}
-          order by sortKey, id limit ${SHOWN}`.execute(db);
+  const plantSuits = sql`species in ${speciesList(suits)}`;
+  const plants = await sql<{ id: string; name: string }>`
+    select id, name from plant where id in (
+      select plantId from growing where ${plantSuits} order by sortKey, plantId limit ${SHOWN})
+    order by sortKey, id`.execute(db);
   const tasks = await sql<SuitedTask>`
     select kind, refId, showOn, task.plantId, task.animalId, plant.name as subject, detail
     from task left join plant on plant.id = task.plantId
     where showOn between ${addDays(day, -TASK_LEEWAY_DAYS)} and ${addDays(day, TASK_LEEWAY_DAYS)}
-      and task.animalId is null and (
+      and task.animalId is null and kind <> 'water' and (
         +kind in ${listOf(suits.kinds)}
-        or +kind in ${listOf(suits.kindsByPlant)} and ${plantSuits}
+        or +kind in ${listOf(suits.kindsByPlant)}
+          and (select ${plantSuits} from growing where growing.plantId = task.plantId)
         or +kind = 'plant' and plant.speciesId in ${listOf(suits.sownIds)}
         or +kind = 'custom'
           and instr((select notesKey from customTask where id = refId), ${suits.word}) > 0)

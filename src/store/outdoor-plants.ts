@@ -2,8 +2,7 @@ import { sql } from 'kysely';
 import { addDays, type Day } from '@/core/days';
 import type { SpeciesKeys } from '@/core/encyclopedia/search';
 import type { Db } from './connection';
-import { isOfSpecies } from './plants';
-import { listOf } from './records';
+import { speciesList } from './growing';
 
 export const MOST_NAMED = 50;
 
@@ -15,28 +14,14 @@ const isOutside = (today: Day) => sql<boolean>`plant.plantedOn <= ${today}
 /** Up to MOST_NAMED plants of these species that stand outside. */
 export const listOutside = (db: Db, keys: SpeciesKeys, today: Day) =>
   db
-    .selectFrom('plant')
+    .selectFrom('growing')
+    .innerJoin('plant', 'plant.id', 'plantId')
     .leftJoin('bed as place', 'place.id', 'plant.bedId')
     .select(['plant.id', 'plant.name', 'place.name as place'])
-    // Without names, the species' index serves.
-    .where((eb) =>
-      keys.nameKeys.length > 0 ? isOfSpecies(keys) : eb('speciesId', 'in', listOf(keys.speciesIds)),
-    )
-    .where('archivedOn', 'is', null)
+    .where('species', 'in', speciesList(keys))
     .where(isOutside(today))
     .limit(MOST_NAMED)
     .execute();
-
-export const isAnyWithoutSpecies = async (db: Db): Promise<boolean> =>
-  (
-    await db
-      .selectFrom('plant')
-      .select('id')
-      .where('speciesId', 'is', null)
-      .where('archivedOn', 'is', null)
-      .limit(1)
-      .execute()
-  ).length > 0;
 
 /** Outdoor plants that want water by tomorrow, and have had none today. */
 export const thirstyOutside = (db: Db, today: Day) =>

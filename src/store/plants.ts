@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Day, Time } from '@/core/days';
-import type { SpeciesKeys } from '@/core/encyclopedia/search';
 import type { Db } from './connection';
 import { beyond, matches, matchRank, PAGE_SIZE } from './page';
 import { listOf } from './records';
@@ -8,10 +7,6 @@ import { listOf } from './records';
 const taskDueOn = (kind: 'water' | 'plant') =>
   sql<Day | null>`(select dueOn from task where refId = plant.id and kind = ${kind})`;
 const dueDates = [taskDueOn('water').as('waterOn'), taskDueOn('plant').as('plannedOn')] as const;
-
-export const isOfSpecies = ({ speciesIds, nameKeys }: SpeciesKeys) =>
-  sql<boolean>`(plant.speciesId in ${listOf(speciesIds)}
-    or plant.speciesId is null and plant.searchKey in ${listOf(nameKeys)})`;
 
 export async function readPlant(db: Db, id: string) {
   const plant = await db

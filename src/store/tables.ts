@@ -1,4 +1,5 @@
 import type { Entry, KindName, kinds } from '@/core/records/registry';
+import type { GrowingRow } from './growing';
 import type { HerdCountRow } from './livestock/counts';
 import type { LastMilkedRow } from './livestock/milkers';
 import type { MedicineUseRow, WithdrawalRow } from './medicine/withdrawal-table';
@@ -23,6 +24,7 @@ export interface Tables extends RecordTables {
   task: TaskRow;
   taskCount: TaskCountRow;
   feedingCount: FeedingCountRow;
+  growing: GrowingRow;
   herdCount: HerdCountRow;
   lastMilked: LastMilkedRow;
   withdrawal: WithdrawalRow;

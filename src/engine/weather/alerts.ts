@@ -12,7 +12,8 @@ import {
 import { loadEncyclopedia, loadFacts } from '@/i18n/encyclopedia/load';
 import { joinFacts } from '@/i18n/format';
 import type { Db } from '@/store/connection';
-import { isAnyWithoutSpecies, listOutside } from '@/store/outdoor-plants';
+import { isAnyWithoutSpecies } from '@/store/growing';
+import { listOutside } from '@/store/outdoor-plants';
 import { readWeather } from '@/store/weather';
 import type { Engine } from '../engine';
 import { alertAdvice, alertTitle } from './wording';

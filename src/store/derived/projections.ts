@@ -1,3 +1,4 @@
+import { growing } from '../growing';
 import { herdCounts } from '../livestock/counts';
 import { lastMilked } from '../livestock/milkers';
 import { withdrawalTable } from '../medicine/withdrawal-table';
@@ -16,4 +17,5 @@ export const projections: Projection[] = [
   feedingTimes,
   herdCounts,
   lastMilked,
+  growing,
 ];

@@ -69,7 +69,8 @@ export const taskTable: Projection = {
     'create index taskByDay on task (showOn, time, kind, batchKey, endsOn)',
     'create index taskLasting on task (showOn, time, kind, batchKey, endsOn) where endsOn is null',
     `create index taskExpected on task (dueOn, refId) where kind in ('birth', 'hatch')`,
-    'create index taskOfGarden on task (showOn, kind, animalId) where animalId is null',
+    `create index taskForAlmanac on task (showOn, kind, animalId)
+     where animalId is null and kind <> 'water'`,
     'create index taskByOwner on task (ownerId, kind)',
   ],
   fill: [...sources.map((source) => insert(source)), applyMarks],
