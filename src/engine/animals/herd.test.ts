@@ -122,6 +122,43 @@ test('a flock counts its gains and losses, and can never have had fewer than non
   expect(await listAnimals(engine.db, {})).toMatchObject([{ head: 180 }]);
 });
 
+test('an emptied flock is neither fed nor treated until it is stocked again', async () => {
+  const engine = await openFarm();
+  const { id: animalId } = await saveAnimal(engine, {
+    name: 'Hens',
+    species: 'chicken',
+    isFlock: true,
+    head: 20,
+  });
+  await saveRecord(engine, 'feeding', {
+    animalId,
+    feed: 'Mash',
+    amount: 2,
+    unit: 'kg',
+    times: '07:00',
+    active: true,
+  });
+  await saveRecord(engine, 'healthEvent', { animalId, ...booster });
+  await saveRecord(engine, 'healthEvent', {
+    animalId,
+    type: 'treatment',
+    name: 'Wormer',
+    date: today,
+    doseCount: 2,
+  });
+  await saveRecord(engine, 'customTask', { animalId, title: 'Clean the coop', dueOn: today });
+  const care = async () => [
+    (await rowsOf(engine.db, 'feedingTime')).length,
+    ...(await openTasks(engine)).map((it) => it.kind),
+  ];
+  const stocked = [1, 'custom', 'dose', 'vaccinateSoon', 'vaccinate'];
+  expect(await care()).toEqual(stocked);
+  await saveFlockChange(engine, { animalId, reason: 'slaughtered', date: today, head: 20 });
+  expect(await care()).toEqual([0, 'custom']);
+  await saveFlockChange(engine, { animalId, reason: 'bought', date: today, head: 5 });
+  expect(await care()).toEqual(stocked);
+});
+
 test('a sale is a departure and a status, which its undo, its date and a return all keep in step', async () => {
   const { engine, db, ids } = await farmOf(2);
   const sale = {

@@ -10,6 +10,10 @@ const SIGNED_HEAD = `iif(reason in ('${flockGains.join(`', '`)}'), head, -head)`
 export const headCountOf = (flockId: string) =>
   `(select total(${SIGNED_HEAD}) from flockChange where animalId = ${flockId})`;
 
+/** SQL for whether a flock has lost all that it had. One that was never counted has not. */
+export const isEmptied = (flockId: string) =>
+  `((select sum(${SIGNED_HEAD}) from flockChange where animalId = ${flockId}) is 0)`;
+
 const netByDay = (db: Db, id: string) =>
   db
     .selectFrom('flockChange')

@@ -1,6 +1,6 @@
 import type { Time } from '@/core/days';
 import { derivedTable, refreshTriggers, watch, type Projection } from '../derived/projection';
-import { isPresent, watchPresence } from './source';
+import { needsCare, watchCare } from './source';
 
 export interface FeedingTimeRow {
   time: Time;
@@ -22,7 +22,7 @@ const insert = (condition: string) => `
   select distinct times.value, feeding.animalId, feeding.id
   from feeding join animal on animal.id = feeding.animalId,
     json_each('["' || replace(feeding.times, ' ', '","') || '"]') times
-  where feeding.active and ${isPresent('animal')} and ${condition}`;
+  where feeding.active and ${needsCare('animal')} and ${condition}`;
 
 /** Who is fed at each time of day, and how many they are. */
 export const feedingTimes: Projection = {
@@ -41,7 +41,7 @@ export const feedingTimes: Projection = {
   ],
   triggers: [
     ...refreshTriggers(
-      [watchPresence, watch('feeding', 'animalId', ['times', 'active'])],
+      [...watchCare, watch('feeding', 'animalId', ['times', 'active'])],
       (owners) => [
         `delete from feedingTime where animalId in (${owners})`,
         insert(`feeding.animalId in (${owners})`),

@@ -1,11 +1,18 @@
 import { VACCINATION_NOTICE_DAYS } from '@/core/tasks/task';
 import { watch } from '../derived/projection';
-import { isPresent, plusDays, watchPresence, type TaskSource } from './source';
+import {
+  isPresent,
+  needsCare,
+  plusDays,
+  watchCare,
+  watchPresence,
+  type TaskSource,
+} from './source';
 
 /** A newer event of the same type and name supersedes an older one's next date. */
 const nextDue = (typeCondition: string) => ({
   from: `healthEvent event join animal on animal.id = event.animalId
-    where event.type ${typeCondition} and event.nextDueOn is not null and ${isPresent('animal')}
+    where event.type ${typeCondition} and event.nextDueOn is not null and ${needsCare('animal')}
     and not exists (
       select 1 from healthEvent newer
       where newer.animalId = event.animalId and (newer.date, newer.id) > (event.date, event.id)
@@ -17,7 +24,7 @@ const nextDue = (typeCondition: string) => ({
   batchId: 'event.batchId',
   detail: 'event.name',
   watches: [
-    watchPresence,
+    ...watchCare,
     {
       ...watch('healthEvent', 'animalId', ['type', 'date', 'name', 'nextDueOn', 'batchId']),
       when: (row: string) => `${row}.type ${typeCondition}`,

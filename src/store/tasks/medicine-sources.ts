@@ -1,7 +1,7 @@
 import { OPEN_END, produces } from '@/core/medicine/withdrawal';
-import { watch } from '../derived/projection';
+import { watch, type Watch } from '../derived/projection';
 import { dosesGiven, isMedicine, lastDoseOn } from '../medicine/course';
-import { isPresent, plusDays, watchPresence, type TaskSource } from './source';
+import { needsCare, plusDays, watchCare, type TaskSource } from './source';
 
 const CLEARED_NOTICE_DAYS = 3;
 
@@ -16,7 +16,7 @@ const clearing = produces.map((produce): TaskSource => ({
       select eventId from withdrawal
       where animalId = animal.id and entered = 1 and produce = '${produce}'
       order by throughOn desc, startsOn desc, eventId desc limit 1)
-    and event.id = period.eventId and period.throughOn < '${OPEN_END}' and ${isPresent('animal')}
+    and event.id = period.eventId and period.throughOn < '${OPEN_END}' and ${needsCare('animal')}
     and not exists (
       select 1 from withdrawal blank
       where blank.animalId = animal.id and blank.entered = 0 and blank.produce = '${produce}'
@@ -30,7 +30,7 @@ const clearing = produces.map((produce): TaskSource => ({
   batchId: 'event.batchId',
   detail: 'event.name',
   watches: [
-    watchPresence,
+    ...watchCare,
     {
       table: 'withdrawal',
       owners: (row) => `${row}.animalId`,
@@ -50,7 +50,7 @@ const dosesOnLastDay = `((event.date = ${lastDoseOn('event')}) + (
 const doses: TaskSource = {
   kind: 'dose',
   from: `healthEvent event join animal on animal.id = event.animalId cross join ${eachDose} planned
-    where event.doseCount > 1 and ${isMedicine('event')} and ${isPresent('animal')}
+    where event.doseCount > 1 and ${isMedicine('event')} and ${needsCare('animal')}
     and ${dosesAhead} > 0`,
   ownerId: 'event.id',
   refId: `event.id || '/' || ${number}`,
@@ -71,10 +71,11 @@ const doses: TaskSource = {
       when: (row) => `${row}.doseCount > 1`,
     },
     watch('dose', 'healthEventId', ['date']),
-    {
-      ...watchPresence,
-      owners: (row) => `select id from healthEvent where animalId = ${row}.id and doseCount > 1`,
-    },
+    ...watchCare.map((it): Watch => ({
+      ...it,
+      owners: (row) =>
+        `select id from healthEvent where animalId = ${it.owners(row)} and doseCount > 1`,
+    })),
   ],
 };
 

@@ -1,5 +1,6 @@
 import type { TaskKind } from '@/core/tasks/task';
 import { watch, type Watch } from '../derived/projection';
+import { isEmptied } from '../livestock/flocks';
 
 /** How one kind of task follows from the records. Each part is SQL. */
 export interface TaskSource {
@@ -33,3 +34,9 @@ export const plusDays = (day: string, days: string | number): string =>
 export const isPresent = (animal: string): string => `${animal}.status not in ('sold', 'deceased')`;
 
 export const watchPresence = watch('animal', 'id', ['status']);
+
+/** An emptied flock has none to feed or treat, but its eggs may hatch and its coop want cleaning. */
+export const needsCare = (animal: string): string =>
+  `${isPresent(animal)} and not ${isEmptied(`${animal}.id`)}`;
+
+export const watchCare = [watchPresence, watch('flockChange', 'animalId', ['reason', 'head'])];
