@@ -1,7 +1,7 @@
 import { changeOn } from '@/core/production-chart';
 import { isGardenOnly, lastEntries, listProduction, usualLayer } from '@/store/production';
 import { openFarm, openTasks } from '../../tests/support/farm';
-import { saveProduction } from './production';
+import { deleteProduction, saveProduction } from './production';
 import { deleteRecord, saveRecord } from './records';
 
 const today = '2027-04-16';
@@ -25,6 +25,36 @@ test('a picking near the harvest date closes the task, until it is deleted', asy
 test('a much earlier picking closes the task only if that was ticked off', async () => {
   expect(await kinds(await pick('2027-05-01'))).toEqual(['harvest']);
   expect(await kinds(await pick('2027-05-01', { closesTask: true }))).toEqual([]);
+});
+
+describe('deleting the picking that ended the year', () => {
+  const dueAfter = async (engine) => {
+    await deleteProduction(engine, 'e');
+    return (await openTasks(engine)).map((it) => it.dueOn);
+  };
+  const endYear = () => pick('2027-04-20', { finished: 'thisYear' });
+
+  test('brings this year’s harvest back', async () => {
+    expect(await dueAfter(await endYear())).toEqual(['2027-04-20']);
+  });
+
+  test('keeps next year’s while the season has another picking', async () => {
+    const engine = await endYear();
+    await saveProduction(engine, {
+      type: 'crop',
+      plantId: 'p',
+      date: '2027-04-10',
+      quantity: 1,
+      unit: 'kg',
+    });
+    expect(await dueAfter(engine)).toEqual(['2028-04-20']);
+  });
+
+  test('keeps a date that was chosen since', async () => {
+    const engine = await endYear();
+    await saveRecord(engine, 'plant', { id: 'p', harvestOn: '2028-05-01' });
+    expect(await dueAfter(engine)).toEqual(['2028-05-01']);
+  });
 });
 
 test('defaults come from the latest day, not from old rows that were added last', async () => {

@@ -77,6 +77,17 @@ export async function usualLayer(db: Db, lastId: string | null | undefined) {
   return layers.length === 1 ? layers[0]?.id : undefined;
 }
 
+export const isPickedSince = async (db: Db, plantId: string, day: Day): Promise<boolean> =>
+  (
+    await db
+      .selectFrom('production')
+      .select('id')
+      .where('plantId', '=', plantId)
+      .where('date', '>=', day)
+      .limit(1)
+      .execute()
+  ).length > 0;
+
 export const leaveNameOnProduction = (
   db: Db,
   link: 'animalId' | 'plantId',

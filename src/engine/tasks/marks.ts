@@ -28,7 +28,7 @@ export async function markTasks(
   );
 }
 
-/** Reopens the tasks that were marked as done on a day. */
+/** Reopens the tasks that were marked as done on a day, and gives their marks. */
 export async function unmarkTasks(
   changes: Changes,
   kind: TaskMark['kind'],
@@ -40,4 +40,5 @@ export async function unmarkTasks(
     'taskMark',
     marks.map((it) => it.id),
   );
+  return marks;
 }
