@@ -248,6 +248,38 @@ test('selling inside a meat period asks first, and the departure names the holdi
   await expect(shown(page, '64 animals')).toBeVisible();
 });
 
+test('a return that is deleted asks about the sale, and so does a sold animal’s death', async ({
+  page,
+}) => {
+  await page.goto('/animals/Fern');
+  await press(page, 'More actions');
+  await press(page, 'Sell');
+  await fill(page, { 'To which holding': 'Hill Farm' });
+  await press(page, 'Save');
+  await press(page, 'Sell anyway');
+  await expect(shown(page, 'Sold · 16 Apr 2027')).toBeVisible();
+  async function setStatus(status, answer) {
+    await page.goto('/animals/Fern/edit');
+    await pick(page, status);
+    await press(page, 'Save');
+    await press(page, answer);
+    await expect(page).not.toHaveURL(/edit/);
+    await page.goto('/movements');
+  }
+
+  await setStatus('Healthy', 'It came back today');
+  await press(page, /^Fern(?!.*Hill Farm)/);
+  await press(page, 'Delete');
+  await expect(shown(page, /away since 16 Apr 2027/)).toBeVisible();
+  await press(page, 'Mark as sold');
+  await expect(page).toHaveURL('/movements');
+  await page.goto('/animals/Fern');
+  await expect(shown(page, 'Sold · 16 Apr 2027')).toBeVisible();
+
+  await setStatus('Deceased', 'It was never sold');
+  await expect(shown(page, /^Log here when/)).toBeVisible();
+});
+
 test('a flock is one record with a head count and a laying rate', async ({ page }) => {
   await page.goto('/animals/new?species=chicken');
   await pick(page, 'A flock');

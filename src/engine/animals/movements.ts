@@ -75,21 +75,30 @@ export async function animalSoldBy(db: Db, movementId: string) {
   return sales.find((it) => it.id === movementId)?.animalId;
 }
 
+/** Whether the keeper says that an animal is sold, once one of its movements is corrected. */
+export interface Standing {
+  animalId: string;
+  soldOn: Day | null;
+}
+
+const setStanding = (changes: Changes, { animalId, soldOn }: Standing) =>
+  changes.patch('animal', [animalId], soldOn ? { status: 'sold', leftOn: soldOn } : ON_THE_FARM);
+
 /** A sale follows its departure. */
-export const editMovement = (engine: Engine, draft: Draft<'movement'>) =>
+export const editMovement = (engine: Engine, draft: Draft<'movement'>, standing?: Standing) =>
   engine.write(async (changes) => {
     const soldId = await animalSoldBy(changes.db, draft.id ?? '');
     const movement = await changes.save('movement', draft);
     await checkBorn(changes.db, [movement]);
+    if (standing) await setStanding(changes, standing);
     if (!soldId) return;
     const isSale = movement.direction === 'departure';
     if (isSale) await checkArrived(changes, [soldId], movement.date);
-    await changes.patch('animal', [soldId], isSale ? { leftOn: movement.date } : ON_THE_FARM);
+    await setStanding(changes, { animalId: soldId, soldOn: isSale ? movement.date : null });
   });
 
-/** `unsoldId` is an animal whose sale was a mistake too. */
-export const deleteMovement = (engine: Engine, id: string, unsoldId?: string | null) =>
+export const deleteMovement = (engine: Engine, id: string, standing?: Standing) =>
   engine.write(async (changes) => {
     await changes.remove('movement', [id]);
-    if (unsoldId) await changes.patch('animal', [unsoldId], ON_THE_FARM);
+    if (standing) await setStanding(changes, standing);
   });

@@ -1,4 +1,4 @@
-import { listMovements } from '@/store/livestock/movements';
+import { departureBefore, listMovements } from '@/store/livestock/movements';
 import { getRecord } from '@/store/records';
 import { openFarm } from '../../../tests/support/farm';
 import { saveAnimal } from './actions';
@@ -30,6 +30,7 @@ describe('a sale with a departure', () => {
   test.each([
     [{ status: 'sold', leftOn: '2027-03-01' }, ['sold', '2027-03-01', 'departure 2027-03-01']],
     [{ status: 'healthy', unsold: 'mistake' }, ['healthy', null]],
+    [{ status: 'deceased', unsold: 'mistake' }, ['deceased', '2027-04-16']],
     [
       { status: 'healthy', unsold: 'cameBack' },
       ['healthy', null, 'arrival 2027-04-16', 'departure 2027-04-10'],
@@ -45,8 +46,39 @@ describe('a sale with a departure', () => {
   });
 
   test('can be deleted with it', async () => {
-    await deleteMovement(engine, id, await animalSoldBy(engine.db, id));
+    await deleteMovement(engine, id, { animalId: await animalSoldBy(engine.db, id), soldOn: null });
     expect(await state()).toEqual(['healthy', null]);
+  });
+});
+
+describe('a return', () => {
+  const sold = { animalId: 'Ivy', soldOn: '2027-04-10' };
+  let id;
+  beforeEach(async () => {
+    await move('departure', '2027-04-10', true);
+    await move('arrival', '2027-04-12');
+    [{ id }] = await listMovements(engine.db, 'Ivy');
+  });
+
+  test('knows its departure while it is the last movement', async () => {
+    expect(await departureBefore(engine.db, id)).toEqual({ animalId: 'Ivy', date: '2027-04-10' });
+    await move('departure', '2027-04-13');
+    expect(await departureBefore(engine.db, id)).toBeUndefined();
+  });
+
+  test('can be deleted so that the sale stands', async () => {
+    await deleteMovement(engine, id, sold);
+    expect(await state()).toEqual(['sold', '2027-04-10', 'departure 2027-04-10']);
+  });
+
+  test('can be dated before the sale, which then stands', async () => {
+    await editMovement(engine, { id, date: '2027-03-12' }, sold);
+    expect(await state()).toEqual([
+      'sold',
+      '2027-04-10',
+      'arrival 2027-03-12',
+      'departure 2027-04-10',
+    ]);
   });
 });
 

@@ -120,16 +120,16 @@ function AnimalForm({ stored }: { stored: Partial<Animal> }) {
     const isSale = id && values.status === 'sold' && stored.status !== 'sold';
     if (isSale && !(await askBeforeSelling(engine, [id], values.leftOn ?? engine.today())))
       return false;
-    const isUnsold = id && stored.status === 'sold' && values.status && !hasLeft(values.status);
+    const isUnsold = id && stored.status === 'sold' && values.status !== 'sold';
     if (!isUnsold || (await saleDepartures(engine.db, [id])).length === 0)
       return saveAnimal(engine, values);
+    const hasDied = values.status === 'deceased';
     const answer = await choose(t`Its sale is in the register as a departure. What happened?`, [
-      t`It came back today`,
+      hasDied ? t`It died after it was sold` : t`It came back today`,
       t`It was never sold`,
     ]);
-    return (
-      answer !== null && saveAnimal(engine, { ...values, unsold: answer ? 'mistake' : 'cameBack' })
-    );
+    const unsold = answer ? 'mistake' : hasDied ? undefined : 'cameBack';
+    return answer !== null && saveAnimal(engine, { ...values, unsold });
   }
   return (
     <Loaded live={useLive(readDefaults, stored.groupId ?? params.groupId ?? '')}>

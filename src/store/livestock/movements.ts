@@ -33,6 +33,20 @@ export const saleDepartures = (db: Db, animalIds: string[]) =>
     .where((eb) => eb.and({ status: 'sold', direction: 'departure' }))
     .execute();
 
+/** The departure from which this arrival, the last movement of an animal on the farm, returned. */
+export async function departureBefore(db: Db, arrivalId: string) {
+  const { rows } = await sql<{ animalId: string; date: Day }>`
+    select gone.animalId, gone.date from movement back
+    join animal on animal.id = back.animalId and status not in ('sold', 'deceased')
+    join movement gone on gone.animalId = back.animalId and gone.date <= back.date
+    where back.id = ${arrivalId} and back.direction = 'arrival' and gone.direction = 'departure'
+      and not exists (select 1 from movement
+        where animalId = back.animalId and date >= gone.date and id not in (back.id, gone.id))`.execute(
+    db,
+  );
+  return rows[0];
+}
+
 export const firstArrivedAfter = (db: Db, animalIds: string[], day: Day) =>
   db
     .selectFrom('animal')

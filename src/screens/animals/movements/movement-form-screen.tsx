@@ -2,22 +2,16 @@ import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { directionLabels } from '@/core/records/movement';
-import {
-  animalSoldBy,
-  deleteMovement,
-  editMovement,
-  moveAnimals,
-  type MovementValues,
-} from '@/engine/animals/movements';
+import { moveAnimals, type MovementValues } from '@/engine/animals/movements';
 import type { Engine } from '@/engine/engine';
-import { choose } from '@/ui/overlays';
 import { AnimalsField } from '../../shared/animals-field';
 import { saveForMany, WithAnimals } from '../../shared/animals-form';
 import { useToday } from '../../shared/engine-context';
 import { ChoiceField, DateField, optionsOf, SwitchField, TextField } from '../../shared/fields';
-import { confirmDelete, RecordForm } from '../../shared/form';
+import { RecordForm } from '../../shared/form';
 import type { JobRunner } from '../../shared/use-job';
 import { askBeforeSelling } from '../ask-before-selling';
+import { deleteAsking, editAsking } from './ask-if-sold';
 
 async function saveNew(engine: Engine, values: MovementValues, runJob: JobRunner['run']) {
   const { animalIds, direction, sold, date } = values;
@@ -29,18 +23,6 @@ async function saveNew(engine: Engine, values: MovementValues, runJob: JobRunner
   )
     return false;
   return saveForMany(animalIds.length, runJob, (job) => moveAnimals(engine, values, job));
-}
-
-async function remove(engine: Engine, id: string) {
-  const soldId = await animalSoldBy(engine.db, id);
-  const answer = soldId
-    ? await choose(t`This departure is a sale. Is the animal still sold once it is deleted?`, [
-        t`It was never sold`,
-        t`It stays sold`,
-      ])
-    : (await confirmDelete()) || null;
-  if (answer !== null) await deleteMovement(engine, id, answer === 0 ? soldId : null);
-  return answer !== null;
 }
 
 function MovementFields({ isNew, isSale }: { isNew: boolean; isSale: boolean }) {
@@ -75,8 +57,8 @@ export function MovementFormScreen() {
             date,
             ...stored,
           }}
-          save={stored.id ? editMovement : saveNew}
-          remove={remove}
+          save={stored.id ? editAsking : saveNew}
+          remove={deleteAsking}
         >
           <MovementFields isNew={!stored.id} isSale={isSale} />
         </RecordForm>
