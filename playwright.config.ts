@@ -8,12 +8,14 @@ export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
   reporter: 'list',
-  timeout: 60_000,
+  // These only end a wait that is in vain: building a database takes seconds on a busy machine.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
   use: {
     baseURL,
     locale: 'en-GB',
     viewport: { width: 390, height: 844 },
-    actionTimeout: 10_000,
+    actionTimeout: 20_000,
     // Storing the whole app anew for each test is slow, so only those that need it allow it.
     serviceWorkers: 'block',
     launchOptions: { executablePath: findChromium() },

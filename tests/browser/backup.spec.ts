@@ -1,12 +1,8 @@
 import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
-import { expect as expectSoon } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { fill, openTab, press, save, setDay, shown, skipOnboarding, test } from './app';
-
-// A restore builds the whole database again, which takes seconds on a busy machine.
-const expect = expectSoon.configure({ timeout: 20_000 });
-test.describe.configure({ timeout: 120_000 });
 
 async function chooseFile(page, button, buffer, name = 'backup.zip', mimeType = 'application/zip') {
   const chooser = page.waitForEvent('filechooser');

@@ -34,6 +34,9 @@ export const notified = (page: Page) =>
 export const tapNotification = (page: Page) =>
   page.evaluate(() => (window as Spied).notified.at(-1)?.dispatchEvent(new Event('click')));
 
+/** The page's clock runs on, so a longer wait would let a late notification pass. */
+const LATEST_MS = 5000;
+
 /** Lets the time come with the app open, and waits for the one notification that it brings. */
 export async function expectNotificationAt(page: Page, instant: string, title: string) {
   await page.clock.setSystemTime(new Date(Date.parse(instant) - 60_000));
@@ -41,6 +44,6 @@ export async function expectNotificationAt(page: Page, instant: string, title: s
   expect(await notified(page)).not.toContain(title);
   await page.clock.fastForward(31_000);
   await expect
-    .poll(async () => (await notified(page)).filter((it) => it === title))
+    .poll(async () => (await notified(page)).filter((it) => it === title), { timeout: LATEST_MS })
     .toEqual([title]);
 }
