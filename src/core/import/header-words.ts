@@ -65,7 +65,10 @@ export const headerWords: Partial<Record<Role, HeaderWords>> = {
   ),
   parents: words('parents,parent,padres,Eltern,pais,genitori,ebeveynler,أبوان,والدان'),
   status: words(
-    'status,health status,estado,statut,Zustand,situação,stato,durum,durumu,حالة,CAUSSO',
+    `status,health status,estado,statut,Zustand,situação,stato,durum,durumu,حالة,CAUSSO,exit reason,
+    reason for leaving,disposal reason,causa baja,motivo baja,cause sortie,motif sortie,Abgangsgrund,
+    Abgangsursache,Abgangsart,causa saída,motivo saída,causa uscita,motivo uscita,çıkış nedeni,
+    çıkış sebebi,سبب الخروج`,
     'health,state,condition,salud,état,santé,Gesundheit,saúde,salute,sağlık',
   ),
   leftOn: words(
@@ -157,7 +160,7 @@ export const amountWords =
   phraseSet(`quantity,qty,amount,yield,production,collected,count,number,num,volume,
   cantidad,rendimiento,producción,quantité,qté,nombre,nb,rendement,Menge,Anzahl,Ertrag,Erntemenge,
   Milchmenge,quantidade,qtd,qtde,produção,quantità,resa,produzione,numero,miktar,miktarı,verim,verimi,
-  sayı,sayısı,üretim,كمية,عدد,إنتاج`);
+  sayı,sayısı,üretim,كمية,عدد,إنتاج,recogidos,ramassés,gesammelt,recolhidos,raccolte,toplanan`);
 
 export const weightWords = phraseSet(
   'weight,weights,wt,mass,peso,poids,Gewicht,ağırlık,ağırlığı,وزن',
@@ -175,7 +178,8 @@ export const otherFigureWords =
   gallinas,vacas,promedio,prix,vendus,cassés,aliment,jours,poules,vaches,moyenne,moyen,durée,travail,
   contrôle,Preis,verkauft,kaputt,Futter,Fett,Eiweiß,Tage,Hennen,Hühner,Kühe,Tiere,Durchschnitt,preço,
   quebrados,ração,gordura,galinhas,média,prezzo,vendute,rotte,mangime,grasso,giorni,galline,fiyat,satılan,
-  kırık,yem,yağ,ortalama,سعر,مباع,مكسور,علف,دهن,متوسط`);
+  kırık,yem,yağ,ortalama,سعر,مباع,مكسور,علف,دهن,متوسط,eaten,used,given,consumed,comidos,consumidos,partidos,
+  mangés,donnés,gegessen,verschenkt,consumate,yenen`);
 
 /** A date under these is not the day of production. */
 export const otherEventWords =

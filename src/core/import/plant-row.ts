@@ -21,7 +21,7 @@ export type FindSpecies = (name: string) => string | undefined;
 
 export function readPlant(
   it: SheetRow,
-  date: Day | undefined,
+  { date, today }: { date?: Day; today: Day },
   findSpecies?: FindSpecies,
 ): Candidate {
   const species = it.text('species');
@@ -35,6 +35,7 @@ export function readPlant(
       name: name ?? species ?? variety,
       speciesId,
       plantedOn,
+      planned: plantedOn !== undefined && plantedOn > today,
       harvestOn:
         it.word('harvestOn', () => it.dayIfAny('harvestOn')) ??
         (plantedOn && days ? addDays(plantedOn, days) : null),

@@ -2,7 +2,7 @@ import type { Day } from '../days';
 import { readDate, readDateNumber, readMonth, readYear } from './dates';
 import { headerScore, SURE } from './header-match';
 import { otherFigureWords } from './header-words';
-import { dateInHeader, quantityColumns, speciesColumns } from './quantity-columns';
+import { dateInHeader, quantityColumns, speciesColumns, typeIn } from './quantity-columns';
 import { holdsDates, rolesOf, type ImportKind, type Role, type Roles } from './roles';
 import { mostly, type SampleColumn } from './sample';
 import { unitOf } from './unit-words';
@@ -130,8 +130,9 @@ function byContent(kind: ImportKind, columns: SampleColumn[], roles: Roles, toda
     const unused = columns.filter((it) => roles[it.index] === null && !isCalendar(it));
     const bySpecies = speciesColumns(unused);
     for (const { index } of bySpecies) roles[index] = 'sourceQuantity';
-    if (bySpecies.length === 0)
-      for (const { index } of quantityColumns(unused, today)) roles[index] = 'quantity';
+    const taken = bySpecies[0] && typeIn(bySpecies[0].header);
+    const rest = unused.filter((it) => !taken || (typeIn(it.header) ?? taken) !== taken);
+    for (const { index } of quantityColumns(rest, today)) roles[index] = 'quantity';
     if (hasNoHeader || isWide)
       give('source', (it) => it.shape === 'text' && (hasNoHeader || it.index === 0));
     if (hasNoHeader) give('note', shaped('text'));

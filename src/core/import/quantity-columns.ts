@@ -44,10 +44,20 @@ function isRunningTotal(sums: number[], parts: number[]): boolean {
   return steps.length > 1 && !isConstant && Math.max(fits(1, 1), fits(-1, 0)) >= steps.length * 0.8;
 }
 
+const wordsBeforeRate = (header: string) =>
+  meaningfulWords(header.replace(/(\/|\bper |\bpar |\bpor |\bpro ).*/i, ''));
+
+/** The words that tell a column from others of its sort: `Duck`, `Tomatoes`, `given away`. */
+const labelOf = (header: string) =>
+  wordsBeforeRate(header).filter(
+    (word) =>
+      !(typeOf(word) || unitOf(word) || milkingOf(word) || mentionsTotal(word)) &&
+      !(amountWords.has(word) || weightWords.has(word)),
+  );
+
 /** Negative for a column that is surely something else. */
 export function quantityScore(header: string): number {
-  const words = meaningfulWords(header.replace(/(\/|\bper |\bpar |\bpor |\bpro ).*/i, ''));
-  const has = (set: Set<string>) => words.some((word) => set.has(word));
+  const has = (set: Set<string>) => wordsBeforeRate(header).some((word) => set.has(word));
   const [type, unit] = [typeIn(header), unitInHeader(header)];
   const isWeight = has(weightWords) || (unit && unitFacts[unit.unit].measure === 'mass');
   if (has(otherFigureWords) || has(runningWords) || (type === 'eggs' && isWeight)) return -1;
@@ -57,13 +67,8 @@ export function quantityScore(header: string): number {
     (type ? 6 : 0) +
     (has(amountWords) || has(weightWords) || unit || milkingIn(header) ? 4 : 0) +
     (isMeasured ? 2 : 0);
-  const strangers = words.filter(
-    (word) =>
-      !(typeOf(word) || unitOf(word) || milkingOf(word) || mentionsTotal(word)) &&
-      !(amountWords.has(word) || weightWords.has(word)),
-  );
   if (merit === 0) return mentionsTotal(header) ? 1 : 0;
-  return Math.max(2, merit - strangers.length - (mentionsTotal(header) ? 0.5 : 0));
+  return Math.max(2, merit - labelOf(header).length - (mentionsTotal(header) ? 0.5 : 0));
 }
 
 /** The same weights, given in two units. */
@@ -87,6 +92,57 @@ export function speciesColumns(free: SampleColumn[]): SampleColumn[] {
   return isOneType && allDiffer(named.map(speciesIn)) ? named : [];
 }
 
+type Scored = SampleColumn & { score: number };
+
+const isTotal = (column: SampleColumn) => mentionsTotal(column.header);
+
+function isSumOf(sum: SampleColumn, parts: SampleColumn[]): boolean {
+  const columns = parts.map(valuesOf);
+  const added = (row: number) => columns.reduce((total, it) => total + (it[row] ?? 0), 0);
+  return valuesOf(sum).every((value, row) => near(value, added(row)));
+}
+
+/** Whole dozens, beside a column of the eggs that were left over. */
+const addsDozens = (rest: SampleColumn, other: SampleColumn) =>
+  unitInHeader(other.header)?.factor === 12 &&
+  labelOf(other.header).length === 0 &&
+  valuesOf(rest).every((count) => count < 12) &&
+  !restates(rest, other);
+
+/** `Eggs, Duck eggs` or `Kale (kg), Sweet corn (ears)`: no header says which of them counts. */
+function competes(best: Scored, other: Scored): boolean {
+  if (other.score < 2 || isTotal(other) || typeIn(best.header) !== typeIn(other.header))
+    return false;
+  const [measure, otherMeasure] = [best, other].map((it) => {
+    const unit = unitInHeader(it.header)?.unit;
+    return unit && unitFacts[unit].measure;
+  });
+  const [isLabelled, isOtherLabelled] = [best, other].map((it) => labelOf(it.header).length > 0);
+  const areAlike = !measure || !otherMeasure || measure === otherMeasure || isLabelled;
+  return (
+    Boolean(isOtherLabelled && areAlike) &&
+    labelOf(best.header).join() !== labelOf(other.header).join()
+  );
+}
+
+/** Of columns that name one type at most, the likeliest first. */
+function columnsOfOneType(candidates: Scored[]): Scored[] {
+  const milkings = candidates.filter((it) => milkingIn(it.header));
+  if (allDiffer(milkings.map((it) => milkingIn(it.header)))) return milkings;
+
+  const [best, ...others] = candidates;
+  if (!best) return [];
+  const total = others.filter(isTotal).slice(0, 1);
+  const parts = others.filter((it) => competes(best, it));
+  if (parts.length > 0 && !isTotal(best) && !isSumOf(best, parts)) return total;
+  const rivals = others.filter((it) => it.score === best.score);
+  if (rivals.every((it) => restates(best, it)))
+    return [best, ...others.filter((it) => addsDozens(best, it))];
+  // Pounds in one column and ounces in the next, or each row in the unit that suited it.
+  const tied = [best, ...rivals];
+  return allDiffer(tied.map((it) => unitInHeader(it.header)?.unit)) ? tied : total;
+}
+
 /** The columns that hold what was produced. None, if the file leaves it open. */
 export function quantityColumns(free: SampleColumn[], today: Day): SampleColumn[] {
   const dated = free.filter((it) => dateInHeader(it.header, today));
@@ -102,17 +158,16 @@ export function quantityColumns(free: SampleColumn[], today: Day): SampleColumn[
     .filter((it) => it.score >= 0)
     .sort((a, b) => b.score - a.score);
 
-  const milkings = candidates.filter((it) => milkingIn(it.header));
-  if (allDiffer(milkings.map((it) => milkingIn(it.header)))) return milkings;
-  const typed = candidates.filter((it) => typeIn(it.header));
-  if (allDiffer(typed.map((it) => typeIn(it.header)))) return typed;
+  const types = [...new Set(candidates.flatMap((it) => typeIn(it.header) ?? []))];
+  // `AM, PM, Eggs`: the first two may be milk, or eggs that the third does not add up.
+  const unnamed = candidates.filter((it) => milkingIn(it.header) && !typeIn(it.header));
+  const isApart = (it: Scored) =>
+    typeIn(it.header) && !milkingIn(it.header) && !isTotal(it) && !isSumOf(it, unnamed);
+  if (unnamed.length > 0 && !types.includes('milk') && candidates.some(isApart)) return [];
 
-  const [best, ...others] = candidates;
-  const rivals = others.filter((it) => it.score === best?.score);
-  if (!best || rivals.length === 0) return best ? [best] : [];
-  if (rivals.every((it) => restates(best, it))) return [best];
-  // Pounds in one column and ounces in the next, or each row in the unit that suited it.
-  const tied = [best, ...rivals];
-  if (allDiffer(tied.map((it) => unitInHeader(it.header)?.unit))) return tied;
-  return others.filter((it) => mentionsTotal(it.header)).slice(0, 1);
+  if (types.length < 2) return columnsOfOneType(candidates);
+  const byType = types.map((type) =>
+    columnsOfOneType(candidates.filter((it) => typeIn(it.header) === type)),
+  );
+  return byType.every((it) => it.length > 0) ? byType.flat() : [];
 }

@@ -48,7 +48,8 @@ export function sheetReader(
 ): RowReader {
   const { kind, headers, roles } = plan;
   const read = cellReader(conventions);
-  const measures = measuresOf(plan, conventions.today);
+  const { today } = conventions;
+  const measures = measuresOf(plan, today);
   const width = headers.length;
   const fillDate = datesFromAbove();
   const [pounds = -1, ounces = -1] = ['lb', 'oz'].map(
@@ -74,9 +75,9 @@ export function sheetReader(
     const it = new SheetRow(row, plan, read);
     const labels =
       kind === 'production' ? [it.cell('date'), it.cell('source'), it.cell('type')] : [];
-    if (isTotalRow(row, labels, conventions.today)) return skip(msg`It is a row of totals.`);
+    if (isTotalRow(row, labels, today)) return skip(msg`It is a row of totals.`);
     if (kind === 'animal') return [orNote(row, () => readAnimal(it))];
-    if (kind === 'plant') return [orNote(row, () => readPlant(it, date, findSpecies))];
+    if (kind === 'plant') return [orNote(row, () => readPlant(it, { date, today }, findSpecies))];
     if ([pounds, ounces].every((column) => /^\d+([.,]\d+)?$/.test(row.cells[column] ?? ''))) {
       row.cells[pounds] = [row.cells[pounds], 'lb', row.cells[ounces], 'oz'].join(' ');
       row.cells[ounces] = '';

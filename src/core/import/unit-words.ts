@@ -15,6 +15,7 @@ const others = {
   cup: { unit: 'gal', factor: 1 / 16 },
   floz: { unit: 'gal', factor: 1 / 128 },
   ukgal: { unit: 'L', factor: 4.54609 },
+  pfund: { unit: 'kg', factor: 0.5 },
   tonne: { unit: 'kg', factor: 1000 },
   dozen: { unit: 'count', factor: 12 },
 } satisfies Record<string, FileUnit>;
@@ -29,7 +30,7 @@ const nameOf = lexicon<Unit | keyof typeof others>({
   oz: 'ozs,ounce,ounces,onza,onzas,once,onces,Unze,Unzen,onça,onças,oncia,ons,أونصة,أوقية',
   count: `ct,each,ea,pc,pcs,piece,pieces,unit,units,item,items,number,egg,eggs,bulb,bulbs,head,heads,ears,
     fruits,ud,uds,unidad,unidades,pieza,piezas,huevos,unité,unités,nombre,œuf,œufs,Stück,Stueck,Stk,St,
-    Anzahl,Ei,Eier,un,unidade,peças,ovos,pz,pezzo,pezzi,numero,uova,adet,tane,yumurta,عدد,حبة,قطعة,بيضة`,
+    Anzahl,Ei,Eier,Kopf,Köpfe,un,unidade,peças,ovos,pz,pezzo,pezzi,numero,uova,adet,tane,yumurta,عدد,حبة,قطعة,بيضة`,
   bunch: `bunches,bundle,bundles,manojo,manojos,botte,bottes,Bund,Bündel,molho,molhos,maço,maços,mazzo,
     mazzi,demet,bağ,حزمة,ربطة`,
   ml: 'milliliter,milliliters,millilitre,millilitres,mililitros,millilitri,mililitre,مل',
@@ -39,6 +40,7 @@ const nameOf = lexicon<Unit | keyof typeof others>({
   cup: 'cups',
   floz: 'fluid ounces',
   ukgal: 'imp gal,imperial gallon,imperial gallons,UK gallons',
+  pfund: 'Pfd',
   tonne: 't,tonnes,tonelada,toneladas,Tonnen,tonnellata,tonnellate,طن',
   dozen:
     'dozens,doz,dz,docena,docenas,douzaine,douzaines,Dutzend,dúzia,dúzias,dozzina,dozzine,düzine,دزينة',

@@ -60,10 +60,12 @@ export const statusOf = lexicon<Status>({
   pregnant: `bred,in calf,in lamb,in kid,preñada,gestante,pleine,gravide,trächtig,tragend,prenha,prenhe,
     grávida,incinta,gebe,حامل,عشار`,
   sold: `archived,gone,vendido,vendida,vendu,vendue,verkauft,venduto,venduta,satıldı,satılmış,مباع,مباعة,
-    تم بيعه`,
+    تم بيعه,sale,venta,vente,Verkauf,venda,vendita,satış,بيع`,
   deceased: `dead,died,culled,butchered,slaughtered,slaughter,death,muerto,muerta,fallecido,fallecida,mort,morte,décédé,
     décédée,abattu,tot,verstorben,gestorben,verendet,geschlachtet,morto,morta,falecido,abatido,deceduto,
-    deceduta,macellato,öldü,ölü,ölmüş,kesildi,نافق,نافقة,ميت,متوفى`,
+    deceduta,macellato,öldü,ölü,ölmüş,kesildi,نافق,نافقة,ميت,متوفى,muerte,murió,matadero,sacrificio,
+    sacrificado,sacrificada,décès,abattoir,abattage,abattue,Tod,Verendung,Schlachtung,morreu,óbito,abate,
+    abatida,falecida,decesso,macello,macellata,ölüm,kesim,نفوق,وفاة,ذبح`,
 });
 
 /** Synel's causes of exit: died or eaten at home, and sold for slaughter, for breeding or on loan. */

@@ -42,6 +42,27 @@ test('an exit is a date or a yes', async () => {
   ]);
 });
 
+test.each([
+  ['Fecha de baja;Causa de baja', 'Muerte', 'Venta'],
+  ['Abgangsdatum;Abgangsgrund', 'Verendung', 'Verkauf'],
+  ['Data de saída;Motivo da saída', 'Morreu', 'Venda'],
+  ['Date Off;Reason for leaving', 'Died', 'Sale'],
+])('under %s, a death is no sale', async (headers, death, sale) => {
+  const file = `Tag;Species;${headers}\nA;Goat;2024-03-01;${death}\nB;Goat;2024-03-02;${sale}`;
+  expect((await read('animal', ['status', 'left_on'], file)).lines).toEqual([
+    'deceased 2024-03-01',
+    'sold 2024-03-02',
+  ]);
+});
+
+test('a sowing with a date ahead is a plan', async () => {
+  const file = 'Plant,Sow date\nKale,2026-05-14\nLeek,2030-05-14';
+  expect((await read('plant', ['name', 'planned'], file)).lines).toEqual([
+    'Kale false',
+    'Leek true',
+  ]);
+});
+
 test('a count makes a flock, once, and the undo takes it back', async () => {
   const engine = await openFarm();
   const file = 'Name,Species,Count\nLayers,Chicken,200\nRoger,Duck,1';

@@ -71,6 +71,39 @@ test('several quantities in a row, and pounds with ounces', async () => {
 });
 
 test.each([
+  ['Milch morgens (l),Milch abends (l),Eier', '4,3,12', ['milk 4 L', 'milk 3 L', 'eggs 12 count']],
+  ['Eggs,Eggs eaten', '7,3', ['eggs 7 count']],
+  ['Ovos recolhidos,Ovos partidos', '7,1', ['eggs 7 count']],
+  ['Gemüse,Menge,Einheit', 'Kohl,3,Pfund', ['crop 1.5 kg Kohl']],
+  ['Dozen,Eggs', '2,4', ['eggs 24 count', 'eggs 4 count']],
+  ['Dozen,Eggs', '2,28', ['eggs 28 count']],
+  ['Dozen,Eggs', '0.5,6', ['eggs 6 count']],
+  ['Eggs,Brown eggs,White eggs', '7,3,4', ['eggs 7 count']],
+  ['Eggs barn,Eggs mobile coop,Total', '3,4,7', ['eggs 7 count']],
+  [
+    'Hen eggs,Duck eggs,Milk (L)',
+    '5,2,3',
+    ['eggs 5 count Hen eggs', 'eggs 2 count Duck eggs', 'milk 3 L'],
+  ],
+])('no quantity is lost or doubled under %s', async (headers, cells, entries) => {
+  const type = headers.endsWith('Total') ? 'eggs' : undefined;
+  expect((await entriesOf(`Date,${headers}\n2026-03-04,${cells}`, { type })).sort()).toEqual(
+    entries.map((it) => `2026-03-04 ${it}`).sort(),
+  );
+});
+
+test.each([
+  'Tomatoes (lb),Green beans (lb),Sweet corn (lb)',
+  'Kale (kg),Sweet corn (ears),Radish (bunches)',
+  'Eggs,Duck eggs,Milk (L)',
+  'Eier Stall,Eier Mobilstall Wiese,Regen',
+  'AM,PM,Eggs',
+])('which columns count is asked under %s', async (headers) => {
+  const text = `Date,${headers}\n2026-03-04,3,4,9`;
+  expect(await asks(text, { kind: 'production' })).toEqual(['columns']);
+});
+
+test.each([
   'Date,Eggs,Running total\n2026-03-01,3,3\n2026-03-02,0,3\n2026-03-03,4,7\n2026-03-04,0,7',
   'Date,Total eggs,Today\n2026-03-01,3,3\n2026-03-02,3,0\n2026-03-03,7,4\n2026-03-04,7,0',
   '2026-03-01,103,3\n2026-03-02,103,0\n2026-03-03,107,4\n2026-03-04,107,0',
