@@ -11,8 +11,8 @@ const DIGEST_DAYS = 30;
 /** What each sort can always count on. With the one that asks to open the app, they make 60. */
 export const room = { feeding: 16, weather: 4, digest: 14, vet: 12, health: 8, timed: 5 };
 
-/** Any other task with a time of day reminds at that time. */
-const hoursBefore: Partial<Record<TaskKind, number[]>> = { vet: [24, 2] };
+/** Any other task reminds once. A dose may be due twice a day, so an open one reminds again. */
+const hoursBefore: Partial<Record<TaskKind, number[]>> = { vet: [24, 2], dose: [0, -12] };
 
 /** How many rows of Today share a day, a time and a kind. */
 export interface TaskCount {
@@ -23,6 +23,8 @@ export interface TaskCount {
   count: number;
   /** A heads-up that goes by itself, and so is never overdue. */
   lapses: boolean;
+  /** From this day on it is no longer overdue. */
+  endsOn?: Day | null;
 }
 
 export interface PlanInput {
@@ -75,7 +77,7 @@ function digests({ now, zone, settings }: PlanInput, tasks: TaskCount[]): TaskSl
   while (day && slots.length <= DIGEST_DAYS) {
     const on: Day = day;
     const due = tasks.filter((it) => it.showOn === on && isInDigest(it));
-    const left = tasks.filter((it) => it.showOn < on && !it.lapses);
+    const left = tasks.filter((it) => it.showOn < on && !it.lapses && on < (it.endsOn ?? '9999'));
     const [first] = [...due, ...left];
     if (first)
       slots.push({
@@ -103,10 +105,10 @@ function ownSlots({ now, zone, settings }: PlanInput, tasks: TaskCount[]): TaskS
     // Later ones could never find room. The margin is for those that remind a day ahead.
     if (slots.size > 4 * MAX_PENDING) break;
     const channel = toggleOf(kind);
-    for (const hours of (time && hoursBefore[kind]) || [0]) {
+    for (const hours of hoursBefore[kind] ?? [0]) {
       const id = `${channel}/${day}/${time}/${hours}`;
       const at = zone.instant(day, time || settings.reminderTime) - hours * HOUR_MS;
-      if (at <= now) continue;
+      if (at <= now || zone.local(at).day > day) continue;
       const slot = slots.get(id) ?? { id, at, channel, day, time, kinds: [], count: 0, overdue: 0 };
       slots.set(id, { ...slot, kinds: [...slot.kinds, kind], count: slot.count + count });
     }

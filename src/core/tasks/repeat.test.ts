@@ -64,3 +64,19 @@ test('the next date is always after the day done and within the chosen months', 
     { seed: 7 },
   );
 });
+
+test.each([
+  ['year', '1 2', '2028-03-02', '2029-02-28'],
+  ['year', '1 2', '2028-12-20', '2030-01-01'],
+  ['year', '1 2', '2028-02-10', '2029-02-10'],
+  ['week', '4 5 6 7 8 9', '2028-09-26', '2029-04-01'],
+])('every %s in months %s, done on %s, is due on %s', (repeatUnit, repeatMonths, doneOn, dueOn) => {
+  const routine = {
+    dueOn: '2028-02-20',
+    repeatFrom: 'done',
+    repeatEvery: 1,
+    repeatUnit,
+    repeatMonths,
+  };
+  expect(nextDueOn(routine, doneOn)).toBe(dueOn);
+});

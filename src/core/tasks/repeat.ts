@@ -1,4 +1,4 @@
-import { addDays, addMonths, laterDay, type Day } from '../days';
+import { addDays, addMonths, daysBetween, laterDay, type Day } from '../days';
 import type { CustomTask } from '../records/custom-task';
 
 type Repeat = Pick<
@@ -32,6 +32,19 @@ export function nextInSeason(day: Day, months: string | null): Day {
   return next;
 }
 
+/** A long interval that just misses its months falls at their end, and waits no whole year. */
+function nearestInSeason(day: Day, doneOn: Day, months: string | null): Day {
+  const opensOn = nextInSeason(day, months);
+  const firstOf = (it: Day) => `${it.slice(0, 7)}-01`;
+  let closedOn = day;
+  while (!isInSeason(closedOn, months)) closedOn = addDays(firstOf(closedOn), -1);
+  let restsOn = doneOn;
+  while (restsOn < closedOn && isInSeason(restsOn, months))
+    restsOn = addMonths(firstOf(restsOn), 1);
+  const isNearer = daysBetween(closedOn, day) < daysBetween(day, opensOn);
+  return restsOn < closedOn && isNearer ? closedOn : opensOn;
+}
+
 /**
  * When a routine falls due after being done on `doneOn`. One that counts from the due date keeps
  * its rhythm and skips what was missed; one that lands outside its months waits for them.
@@ -39,7 +52,8 @@ export function nextInSeason(day: Day, months: string | null): Day {
 export function nextDueOn(routine: Repeat, doneOn: Day): Day {
   const { dueOn, repeatEvery, repeatMonths } = routine;
   const step = steps[routine.repeatUnit];
-  if (routine.repeatFrom === 'done') return nextInSeason(step(doneOn, repeatEvery), repeatMonths);
+  if (routine.repeatFrom === 'done')
+    return nearestInSeason(step(doneOn, repeatEvery), doneOn, repeatMonths);
 
   let count = 0;
   const firstAfter = (day: Day) => {

@@ -30,6 +30,9 @@ export const taskTraits = {
 export type TaskKind = keyof typeof taskTraits;
 export const taskKinds = Object.keys(taskTraits) as TaskKind[];
 
+/** These go by themselves too, but only after weeks in which they are overdue like any other. */
+export const awaitedKinds = ['birth', 'hatch'] as const;
+
 export const VACCINATION_NOTICE_DAYS = 3;
 /** A picking this near to the expected day is the harvest. An earlier one is only a taste of it. */
 export const EARLY_HARVEST_DAYS = 14;

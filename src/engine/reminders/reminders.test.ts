@@ -314,3 +314,21 @@ describe('buttons', () => {
     ]);
   });
 });
+
+test('an overdue birth keeps reminding for as long as Today shows it', async () => {
+  const farm = await openFarm();
+  const [doe] = await addGoats(farm, 1);
+  await saveRecord(farm, 'breeding', { animalId: doe.id, type: 'mating', date: '2026-11-15' });
+  expect((await pendingLines(farm))[0]).toBe(`2027-04-17 07:00 Birth due for ${doe.name}`);
+  expect(scheduled(farm, 'digest/2027-04-17').body).toBe('3 days overdue');
+  farm.device.clock.set('2027-06-11', '12:00');
+  expect(await pendingLines(farm)).toEqual([`2027-06-12 07:00 Birth due for ${doe.name}`]);
+});
+
+test('a dose that is still open reminds again in the evening', async () => {
+  const farm = await openFarm({ time: '08:00' });
+  const [doe] = await addGoats(farm, 1);
+  const course = { type: 'treatment', name: 'Drench', doseCount: 2, doseEveryDays: 0.5 };
+  await saveRecord(farm, 'healthEvent', { ...course, animalId: doe.id, date: farm.today() });
+  expect((await pendingLines(farm))[0]).toBe(`2027-04-16 19:00 Give a dose to ${doe.name}`);
+});

@@ -2,7 +2,7 @@ import { addDays, DAY_MS } from '@/core/days';
 import { planReminders, remindedKinds, type TaskSlot } from '@/core/reminders/plan';
 import type { Notice, Reminder } from '@/core/reminders/reminder';
 import { planWeather, type WeatherLog } from '@/core/reminders/weather';
-import type { Task } from '@/core/tasks/task';
+import { awaitedKinds, type Task } from '@/core/tasks/task';
 import { joinFacts } from '@/i18n/format';
 import { countTasks, fedIn, listFeedingTimes } from '@/store/reminders';
 import { listTasks } from '@/store/tasks/queries';
@@ -34,7 +34,12 @@ async function slotReminders(engine: Engine, slots: TaskSlot[]): Promise<Reminde
       const earlier = { today: END_OF_DAYS, to: addDays(day, -1), kinds: everyKind };
       oldest = await listTasks(engine.db, earlier, undefined, NAMES);
     }
-    const first = [...due, ...(overdue ? oldest : [])].slice(0, NAMES);
+    const late = overdue ? [...oldest] : [];
+    if (late.length < Math.min(overdue, NAMES)) {
+      const awaited = { today: day, to: addDays(day, -1), kinds: awaitedKinds };
+      late.push(...(await listTasks(engine.db, awaited, undefined, NAMES)));
+    }
+    const first = [...due, ...late].slice(0, NAMES);
     reminders.push({ id, channel, when: { at }, ...taskWords(slot, first) });
   }
   return reminders;

@@ -15,7 +15,10 @@ const titleOf = (task: Parameters<typeof taskTitle>[0]) => taskTitle(task, (it) 
 
 function namesAndRest(names: string[], count: number): string {
   const rest = count - names.length;
-  return joinFacts(...names, rest > 0 && plural(rest, { one: 'and # more', other: 'and # more' }));
+  return joinFacts(
+    ...new Set(names),
+    rest > 0 && plural(rest, { one: 'and # more', other: 'and # more' }),
+  );
 }
 
 /** `first` holds the first few of the slot's tasks. */

@@ -35,8 +35,10 @@ test('pages and counts of tasks equal a plain filter, on days long after they fe
           [...new Set(open.map(keyOf))].sort(),
         );
 
+        const isAwaited = (it) => ['birth', 'hatch'].includes(it.kind) && it.endsOn > today;
         const reminded = all.filter(
-          (it) => it.endsOn === null || (it.showOn >= today && it.endsOn > it.showOn),
+          (it) =>
+            it.endsOn === null || ((it.showOn >= today || isAwaited(it)) && it.endsOn > it.showOn),
         );
         const counts = await countTasks(engine.db, today);
         expect(counts.reduce((sum, it) => sum + it.count, 0)).toBe(
