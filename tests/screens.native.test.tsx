@@ -17,6 +17,7 @@ const routes = {
   '/import': 'Choose a file',
   '/plants/p': 'Watered now',
   '/plants/p/edit': 'Edit plant',
+  '/plant-moves/new?plantId=p': 'Move to another location',
   '/beds': 'Add location',
   '/beds/new': 'Where is it?',
   '/beds/bed': 'What you plant here shows year by year.',

@@ -18,6 +18,8 @@ const dayStyles = {
 export const formatDay = (day: Day, style: keyof typeof dayStyles = 'date'): string =>
   i18n.date(dayToUtc(day), { ...dayStyles[style], timeZone: 'UTC' });
 
+export const formatYear = (year: number): string => i18n.number(year, { useGrouping: false });
+
 export const formatTime = (time: Time): string =>
   i18n.date(new Date(`2000-01-01T${time}:00Z`), { timeStyle: 'short', timeZone: 'UTC' });
 

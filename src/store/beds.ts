@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { Day } from '@/core/days';
-import { rotationStartsOn } from '@/core/garden/rotation';
+import { rotationStartsOn, type Planting } from '@/core/garden/rotation';
 import { fold } from '@/core/text';
 import type { Db } from './connection';
 import { beyond, matches, PAGE_SIZE } from './page';
+import { isUnsown, staysIn } from './stays';
 
 export const findBed = (db: Db, name: string) =>
   db
@@ -42,46 +43,72 @@ export const listBeds = (
     .execute();
 
 export interface BedYearRow {
-  /** A plant has a row for each year in which it stood. */
+  /** A plant's stay has a row for each year that it touched. */
   id: string;
   year: number;
+  stayId: string;
   plantId: string;
   name: string;
   speciesId: string | null;
   photo: string | null;
-  plantedOn: Day;
-  archivedOn: Day | null;
+  fromOn: Day;
+  toOn: Day | null;
+  isPlan: 0 | 1;
   sortKey: string;
 }
 
-/** What grew in a bed, the latest year first. */
+/** What grew in a bed and what is planned for it, the latest year first. */
 export async function listBedYears(
   db: Db,
   { bedId, today }: { bedId: string; today: Day },
   after?: BedYearRow,
 ): Promise<BedYearRow[]> {
-  const order = [sql`-year`, sql`sortKey`, sql`plantId`];
+  const order = [sql`-year`, sql`sortKey`, sql`stayId`];
   const { rows } = await sql<BedYearRow>`
-    with recursive stood (plantId, year, lastYear) as (
-      select id, 0 + substr(plantedOn, 1, 4), 0 + substr(coalesce(archivedOn, ${today}), 1, 4)
-      from plant where bedId = ${bedId}
-      union all select plantId, year + 1, lastYear from stood where year < lastYear)
-    select year || '/' || plantId id, year, plantId, name, speciesId, photo, plantedOn, archivedOn, sortKey
+    with recursive stood (stayId, plantId, fromOn, toOn, year) as (
+      select *, 0 + substr(fromOn, 1, 4) from (${staysIn(bedId)})
+      union all select stayId, plantId, fromOn, toOn, year + 1 from stood
+      where year < 0 + substr(coalesce(toOn, ${today}), 1, 4))
+    select year || '/' || stayId id, stood.*, name, speciesId, photo, sortKey,
+      ${sql.raw(isUnsown('plant'))} isPlan
     from stood join plant on plant.id = plantId
-    where ${after ? beyond(order, [-after.year, after.sortKey, after.plantId]) : true}
+    where not (isPlan and toOn is not null)
+      and ${after ? beyond(order, [-after.year, after.sortKey, after.stayId]) : true}
     order by ${sql.join(order)} limit ${PAGE_SIZE}`.execute(db);
   return rows;
 }
 
 /** The other plants that stood in a location within the years of a rotation. Pots indoors have none. */
-export const plantingsBefore = (db: Db, location: string, plantedOn: Day, exceptId: string) =>
-  db
-    .selectFrom('bed')
-    .innerJoin('plant', 'plant.bedId', 'bed.id')
-    .select(['plant.name', 'speciesId', 'plantedOn', 'archivedOn'])
-    .where('nameKey', '=', fold(location))
-    .where('cover', '!=', 'indoors')
-    .where('plant.id', '!=', exceptId)
-    .where('plantedOn', '<', plantedOn)
-    .where(sql`coalesce(archivedOn, plantedOn)`, '>=', rotationStartsOn(plantedOn))
-    .execute();
+export async function plantingsBefore(db: Db, location: string, day: Day, exceptId: string) {
+  const bedId = sql`(select id from bed where nameKey = ${fold(location)} and cover != 'indoors')`;
+  const { rows } = await sql<Planting & { name: string; speciesId: string | null }>`
+    select name, speciesId, fromOn plantedOn, toOn archivedOn
+    from (${staysIn(bedId)}) join plant on plant.id = plantId
+    where plantId != ${exceptId} and fromOn < ${day} and not ${sql.raw(isUnsown('plant'))}
+      and coalesce(toOn, fromOn) >= ${rotationStartsOn(day)}`.execute(db);
+  return rows;
+}
+
+/** The ids of the records that name a bed. */
+export async function recordsOfBed(db: Db, bedId: string) {
+  const idsIn = async (table: string, column: string) => {
+    const query = sql<{ id: string }>`
+      select id from ${sql.table(table)} where ${sql.ref(column)} = ${bedId}`;
+    return (await query.execute(db)).rows.map((it) => it.id);
+  };
+  return {
+    plants: await idsIn('plant', 'bedId'),
+    moves: await idsIn('plantMove', 'fromBedId'),
+    tasks: await idsIn('customTask', 'bedId'),
+  };
+}
+
+/** For each species that is being raised indoors, its oldest plant since that day. */
+export async function seedlingsIndoors(db: Db, sinceOn: Day) {
+  const { rows } = await sql<{ speciesId: string; id: string }>`
+    select speciesId, plant.id, min(plantedOn) from bed cross join plant on plant.bedId = bed.id
+    where cover = 'indoors' and archivedOn is null and plantedOn >= ${sinceOn}
+      and speciesId is not null and not ${sql.raw(isUnsown('plant'))}
+    group by speciesId`.execute(db);
+  return rows;
+}

@@ -13,7 +13,7 @@ const sireLabel = sql<string | null>`coalesce(${sql.raw(animalLabelSql('sire'))}
 );
 
 /** One dam's steps, latest first. */
-export const listBreeding = (db: Db, animalId: string, after?: Breeding) =>
+export const listBreeding = (db: Db, animalId: string, after?: Pick<Breeding, 'date' | 'id'>) =>
   db
     .selectFrom('breeding')
     .leftJoin('animal as sire', 'sire.id', 'sireId')
@@ -54,11 +54,20 @@ export async function listExpected(
   return rows;
 }
 
-/** The step that names the sire of the young that a dam now carries. */
-export async function lastService(db: Db, animalId: string) {
-  const steps = await listBreeding(db, animalId);
-  const step = steps.find((it) => it.type !== 'pregnant');
-  return step?.type === 'birth' || step?.type === 'notPregnant' ? undefined : step;
+/** The step that names the sire of young born on a day. A doe may be served again that same day. */
+export async function serviceBefore(db: Db, animalId: string, bornOn: Day) {
+  const steps = await listBreeding(db, animalId, { date: bornOn, id: '\uffff' });
+  const open = (among: typeof steps) => {
+    const step = among.find((it) => it.type !== 'pregnant');
+    return step?.type === 'birth' || step?.type === 'notPregnant' ? undefined : step;
+  };
+  return open(steps.filter((it) => it.date < bornOn)) ?? open(steps);
+}
+
+export async function clutchIdsOf(db: Db, animalId: string): Promise<string[]> {
+  const steps = db.selectFrom('breeding').select('id');
+  const rows = await steps.where((eb) => eb.and({ animalId, type: 'eggsSet' })).execute();
+  return rows.map((it) => it.id);
 }
 
 export async function latestSteps(db: Db, animalIds: string[]) {

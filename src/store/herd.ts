@@ -71,11 +71,16 @@ export const readAnimals = async (db: Db, who: Who) => describeAnimals(db, await
 /** Kinds of which one form saves a record for each of several animals. */
 export type BatchKind = 'healthEvent' | 'feeding' | 'vetVisit' | 'breeding';
 
+/** One animal's record in a batch. */
+export interface Member {
+  id: string;
+  animalId: string;
+}
+
 /** The records that were entered together. Those of deleted animals are history, and left out. */
-export async function batchMembers(db: Db, kind: BatchKind, batchId: string): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select id from ${sql.table(kind)} where batchId = ${batchId} and animalId is not null`.execute(
-    db,
-  );
-  return rows.map((it) => it.id);
+export async function batchMembers(db: Db, kind: BatchKind, batchId: string): Promise<Member[]> {
+  const { rows } = await sql<Member>`
+    select id, animalId from ${sql.table(kind)}
+    where batchId = ${batchId} and animalId is not null`.execute(db);
+  return rows;
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Day } from '@/core/days';
 import type { Db } from './connection';
 import { beyond, PAGE_SIZE } from './page';
+import { isUnsown, standsSince } from './stays';
 
 export type Owner = 'plant' | 'animal';
 
@@ -30,7 +31,12 @@ const strands = {
     from: 'plant it',
     owners: { plant: 'it.id' },
     date: 'it.plantedOn',
-    where: `not exists (select 1 from task where refId = it.id and kind = 'plant')`,
+    where: `not ${isUnsown('it')}`,
+  },
+  plantMove: {
+    from: 'plantMove it left join bed on bed.id = it.fromBedId',
+    owners: ofPlant,
+    text: 'bed.name',
   },
   born: { from: 'animal it', owners: { animal: 'it.id' }, date: 'it.birthDate' },
   movement: { from: 'movement it', owners: ofAnimal, type: 'direction', text: 'holding' },
@@ -54,7 +60,8 @@ const strands = {
   bedTaskDone: {
     from: `${tasksDone} join bed on bed.id = task.bedId join plant on plant.bedId = bed.id`,
     owners: { plant: 'plant.id' },
-    where: `task.plantId is null and it.date between plantedOn and coalesce(archivedOn, it.date)`,
+    where: `task.plantId is null
+      and it.date between ${standsSince('plant')} and coalesce(archivedOn, it.date)`,
     type: 'bed.name',
     text: 'title',
   },

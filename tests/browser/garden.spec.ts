@@ -178,3 +178,35 @@ test('a routine that was done can be ended in place of deleting it', async ({ pa
   await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
   await expect(shown(page, 'Spray')).toBeHidden();
 });
+
+test('a new location asks whether the plant moved, and two locations merge', async ({ page }) => {
+  await press(page, 'Add plant');
+  await fill(page, { Name: 'Fig', Location: 'Wall', 'Planted date': '2027-03-01' });
+  await save(page);
+  await openTab(page, 'Plants');
+  await press(page, /^Fig/);
+  await press(page, 'Edit');
+  await fill(page, { Location: 'Wal' });
+  await press(page, 'Save');
+  await press(page, 'Yes, it moved today');
+  await expect(row(page, /^Moved from Wall/)).toBeVisible();
+
+  await press(page, 'Wal');
+  await press(page, 'Edit');
+  await fill(page, { Name: 'wall' });
+  await press(page, 'Save');
+  await press(page, 'Merge');
+  await expect(page.getByRole('heading', { name: 'Wall', exact: true })).toBeVisible();
+  await expect(row(page, /^Fig (1 Mar to|Since) 16 Apr/)).toHaveCount(2);
+});
+
+test('chosen repeat sowings follow the date of the first', async ({ page }) => {
+  await press(page, 'Add plant');
+  await chooseSpecies(page, 'Radish');
+  const repeats = page.getByRole('group', { name: 'Sow again' }).getByRole('checkbox');
+  await repeats.nth(1).click();
+  const chosen = await repeats.nth(1).innerText();
+  await pick(page, 'Yesterday');
+  await expect(repeats.nth(1)).not.toHaveText(chosen);
+  await expect(repeats.nth(1)).toBeChecked();
+});

@@ -114,6 +114,103 @@ test('deleting a dose asks about the milk that its course then covers', async ({
   await expect(shown(page, /Withheld/)).toBeVisible();
 });
 
+test('a course given together is corrected together, with the milk of each one’s group', async ({
+  page,
+}) => {
+  await openTab(page, 'Animals');
+  for (const name of ['Clover', 'Ivy']) await addGoat(page, name, 'Female');
+  await openRow(page, 'Ivy');
+  await fromMenu(page, 'Move to a group');
+  await fill(page, { Group: 'Parlour' });
+  await save(page);
+  await setDay(page, '2027-04-25');
+  await page.goto('/production/new?type=milk');
+  await fill(page, { Quantity: '50' });
+  await pick(page, 'Parlour');
+  await save(page);
+
+  await openTab(page, 'Animals');
+  await press(page, 'Select all');
+  await press(page, 'Treat');
+  await fill(page, {
+    Name: 'Drench',
+    Date: '2027-04-18',
+    'Number of doses': '2',
+    'Milk withdrawal (days)': '2',
+  });
+  await press(page, 'Save');
+  await press(page, 'No, it was kept apart');
+  await expect(shown(page, 'Saved for 2 animals')).toBeVisible();
+  await page.goto('/animals');
+  for (const row of ['Clover', 'Drench']) await openRow(page, row);
+  await press(page, 'Record a dose');
+  await page.getByLabel('Date', { exact: true }).last().fill('2027-04-19');
+  await press(page, 'Save');
+  await press(page, 'All 2 animals');
+  await openRow(page, 'Dose 2');
+  await page.getByLabel('Date', { exact: true }).last().fill('2027-04-21');
+  await press(page, 'Save');
+  await press(page, 'All 2 animals');
+  await expect(page.getByRole('button', { name: /^Dose 2 21 Apr/ })).toBeVisible();
+
+  await fill(page, { Date: '2027-04-22' });
+  await press(page, 'Save');
+  await press(page, 'All 2 animals');
+  await expect(shown(page, 'A dose cannot come before the first one.')).toBeVisible();
+  await fill(page, { Date: '2027-04-18', 'Milk withdrawal (days)': '5' });
+  await press(page, 'Save');
+  await press(page, 'All 2 animals');
+  await press(page, 'Yes, mark it as withheld');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+  await page.goto('/withheld');
+  await expect(shown(page, 'Withhold milk through 26 Apr')).toHaveCount(2);
+  await page.goto('/production');
+  await expect(shown(page, /Withheld/)).toBeVisible();
+});
+
+test('a sale that is redated into a meat period asks first', async ({ page }) => {
+  await openTab(page, 'Animals');
+  await addGoat(page, 'Clover', 'Female');
+  await openRow(page, 'Clover');
+  await fromMenu(page, 'Treat');
+  await fill(page, { Name: 'Drench', Date: '2027-04-01', 'Meat withdrawal (days)': '10' });
+  await save(page);
+  await fromMenu(page, 'Sell');
+  await save(page);
+  await press(page, 'Edit');
+  await fill(page, { Date: '2027-04-05' });
+  await press(page, 'Save');
+  await expect(shown(page, /^1 animal is still inside its meat/)).toBeVisible();
+  await press(page, 'Cancel');
+  await fill(page, { Date: '2027-04-15' });
+  await save(page);
+  await page.goto('/movements');
+  await openRow(page, 'Clover');
+  await fill(page, { Date: '2027-04-05' });
+  await press(page, 'Save');
+  await expect(shown(page, /^1 animal is still inside its meat/)).toBeVisible();
+});
+
+test('a birth entered late gets the sire from before it', async ({ page }) => {
+  await openTab(page, 'Animals');
+  await addGoat(page, 'Clover', 'Female');
+  for (const name of ['Ash', 'Rex']) await addGoat(page, name, 'Male');
+  await openRow(page, 'Clover');
+  for (const [sire, date] of [
+    ['Ash', '2026-10-01'],
+    ['Rex', '2027-04-15'],
+  ]) {
+    await fromMenu(page, 'Breeding');
+    await fill(page, { Date: date });
+    await press(page, 'Sire: None');
+    await page.getByRole('dialog').getByRole('button', { name: sire }).click();
+    await save(page);
+  }
+  await fromMenu(page, 'Record birth or hatch');
+  await fill(page, { Date: '2027-03-01' });
+  await expect(page.getByRole('button', { name: 'Sire: Ash' })).toBeVisible();
+});
+
 test('an early dose, a sale with a blank period and a change of type each ask first', async ({
   page,
 }) => {

@@ -76,11 +76,14 @@ for (const garden of gardens) {
         await openAppAt(garden.plantingOut, (hour) => hour === 20 && { tempC: -2 });
         await expect(shown(page, /^Frost tonight/)).toBeVisible();
         await expect(shown(page, 'Protect tender plants and drinking water')).toBeVisible();
-        await press(page, /^Water Tomato/);
-        await press(page, 'Edit');
+        await openTab(page, 'Plants');
+        await press(page, 'Sow now');
+        await fill(page, { 'Search crops': 'tomato' });
+        await press(page, 'Plant out your seedlings: Tomato');
         await fill(page, { Location: 'Long bed' });
         await save(page);
         await press(page, 'Back');
+        await openTab(page, 'Today');
         await expect(shown(page, 'Cover Tomato')).toBeVisible();
       });
 
@@ -124,6 +127,7 @@ for (const garden of gardens) {
         );
         await expect(row(/^Harvested: 3\.5 kg/)).toBeVisible();
         await expect(row(/^First flowers/)).toBeVisible();
+        await expect(row(/^Moved from Indoors/)).toBeVisible();
         await pick(page, 'Watering log');
         await expect(row(/^Watered by the rain/)).toBeVisible();
         await expect(row(/^Watered \d/)).toBeVisible();

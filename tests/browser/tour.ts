@@ -43,6 +43,7 @@ const sampleFarm: Stop[] = [
   ['/plants/new', 'picker', openPicker],
   '/plants/tomato',
   '/plants/tomato/edit',
+  '/plant-moves/new?plantId=tomato',
   '/waterings/tomato',
   '/journal/note',
   '/beds',

@@ -10,6 +10,7 @@ import { healthEvent } from './health-event';
 import { journalEntry } from './journal-entry';
 import { movement } from './movement';
 import { plant } from './plant';
+import { plantMove } from './plant-move';
 import { production } from './production';
 import { taskDone } from './task-done';
 import { taskMark } from './task-mark';
@@ -23,6 +24,7 @@ import type { EntryOf, Kind } from './kind';
 export const kinds = {
   bed,
   plant,
+  plantMove,
   watering,
   animalGroup,
   animal,

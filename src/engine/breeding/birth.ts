@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { animalLabel, type Animal } from '@/core/records/animal';
+import type { Breeding } from '@/core/records/breeding';
 import { required } from '@/core/records/field';
 import type { Draft } from '@/core/records/registry';
 import { Refusal, refuse } from '@/core/refusal';
@@ -51,10 +52,37 @@ async function addYoung(changes: Changes, draft: Draft<'animal'>, index: number)
   }
 }
 
-export const recordBirth = (engine: Engine, { young = [], clutch, ...draft }: BirthValues) =>
+/** Creates `count` young of a birth. */
+export async function addLitter(
+  changes: Changes,
+  dam: Animal,
+  { date, sireId }: Breeding,
+  count: number,
+  young: Young[] = [],
+) {
+  const limit = LARGEST_LITTER;
+  if (count > limit) refuse('count', msg`Enter at most ${limit}, or keep the young as a flock.`);
+  if (dam.sex !== 'female') await changes.patch('animal', [dam.id], { sex: 'female' });
+  const sire = await getRecord(changes.db, 'animal', sireId ?? '');
+  const inherited = {
+    species: dam.species,
+    breed: sire?.breed && sire.breed !== dam.breed ? null : dam.breed,
+    birthDate: date,
+    motherId: dam.id,
+    fatherId: sireId,
+  };
+  const earlier = await youngOf(changes.db, 'motherId', dam.id);
+  for (let index = 0; index < count; index++) {
+    const { name, tag, sex } = young[index] ?? {};
+    const label = name?.trim() || (tag?.trim() ? null : youngLabel(dam, earlier, date, index));
+    await addYoung(changes, { ...inherited, name: label, tag, sex }, index);
+  }
+}
+
+export const recordBirth = (engine: Engine, { young, clutch, ...draft }: BirthValues) =>
   engine.writeUndoable(async (changes) => {
     const step = await changes.save('breeding', { ...draft, type: 'birth' });
-    const { date, count, animalId, sireId } = step;
+    const { date, count, animalId } = step;
     const dam = await getRecord(changes.db, 'animal', animalId);
     if (count === null || !dam) refuse('count', required);
     await checkBorn(changes.db, [step]);
@@ -66,24 +94,7 @@ export const recordBirth = (engine: Engine, { young = [], clutch, ...draft }: Bi
         doneOn: date,
       });
     if (count === 0) return;
-    if (dam.isFlock)
-      return changes.save('flockChange', { animalId, date, reason: 'hatched', head: count });
-
-    const limit = LARGEST_LITTER;
-    if (count > limit) refuse('count', msg`Enter at most ${limit}, or keep the young as a flock.`);
-    if (dam.sex !== 'female') await changes.patch('animal', [dam.id], { sex: 'female' });
-    const sire = await getRecord(changes.db, 'animal', sireId ?? '');
-    const inherited = {
-      species: dam.species,
-      breed: sire?.breed && sire.breed !== dam.breed ? null : dam.breed,
-      birthDate: date,
-      motherId: dam.id,
-      fatherId: sireId,
-    };
-    const earlier = await youngOf(changes.db, 'motherId', dam.id);
-    for (let index = 0; index < count; index++) {
-      const { name, tag, sex } = young[index] ?? {};
-      const label = name?.trim() || (tag?.trim() ? null : youngLabel(dam, earlier, date, index));
-      await addYoung(changes, { ...inherited, name: label, tag, sex }, index);
-    }
+    return dam.isFlock
+      ? changes.save('flockChange', { animalId, date, reason: 'hatched', head: count })
+      : addLitter(changes, dam, step, count, young);
   });

@@ -4,7 +4,7 @@ import { openFarm, openTasks } from '../../../tests/support/farm';
 import { deleteAnimal, saveAnimal } from '../animals/actions';
 import { saveForAnimals } from '../animals/batch';
 import { recordBirth } from './birth';
-import { followBirth } from './correction';
+import { followBirth, removeSteps } from './correction';
 import { describePair, inbreedingOf, rankSires } from './pairing';
 import { settleSteps } from './steps';
 
@@ -114,6 +114,47 @@ test('a corrected hatch corrects the flock’s gain', async () => {
     const gains = await engine.db.selectFrom('flockChange').select('head').execute();
     expect(gains).toEqual(count ? [{ head: count }] : []);
   }
+});
+
+test('a birth corrected to more young adds them, and to fewer deletes none', async () => {
+  const { engine, animals } = await openHerd();
+  await recordBirth(engine, { animalId: 'Clover', date: '2027-04-16', count: 1, sireId: 'Rex' });
+  for (const count of [2, 1, 2]) await correctBirth(engine, { count });
+  expect((await animals()).filter((it) => it.motherId)).toMatchObject([
+    { name: 'Clover 2027-1', fatherId: 'Rex' },
+    { name: 'Clover 2027-2', fatherId: 'Rex' },
+  ]);
+});
+
+async function removeLatest(engine, animalId) {
+  const [{ id }] = await listBreeding(engine.db, animalId);
+  await engine.write((changes) => removeSteps(changes, [id]));
+}
+
+test('a deleted hatch takes its gain with it, and its clutch is awaited again', async () => {
+  const { engine, add, step, tasks } = await openHerd();
+  await add('Hens', 'unknown', { species: 'chicken', isFlock: true });
+  await step({ type: 'eggsSet', date: '2027-03-26' }, ['Hens']);
+  await recordBirth(engine, { id: 'hatch', animalId: 'Hens', date: '2027-04-16', count: 10 });
+  const hatch = await getRecord(engine.db, 'breeding', 'hatch');
+  await engine.write(async (changes) =>
+    followBirth(changes, hatch, await changes.save('breeding', { ...hatch, date: '2027-04-15' })),
+  );
+  expect(await tasks()).toEqual([]);
+  await removeLatest(engine, 'Hens');
+  expect(await tasks()).toEqual(['hatch 2027-04-16']);
+  expect(await engine.db.selectFrom('flockChange').selectAll().execute()).toEqual([]);
+});
+
+test('the status follows the steps that are left', async () => {
+  const { engine, step, status } = await openHerd();
+  await step({ type: 'mating', date: '2026-11-17' });
+  await step({ type: 'pregnant', date: '2027-01-10' });
+  await recordBirth(engine, { animalId: 'Clover', date: '2027-04-16', count: 1 });
+  await removeLatest(engine, 'Clover');
+  expect(await status()).toBe('pregnant');
+  await removeLatest(engine, 'Clover');
+  expect(await status()).toBe('healthy');
 });
 
 test('a deleted sire leaves his name on his matings', async () => {

@@ -1,5 +1,5 @@
 import { msg } from '@lingui/core/macro';
-import type { Breeding } from '@/core/records/breeding';
+import type { Breeding, BreedingType } from '@/core/records/breeding';
 import { refuse } from '@/core/refusal';
 import { latestSteps } from '@/store/breeding';
 import { getRecord, getRecords } from '@/store/records';
@@ -14,12 +14,21 @@ export async function settleSteps(changes: Changes, steps: Breeding[]): Promise<
   if (sire && (sire.sex !== 'male' || dams.some((it) => it.species !== sire.species)))
     refuse('sireId', msg`A parent must be of the same species and the right sex.`);
 
-  // A backdated step changes nothing, and "sick" or "injured" says more than "pregnant".
+  await followPregnancy(changes, damIds, ['notPregnant', 'birth']);
+}
+
+/**
+ * Sets the dams' status by their latest steps; those of `endings` end a pregnancy. So a backdated
+ * step changes nothing. "Sick" or "injured" says more than "pregnant", and stays.
+ */
+export async function followPregnancy(
+  changes: Changes,
+  damIds: string[],
+  endings: (BreedingType | null)[],
+) {
   const latest = await latestSteps(changes.db, damIds);
   const idsWith = (status: string, types: unknown[]) =>
     latest.filter((it) => it.status === status && types.includes(it.type)).map((it) => it.id);
   await changes.patch('animal', idsWith('healthy', ['pregnant']), { status: 'pregnant' });
-  await changes.patch('animal', idsWith('pregnant', ['notPregnant', 'birth']), {
-    status: 'healthy',
-  });
+  await changes.patch('animal', idsWith('pregnant', endings), { status: 'healthy' });
 }

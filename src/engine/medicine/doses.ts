@@ -2,8 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { isMedicine, type HealthEvent } from '@/core/records/health-event';
 import type { Draft } from '@/core/records/registry';
 import { refuse } from '@/core/refusal';
-import { doseIdsOf } from '@/store/medicine/events';
-import { getRecord } from '@/store/records';
+import { doseIdsOf, hasDoseBeforeFirst } from '@/store/medicine/events';
 import type { Changes } from '../changes';
 import type { Engine } from '../engine';
 
@@ -11,37 +10,47 @@ export const markWithheld = (changes: Changes, entryIds: string[]) =>
   changes.patch('production', entryIds, { withheld: true });
 
 interface WithDose {
-  /** Other health events whose animals got the dose on the same day. */
+  /** Other health events whose animals got a new dose on the same day. */
   alsoFor?: string[];
+  /** Other doses that take the same date. */
+  alike?: string[];
   /** Pooled entries that its period now covers. */
   withhold?: string[];
+}
+
+async function checkOrder({ db }: Changes, eventIds: string[]) {
+  if (await hasDoseBeforeFirst(db, eventIds))
+    refuse('date', msg`A dose cannot come before the first one.`);
 }
 
 export const saveDose = (
   engine: Engine,
   draft: Draft<'dose'>,
-  { alsoFor = [], withhold = [] }: WithDose = {},
+  { alsoFor = [], alike = [], withhold = [] }: WithDose = {},
 ) =>
   engine.writeUndoable(async (changes) => {
     const { date, healthEventId } = await changes.save('dose', draft);
-    const event = await getRecord(changes.db, 'healthEvent', healthEventId);
-    if (event && date < event.date) refuse('date', msg`A dose cannot come before the first one.`);
-    await changes.saveAll(
-      'dose',
-      alsoFor.map((id) => ({ healthEventId: id, date })),
-    );
+    await checkOrder(changes, [healthEventId]);
+    await changes.saveAll('dose', [
+      ...alsoFor.map((id) => ({ healthEventId: id, date })),
+      ...alike.map((id) => ({ id, date })),
+    ]);
     await markWithheld(changes, withhold);
   });
 
-/** A course that lacks the dose is unfinished again, so its period may cover more entries. */
-export const deleteDose = (engine: Engine, id: string, withhold: string[]) =>
+/** A course that lacks a dose is unfinished again, so its period may cover more entries. */
+export const deleteDoses = (engine: Engine, ids: string[], withhold: string[]) =>
   engine.write(async (changes) => {
-    await changes.remove('dose', [id]);
+    await changes.remove('dose', ids);
     await markWithheld(changes, withhold);
   });
 
-/** Only a medicine has doses. */
-export async function dropStrayDoses(changes: Changes, events: HealthEvent[]): Promise<void> {
+/** Follows the saving of health events: only a medicine has doses, and none before its own date. */
+export async function settleDoses(changes: Changes, events: HealthEvent[]): Promise<void> {
   const ids = events.filter((it) => !isMedicine(it.type)).map((it) => it.id);
   if (ids.length > 0) await changes.remove('dose', await doseIdsOf(changes.db, ids));
+  await checkOrder(
+    changes,
+    events.map((it) => it.id),
+  );
 }

@@ -1,52 +1,45 @@
 import type { Day } from '@/core/days';
-import type { Bed } from '@/core/records/bed';
 import type { Plant } from '@/core/records/plant';
 import type { Draft } from '@/core/records/registry';
-import { Refusal } from '@/core/refusal';
-import { findBed } from '@/store/beds';
+import { refusedAs } from '@/core/refusal';
 import { plantsStandingIn, wateringsAt } from '@/store/plants';
 import { leaveNameOnProduction } from '@/store/production';
 import { getRecord } from '@/store/records';
 import type { Changes } from '../changes';
 import type { Engine, Undo } from '../engine';
 import { sweepPhotos } from '../photos';
+import { bedNamed, type Place } from './beds';
+import { checkStays, putMove } from './moves';
 import { movedTo } from './planned';
 import { logWatering } from './watering';
 
-export type PlantValues = Draft<'plant'> & {
-  location?: string | null;
-  /** For a location that is new. */
-  cover?: Bed['cover'] | null;
-  lastWateredOn?: Day | null;
-  /** Repeat sowings: each is a plant of its own. */
-  sowAgainOn?: Day[] | null;
-};
-
-/** Another record's refusal belongs beside the field of this form that it came from. */
-const beside =
-  (field: string) =>
-  (error: unknown): never => {
-    throw error instanceof Refusal
-      ? new Refusal(error.problems.map((it) => ({ ...it, field })))
-      : error;
+export type PlantValues = Draft<'plant'> &
+  Place & {
+    /** The plant went to its new location today, and the old one keeps it in its history. */
+    hasMoved?: boolean;
+    lastWateredOn?: Day | null;
+    /** Repeat sowings: each is a plant of its own. */
+    sowAgainOn?: Day[] | null;
   };
 
 async function putPlant(changes: Changes, values: PlantValues): Promise<Plant> {
-  const { location, cover, lastWateredOn, sowAgainOn, ...draft } = values;
-  const bed = location?.trim()
-    ? ((await findBed(changes.db, location)) ??
-      (await changes.save('bed', { name: location, cover }).catch(beside('location'))))
-    : null;
+  const { location, cover, hasMoved, lastWateredOn, sowAgainOn, ...draft } = values;
   const before = await getRecord(changes.db, 'plant', draft.id ?? '');
-  const isMoved = draft.plantedOn && draft.plantedOn !== before?.plantedOn;
+  const isRedated = draft.plantedOn && draft.plantedOn !== before?.plantedOn;
   const plant = await changes.save('plant', {
     ...draft,
-    ...(isMoved && { planned: (draft.plantedOn ?? '') > changes.today }),
-    bedId: bed?.id ?? null,
+    ...(isRedated && { planned: (draft.plantedOn ?? '') > changes.today }),
+    bedId: await bedNamed(changes, { location, cover }),
   });
+  if (hasMoved)
+    await refusedAs({ date: 'plantedOn' }, () =>
+      putMove(changes, plant, { date: changes.today, fromBedId: before?.bedId }),
+    );
+  if (before && (isRedated || plant.archivedOn !== before.archivedOn))
+    await checkStays(changes, plant);
   if (lastWateredOn)
-    await logWatering(changes, [plant.id], { date: lastWateredOn, time: null }).catch(
-      beside('lastWateredOn'),
+    await refusedAs({ date: 'lastWateredOn' }, () =>
+      logWatering(changes, [plant.id], { date: lastWateredOn, time: null }),
     );
   if (!before && sowAgainOn?.length)
     await changes.saveAll(

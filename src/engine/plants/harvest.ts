@@ -16,11 +16,12 @@ export interface HarvestAnswers {
 /** What a picking does to its plant. */
 export async function followPicking(
   changes: Changes,
-  { id, plantedOn, harvestOn }: Plant,
+  { id, plantedOn, planned, harvestOn }: Plant,
   date: Day,
   { finished, closesTask }: HarvestAnswers,
 ) {
-  if (finished === true) return changes.patch('plant', [id], { archivedOn: date });
+  if (finished === true)
+    return changes.patch('plant', [id], { archivedOn: planned ? date : laterDay(plantedOn, date) });
   const next = finished
     ? nextYearsHarvest(harvestOn ?? laterDay(plantedOn, date), date)
     : harvestOn;

@@ -1,8 +1,9 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { addDays } from '@/core/days';
 import type { Draft } from '@/core/records/registry';
 import type { UnitSystem } from '@/core/settings';
-import { convert, displayUnits, type Unit } from '@/core/units';
+import { convert, displayUnits, unitLabels, type Unit } from '@/core/units';
 import type { Changes } from '../changes';
 
 const MILKERS = { maple: 3.4, ivy: 2.9, clover: 2.3 };
@@ -105,7 +106,7 @@ export async function addAnimals(changes: Changes, units: UnitSystem): Promise<v
       animalId: id,
       feed: t`Hay`,
       amount: tenths(1.5, 'kg', mass),
-      unit: mass,
+      unit: i18n._(unitLabels[mass]),
       times: '17:00',
       batchId: 'hay',
     })),

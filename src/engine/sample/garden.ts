@@ -36,6 +36,12 @@ export async function addGarden(changes: Changes, units: UnitSystem): Promise<vo
     });
     await changes.save('watering', { id, plantId: id, date: ago(dry) });
   }
+  await changes.save('plantMove', {
+    id: 'move',
+    plantId: 'lettuce',
+    date: ago(30),
+    fromBedId: 'greenhouse',
+  });
   await changes.saveAll(
     'production',
     [0.4, 0.7, 0.6, 1.1].map((quantity, index) => ({

@@ -117,7 +117,10 @@ function AnimalForm({ stored }: { stored: Partial<Animal> }) {
   } as const;
   async function save(engine: Engine, values: AnimalValues) {
     const { id } = stored;
-    const isSale = id && values.status === 'sold' && stored.status !== 'sold';
+    const isSale =
+      id &&
+      values.status === 'sold' &&
+      (stored.status !== 'sold' || values.leftOn !== stored.leftOn);
     if (isSale && !(await askBeforeSelling(engine, [id], values.leftOn ?? engine.today())))
       return false;
     const isUnsold = id && stored.status === 'sold' && values.status !== 'sold';

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { poultry } from '@/core/animals/species';
 import type { Day } from '@/core/days';
 import { animalLabel, sexLabels, type Animal } from '@/core/records/animal';
@@ -8,7 +9,7 @@ import { LARGEST_LITTER, recordBirth, youngLabel, type BirthValues } from '@/eng
 import type { Engine } from '@/engine/engine';
 import { formatNumber } from '@/i18n/format';
 import { youngOf } from '@/store/animals';
-import { lastService, listExpected } from '@/store/breeding';
+import { listExpected, serviceBefore } from '@/store/breeding';
 import type { Db } from '@/store/connection';
 import { getRecord } from '@/store/records';
 import { Chips } from '@/ui/chips';
@@ -31,7 +32,9 @@ async function readBirth(db: Db, today: Day, animalId = '', after = '') {
   if (!dam) return null;
   const expected = await listExpected(db, { today, animalId: dam.id });
   const clutch = expected.find((it) => it.kind === 'hatch' && (!named || it.id === named.id));
-  const step = clutch ? await getRecord(db, 'breeding', clutch.id) : await lastService(db, dam.id);
+  const step = clutch
+    ? await getRecord(db, 'breeding', clutch.id)
+    : await serviceBefore(db, dam.id, today);
   const initial: BirthValues = {
     animalId: dam.id,
     date: today,
@@ -75,8 +78,25 @@ function YoungFields({ index, placeholder }: { index: number; placeholder: strin
   );
 }
 
+const sireOf = (it?: BirthValues) => [it?.sireId ?? null, it?.sireName ?? null] as const;
+
+/** The sire follows the date until the keeper chooses one: she may have been served again since. */
+function useSireOfDate(damId: string, date: Day) {
+  const { getValues, setValue } = useFormContext<BirthValues>();
+  const { data: service, isLoading } = useLive(serviceBefore, damId, date);
+  const followed = useRef(sireOf(getValues()).join());
+  useEffect(() => {
+    if (isLoading || getValues('clutch') || sireOf(getValues()).join() !== followed.current) return;
+    const [id, name] = sireOf(service);
+    setValue('sireId', id);
+    setValue('sireName', name);
+    followed.current = [id, name].join();
+  }, [service, isLoading, getValues, setValue]);
+}
+
 function BirthFields({ dam }: { dam: Animal }) {
   const [count, date] = useWatch<BirthValues, ['count', 'date']>({ name: ['count', 'date'] });
+  useSireOfDate(dam.id, date ?? '');
   const earlier = useLive(youngOf, 'motherId', dam.id).data ?? [];
   const length = dam.isFlock || !count || count > LARGEST_LITTER ? 0 : count;
   return (

@@ -9,7 +9,7 @@ import {
   type BreedingType,
 } from '@/core/records/breeding';
 import type { Draft } from '@/core/records/registry';
-import { followBirth } from '@/engine/breeding/correction';
+import { followBirth, removeSteps } from '@/engine/breeding/correction';
 import { settleSteps } from '@/engine/breeding/steps';
 import type { Changes } from '@/engine/changes';
 import { formatDay, joinFacts } from '@/i18n/format';
@@ -17,6 +17,7 @@ import { damsAmong } from '@/store/breeding';
 import type { Db } from '@/store/connection';
 import { describeAnimals } from '@/store/herd';
 import { NumberInput } from '@/ui/input';
+import { confirm } from '@/ui/overlays';
 import { Text } from '@/ui/text';
 import { AnimalsForm, WithAnimals, type ForAnimals } from '../shared/animals-form';
 import { useToday } from '../shared/engine-context';
@@ -108,6 +109,12 @@ function StepFields() {
   );
 }
 
+const askToDeleteBirth = () =>
+  confirm(
+    t`Delete this birth or hatch? Young with a record of their own stay. A flock loses the gain.`,
+    t`Delete`,
+  );
+
 function StepForm({ ids, stored }: { ids: string[]; stored: Draft<'breeding'> }) {
   const date = useToday();
   async function afterSave(changes: Changes, steps: Breeding[]) {
@@ -124,6 +131,8 @@ function StepForm({ ids, stored }: { ids: string[]; stored: Draft<'breeding'> })
           initial={{ type: typesFor(dams.species[0])[0], date, ...stored }}
           prepare={prepare}
           afterSave={afterSave}
+          askToDelete={stored.type === 'birth' ? askToDeleteBirth : undefined}
+          removeAll={removeSteps}
         >
           <StepFields />
         </AnimalsForm>

@@ -5,11 +5,13 @@ import { dose } from '@/core/records/dose';
 import { validate } from '@/core/records/kind';
 import type { Draft } from '@/core/records/registry';
 import type { Engine } from '@/engine/engine';
-import { deleteDose, saveDose } from '@/engine/medicine/doses';
-import { unfinishedInBatch } from '@/store/medicine/events';
+import { deleteDoses, saveDose } from '@/engine/medicine/doses';
+import { describeAnimals, type Member } from '@/store/herd';
+import { dosesGivenWith, unfinishedInBatch } from '@/store/medicine/events';
 import { getRecord } from '@/store/records';
 import { choose } from '@/ui/overlays';
 import { savedFor } from '../shared/animals-form';
+import { askIfForAll, type Correction } from '../shared/ask-reach';
 import { useToday } from '../shared/engine-context';
 import { DateField } from '../shared/fields';
 import { confirmDelete, RecordForm } from '../shared/form';
@@ -18,7 +20,7 @@ import { askAboutPooled } from './ask-about-pooled';
 
 /** The other events of its batch that a new dose is also for, or null for Cancel. */
 async function askForWhom({ db }: Engine, eventId: string) {
-  const others = (await unfinishedInBatch(db, eventId)).filter((id) => id !== eventId);
+  const others = (await unfinishedInBatch(db, eventId)).filter((it) => it.id !== eventId);
   if (others.length === 0) return [];
   const count = others.length + 1;
   const answer = await choose(t`Which animals got this dose?`, [
@@ -28,25 +30,54 @@ async function askForWhom({ db }: Engine, eventId: string) {
   return answer === null ? null : answer === 0 ? others : [];
 }
 
-async function askAboutDose(engine: Engine, eventId: string, change: { id: string; date?: Day }) {
-  const event = await getRecord(engine.db, 'healthEvent', eventId);
-  return event?.animalId ? askAboutPooled(engine, event, [event.animalId], change) : [];
+/** The other animals' doses that a correction reaches. Undefined if there are none, null for Cancel. */
+async function askReach({ db }: Engine, id: string, eventId: string, correction: Correction) {
+  const others = await dosesGivenWith(db, id);
+  const animalId = (await getRecord(db, 'healthEvent', eventId))?.animalId;
+  const { label } = await describeAnimals(db, animalId ? [animalId] : []);
+  if (others.length === 0 || !label) return undefined;
+  const isForAll = await askIfForAll(correction, others.length + 1, label);
+  return isForAll === null ? null : isForAll ? others : [];
 }
 
+async function askAboutDose(
+  engine: Engine,
+  eventId: string,
+  others: Member[],
+  change: { id: string; date?: Day },
+) {
+  const event = await getRecord(engine.db, 'healthEvent', eventId);
+  if (!event?.animalId) return [];
+  const animalIds = [event.animalId, ...others.map((it) => it.animalId)];
+  return askAboutPooled(engine, event, animalIds, change);
+}
+
+const idsOf = (members: Member[]) => members.map((it) => it.id);
+
 async function remove(engine: Engine, id: string, eventId = '') {
-  const withhold = (await confirmDelete()) && (await askAboutDose(engine, eventId, { id }));
-  if (withhold) await deleteDose(engine, id, withhold);
+  const reached = await askReach(engine, id, eventId, 'delete');
+  if (reached === null || !(reached ?? (await confirmDelete()))) return false;
+  const withhold = await askAboutDose(engine, eventId, reached ?? [], { id });
+  if (withhold) await deleteDoses(engine, [id, ...idsOf(reached ?? [])], withhold);
   return Boolean(withhold);
 }
 
-async function save(engine: Engine, draft: Draft<'dose'>, isNew: boolean) {
+async function save(engine: Engine, draft: Draft<'dose'>, storedOn?: Day) {
   const given = validate(dose, draft, engine.today());
-  const alsoFor = isNew ? await askForWhom(engine, given.healthEventId) : [];
-  if (!alsoFor) return false;
-  const withhold = await askAboutDose(engine, given.healthEventId, given);
+  if (given.date === storedOn) return;
+  const { id, healthEventId } = given;
+  const asked = await (storedOn
+    ? askReach(engine, id, healthEventId, 'change')
+    : askForWhom(engine, healthEventId));
+  if (asked === null) return false;
+  const others = asked ?? [];
+  const withhold = await askAboutDose(engine, healthEventId, others, given);
   if (!withhold) return false;
-  const undo = await saveDose(engine, given, { alsoFor, withhold });
-  if (alsoFor.length > 0) savedFor(alsoFor.length + 1, undo);
+  const undo = await saveDose(engine, given, {
+    [storedOn ? 'alike' : 'alsoFor']: idsOf(others),
+    withhold,
+  });
+  if (others.length > 0) savedFor(others.length + 1, undo);
 }
 
 export function DoseFormScreen() {
@@ -59,7 +90,7 @@ export function DoseFormScreen() {
           kind="dose"
           title={t`Dose`}
           initial={{ healthEventId: eventId, date, ...stored }}
-          save={(engine, draft) => save(engine, draft, !stored.id)}
+          save={(engine, draft) => save(engine, draft, stored.date)}
           remove={(engine, id) => remove(engine, id, stored.healthEventId)}
         >
           <DateField name="date" label={t`Date`} />

@@ -5,7 +5,7 @@ import { healthEvent, isMedicine, type HealthEvent } from '@/core/records/health
 import { validate } from '@/core/records/kind';
 import type { Changes } from '@/engine/changes';
 import type { Engine } from '@/engine/engine';
-import { dropStrayDoses, markWithheld } from '@/engine/medicine/doses';
+import { settleDoses, markWithheld } from '@/engine/medicine/doses';
 import { periodText, shownProduces } from '@/i18n/medicine';
 import { describePatients } from '@/store/medicine/events';
 import { getRecord } from '@/store/records';
@@ -50,7 +50,7 @@ export function useHealthQuestions() {
   }
   async function afterSave(changes: Changes, events: HealthEvent[]) {
     await markWithheld(changes, toWithhold.current);
-    await dropStrayDoses(changes, events);
+    await settleDoses(changes, events);
   }
   return { prepare, afterSave };
 }

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { Bed } from '@/core/records/bed';
 import { waterBed } from '@/engine/plants/actions';
 import { deleteRecord } from '@/engine/records';
-import { formatDay, joinFacts } from '@/i18n/format';
+import { formatDay, formatYear, joinFacts } from '@/i18n/format';
 import { listBedYears, type BedYearRow } from '@/store/beds';
 import { plantsStandingIn } from '@/store/plants';
 import { getRecord } from '@/store/records';
@@ -24,12 +24,12 @@ import { PlantTile } from './plant-tile';
 import { coverLabels, plannedText } from './wording';
 
 function YearRow({ plant }: { plant: BedYearRow }) {
-  const { speciesId, plantedOn, archivedOn } = plant;
+  const { speciesId, fromOn, toOn, isPlan } = plant;
   const family = useFacts(speciesId !== null).data?.plants.get(speciesId ?? '')?.family;
   const written = (day: string) =>
     formatDay(day, day.startsWith(String(plant.year)) ? 'short' : 'date');
-  const [from, to] = [written(plantedOn), archivedOn && written(archivedOn)];
-  const standing = plantedOn > useToday() ? plannedText(plantedOn) : t`Since ${from}`;
+  const [from, to] = [written(fromOn), toOn && written(toOn)];
+  const standing = isPlan ? plannedText(fromOn) : t`Since ${from}`;
   return (
     <Row
       title={plant.name}
@@ -69,7 +69,7 @@ function BedPage({ bed: { id, name, cover } }: { bed: Bed }) {
     >
       <List
         source={usePaged(listBedYears, { bedId: id, today })}
-        section={(it) => String(it.year)}
+        section={(it) => formatYear(it.year)}
         row={(it) => <YearRow plant={it} />}
         emptyIcon="plant"
         empty={t`What you plant here shows year by year.`}

@@ -5,6 +5,7 @@ import { isPlantingDay } from '@/core/garden/planting';
 import { earlierOfFamily } from '@/core/garden/rotation';
 import { fold } from '@/core/text';
 import type { PlantValues } from '@/engine/plants/actions';
+import type { Place } from '@/engine/plants/beds';
 import { listBeds, plantingsBefore } from '@/store/beds';
 import type { Db } from '@/store/connection';
 import { Banner } from '@/ui/banner';
@@ -29,8 +30,9 @@ async function suggestBeds(db: Db, typed: string) {
   };
 }
 
-function RotationNote() {
-  const { id, name, speciesId, location, plantedOn } = useWatch<PlantValues>();
+type Newcomer = Pick<PlantValues, 'id' | 'name' | 'speciesId' | 'plantedOn'>;
+
+function RotationNote({ id, name, speciesId, plantedOn, location }: Newcomer & Place) {
   const day = isPlantingDay(plantedOn) ? plantedOn : '1900-01-01';
   const others = useLive(plantingsBefore, location ?? '', day, id ?? '').data ?? [];
   const book = useEncyclopedia(others.length > 0).data;
@@ -51,7 +53,8 @@ function RotationNote() {
   );
 }
 
-export function LocationFields() {
+/** `plant` comes there on its `plantedOn`. */
+export function LocationFields({ plant }: { plant: Newcomer }) {
   const location = useWatch<PlantValues, 'location'>({ name: 'location' });
   const { names = [], chosen, isNew } = useLive(suggestBeds, location ?? '').data ?? {};
   return (
@@ -74,7 +77,7 @@ export function LocationFields() {
       {isNew && (
         <ChoiceField name="cover" label={t`Where is it?`} options={optionsOf(coverLabels)} />
       )}
-      <RotationNote />
+      <RotationNote {...plant} location={location} />
     </>
   );
 }

@@ -7,10 +7,13 @@ import type { PlantEntry } from '@/core/encyclopedia/entries';
 import { harvestDate, isPlantingDay, plantingOf, type Method } from '@/core/garden/planting';
 import { isSouthern, WINTER_MONTHS, WINTER_STARTS } from '@/core/garden/season';
 import { starts } from '@/core/garden/sowing';
+import { fold } from '@/core/text';
+import type { Engine } from '@/engine/engine';
 import { savePlant, type PlantValues } from '@/engine/plants/actions';
 import { formatDay } from '@/i18n/format';
 import { readPlant } from '@/store/plants';
 import { NumberInput } from '@/ui/input';
+import { choose } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useSettings, useToday } from '../shared/engine-context';
@@ -52,17 +55,36 @@ function WinterWateringField() {
   );
 }
 
+function PlantLocationFields() {
+  const { id, name, speciesId, plantedOn } = useWatch<PlantValues>();
+  return <LocationFields plant={{ id, name, speciesId, plantedOn }} />;
+}
+
+/** Only the gardener knows whether the plant ever stood where the form said. */
+async function saveAsking(engine: Engine, values: PlantValues) {
+  const stored = await readPlant(engine.db, values.id ?? '');
+  const hasStood =
+    stored && !stored.plannedOn && !stored.archivedOn && stored.plantedOn < engine.today();
+  const from = hasStood && stored.location;
+  if (!from || fold(from) === fold(values.location ?? '')) return savePlant(engine, values);
+  const answer = await choose(t`Did this plant stand in ${from} until now?`, [
+    t`Yes, it moved today`,
+    t`No, the location was wrong`,
+  ]);
+  return answer !== null && savePlant(engine, { ...values, hasMoved: answer === 0 });
+}
+
 const PlantForm = ({ initial, method }: { initial: PlantValues; method: Method }) => (
   <RecordForm
     kind="plant"
     title={initial.id ? t`Edit plant` : t`New plant`}
     initial={{ cover: 'outdoors', ...initial }}
-    save={savePlant}
+    save={initial.id ? saveAsking : savePlant}
     deletable={false}
   >
     <TextField name="name" label={t`Name`} autoFocus={!initial.name} />
     <SpeciesChoice method={method} />
-    <LocationFields />
+    <PlantLocationFields />
     <NumberField name="waterEveryDays" label={t`Watering interval in days`} />
     <DateField name="plantedOn" label={t`Planted date`} />
     {!initial.id && <LastWateredField />}

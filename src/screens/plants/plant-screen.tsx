@@ -51,8 +51,14 @@ function PlantMenu({ plant }: { plant: PlantDetail }) {
     label: t`Log a watering with amount or date`,
     onPress: () => router.push(`/waterings/new?plantId=${id}`),
   };
+  const move: MenuItem = {
+    icon: 'place',
+    label: t`Move to another location`,
+    onPress: () => router.push(`/plant-moves/new?plantId=${id}`),
+  };
   const items: MenuItem[] = [
     ...(plant.plannedOn ? [] : [logWatering]),
+    ...(plant.plannedOn || archivedOn ? [] : [move]),
     addTask({ link: 'plantId', id }),
     {
       icon: 'chart',

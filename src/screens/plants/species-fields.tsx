@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import type { Day } from '@/core/days';
+import { addDays, daysBetween, type Day } from '@/core/days';
 import type { PlantEntry } from '@/core/encyclopedia/entries';
 import { plantNamed } from '@/core/encyclopedia/search';
 import {
@@ -64,11 +64,24 @@ export function SpeciesChoice({ method }: { method: Method }) {
 
 /** For crops that are sown little and often. */
 export function RepeatSowingsField({ method }: { method: Method }) {
-  const { setValue } = useFormContext<PlantValues>();
+  const { getValues, setValue } = useFormContext<PlantValues>();
   const { speciesId, plantedOn } = useWatch<PlantValues>();
   const entry = usePlantEntry(speciesId);
-  useEffect(() => setValue('sowAgainOn', undefined), [speciesId, plantedOn, setValue]);
   const days = entry && isPlantingDay(plantedOn) ? repeatDays(entry, plantedOn, method) : [];
+
+  // Chosen repeats keep their distance from the first sowing, as far as the season goes.
+  const firstOn = useRef(plantedOn);
+  const follow = useEffectEvent((day: Day) => {
+    const shift = daysBetween(firstOn.current ?? day, day);
+    const moved = getValues('sowAgainOn')?.map((it) => addDays(it, shift));
+    setValue(
+      'sowAgainOn',
+      moved?.filter((it) => days.includes(it)),
+    );
+    firstOn.current = day;
+  });
+  useEffect(() => void (isPlantingDay(plantedOn) && follow(plantedOn)), [plantedOn]);
+  useEffect(() => setValue('sowAgainOn', undefined), [speciesId, setValue]);
   if (days.length === 0) return null;
   return (
     <Field<Day[]> name="sowAgainOn" label={t`Sow again`}>

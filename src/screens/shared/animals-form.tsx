@@ -7,9 +7,9 @@ import { RECORDS_A_STEP, type Changes } from '@/engine/changes';
 import type { Engine, Undo } from '@/engine/engine';
 import type { Job } from '@/engine/job';
 import { batchMembers, readAnimals, type Animals, type BatchKind, type Who } from '@/store/herd';
-import { choose } from '@/ui/overlays';
 import { Text } from '@/ui/text';
 import { AnimalsField } from './animals-field';
+import { askIfForAll, type Correction } from './ask-reach';
 import { confirmDelete, RecordForm } from './form';
 import { offerUndo } from './use-action';
 import type { JobRunner } from './use-job';
@@ -73,6 +73,9 @@ interface AnimalsFormProps<Name extends BatchKind, Values> {
   prepare?: (values: ForAnimals<Values>, engine: Engine) => Promise<Draft<Name> | false>;
   /** More work within the same transaction and the same Undo. */
   afterSave?: (changes: Changes, entries: Entry<Name>[]) => Promise<unknown>;
+  askToDelete?: () => Promise<boolean>;
+  /** For records whose effects go with them. */
+  removeAll?: (changes: Changes, ids: string[]) => Promise<unknown>;
   children: ReactNode;
 }
 
@@ -80,7 +83,8 @@ interface AnimalsFormProps<Name extends BatchKind, Values> {
 const changedFrom = (before: Record<string, unknown>, after: object) =>
   Object.fromEntries(
     Object.entries(after).filter(
-      ([name, it]) => (it === '' ? null : (it ?? null)) !== (before[name] ?? null),
+      ([name, it]) =>
+        name !== 'animalIds' && (it === '' ? null : (it ?? null)) !== (before[name] ?? null),
     ),
   );
 
@@ -92,64 +96,53 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
   initial,
   prepare,
   afterSave,
+  askToDelete = confirmDelete,
+  removeAll = (changes, ids) => changes.remove(kind, ids),
   children,
 }: AnimalsFormProps<Name, Values>) {
   const { id: storedId, batchId, animalName, animalTag } = initial as Draft<'healthEvent'>;
 
-  /** The stored records that a change or a deletion reaches, or null for Cancel. */
-  async function reach(engine: Engine, id: string, question: (count: number) => string) {
+  /** The stored records that a correction reaches. Undefined without a batch, null for Cancel. */
+  async function reach(engine: Engine, correction: Correction) {
     const batch = batchId ? await batchMembers(engine.db, kind, batchId) : [];
-    const count = batch.length;
-    const name = animals.label;
-    if (count < 2 || !name) return undefined;
-    const answer = await choose(question(count), [
-      t`Only ${name}`,
-      plural(count, { one: 'All # animal', other: 'All # animals' }),
-    ]);
-    return answer === null ? null : answer === 0 ? [id] : batch;
+    if (batch.length < 2 || !animals.label) return undefined;
+    const isForAll = await askIfForAll(correction, batch.length, animals.label);
+    return isForAll === null ? null : batch.filter((it) => isForAll || it.id === storedId);
   }
 
   async function save(engine: Engine, values: ForAnimals<Values>, runJob: JobRunner['run']) {
-    const draft = prepare ? await prepare(values, engine) : values;
+    if (storedId && Object.keys(changedFrom(initial, values)).length === 0) return;
+    const reached = storedId ? await reach(engine, 'change') : undefined;
+    if (reached === null) return false;
+    const animalIds = reached?.map((it) => it.animalId) ?? values.animalIds;
+    const draft = prepare ? await prepare({ ...values, animalIds }, engine) : values;
     if (draft === false) return false;
-    let write = (changes: Changes) => saveForAnimals(changes, kind, draft, values.animalIds);
-    let count = values.animalIds.length;
-    if (storedId) {
-      const change = changedFrom(initial, draft) as Draft<Name>;
-      delete (change as { animalIds?: unknown }).animalIds;
-      if (Object.keys(change).length === 0) return;
-      const ids = await reach(engine, storedId, (count) =>
-        plural(count, {
-          one: 'This was entered for # animal together. Change it for:',
-          other: 'This was entered for # animals together. Change it for:',
-        }),
-      );
-      if (ids === null) return false;
-      count = ids?.length ?? 1;
-      // A record that now differs from the rest of its batch must not share their task.
-      const apart = ids?.length === 1 ? { batchId: null } : {};
-      write = (changes) =>
-        changeForAnimals(changes, kind, { ...change, ...apart }, ids ?? [storedId]);
-    }
+    // A record that now differs from the rest of its batch must not share their task.
+    const change = {
+      ...changedFrom(initial, draft),
+      ...(reached?.length === 1 && { batchId: null }),
+    };
     async function work(changes: Changes) {
-      const entries = await write(changes);
+      const entries = storedId
+        ? await changeForAnimals(
+            changes,
+            kind,
+            change as Draft<Name>,
+            reached?.map((it) => it.id) ?? [storedId],
+          )
+        : await saveForAnimals(changes, kind, draft as Draft<Name>, animalIds);
       await afterSave?.(changes, entries);
     }
-    return count > 1
-      ? saveForMany(count, runJob, (job) => engine.writeUndoable(work, job))
+    return animalIds.length > 1
+      ? saveForMany(animalIds.length, runJob, (job) => engine.writeUndoable(work, job))
       : engine.write(work);
   }
 
   async function remove(engine: Engine, id: string) {
-    const ids = await reach(engine, id, (count) =>
-      plural(count, {
-        one: 'This was entered for # animal together. Delete it, for good, for:',
-        other: 'This was entered for # animals together. Delete it, for good, for:',
-      }),
-    );
-    if (ids === null) return false;
-    if (!ids && !(await confirmDelete())) return false;
-    await engine.write((changes) => changes.remove(kind, ids ?? [id]));
+    const reached = await reach(engine, 'delete');
+    if (reached === null || !(reached ?? (await askToDelete()))) return false;
+    const ids = reached?.map((it) => it.id) ?? [id];
+    await engine.write((changes) => removeAll(changes, ids));
     return true;
   }
 

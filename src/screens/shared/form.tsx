@@ -17,7 +17,7 @@ import { useEngine } from './engine-context';
 import { FormWork } from './form-work';
 import { takeRecoveredValues } from './recovered-form';
 import { saveFailed, useAction } from './use-action';
-import { useJob, type JobRunner } from './use-job';
+import { describeFailure, useJob, type JobRunner } from './use-job';
 
 const RefusedContext = createContext(false);
 
@@ -100,6 +100,15 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
     }
   }
 
+  async function discard() {
+    try {
+      if (await remove(engine, id)) finish();
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      setFailure(describeFailure(error));
+    }
+  }
+
   return (
     <Screen
       title={title}
@@ -123,7 +132,7 @@ export function RecordForm<Name extends KindName, Values extends Draft<Name>>({
           icon="delete"
           tone="alarm"
           label={t`Delete`}
-          onPress={() => run(async () => void ((await remove(engine, id)) && finish()))}
+          onPress={() => run(discard)}
         />
       ) : null}
       {job.dialog}

@@ -8,7 +8,7 @@ import { plantingOf } from '@/core/garden/planting';
 import { starts, startsThisWeek, type Start, type Window } from '@/core/garden/sowing';
 import { addPlant } from '@/engine/plants/actions';
 import { formatDay, joinFacts } from '@/i18n/format';
-import { firstIndoorBed } from '@/store/beds';
+import { firstIndoorBed, seedlingsIndoors } from '@/store/beds';
 import { speciesGrowing } from '@/store/plants';
 import { IconButton } from '@/ui/button';
 import { Tile } from '@/ui/icon';
@@ -25,6 +25,8 @@ import { stages } from './stages';
 import type { ViewProps } from './view-props';
 
 const MOON_DAYS_SHOWN = 2;
+/** What has stood indoors for longer lives there. */
+const SEEDLING_DAYS = 150;
 const DOUBLE_TAP_MS = 1000;
 
 interface CropRowProps {
@@ -33,9 +35,12 @@ interface CropRowProps {
   /** Where seedlings go, so that no frost alert names them. */
   indoors: string;
   isGrowing: boolean;
+  /** A plant of this crop that was started indoors, and is still there. */
+  seedlingId?: string;
 }
 
-function CropRow({ crop, window: { stage, from, to }, indoors, isGrowing }: CropRowProps) {
+function CropRow({ crop, window, indoors, isGrowing, seedlingId }: CropRowProps) {
+  const { stage, from, to } = window;
   const engine = useEngine();
   const today = useToday();
   const { season } = useSettings();
@@ -77,12 +82,27 @@ function CropRow({ crop, window: { stage, from, to }, indoors, isGrowing }: Crop
     <Row
       title={name}
       detail={[span, dates && t`Moon days: ${dates}`].filter(Boolean).join('\n')}
-      below={isGrowing && <Badge tone="leaf" label={t`In your garden`} />}
+      below={
+        isGrowing && (
+          <Badge tone="leaf" label={seedlingId ? t`Seedlings indoors` : t`In your garden`} />
+        )
+      }
       leading={<Tile {...plantLook(crop)} />}
       onPress={() => router.push({ pathname: '/plants/new', params })}
     >
-      {moonOn && <IconButton icon="moon" {...addOn(moonOn)} />}
-      <IconButton ringed icon="add" {...addOn(firstOn)} />
+      {stage === 'plantOut' && seedlingId ? (
+        <IconButton
+          ringed
+          icon="place"
+          label={t`Plant out your seedlings: ${name}`}
+          onPress={() => router.push(`/plant-moves/new?plantId=${seedlingId}`)}
+        />
+      ) : (
+        <>
+          {moonOn && <IconButton icon="moon" {...addOn(moonOn)} />}
+          <IconButton ringed icon="add" {...addOn(firstOn)} />
+        </>
+      )}
     </Row>
   );
 }
@@ -91,6 +111,7 @@ export function SowNow({ season, crops, isSearch, header }: ViewProps) {
   const today = useToday();
   const indoors = useLive(firstIndoorBed).data?.name ?? t`Indoors`;
   const growing = useLive(speciesGrowing).data ?? [];
+  const seedlings = useLive(seedlingsIndoors, addDays(today, -SEEDLING_DAYS)).data;
   const data = useMemo(
     () =>
       crops.data
@@ -109,7 +130,11 @@ export function SowNow({ season, crops, isSearch, header }: ViewProps) {
       source={{ ...crops, data }}
       section={(it) => i18n._(stages[it.window.stage].label)}
       row={({ crop, window }) => (
-        <CropRow {...{ crop, window, indoors }} isGrowing={growing.includes(crop.id)} />
+        <CropRow
+          {...{ crop, window, indoors }}
+          isGrowing={growing.includes(crop.id)}
+          seedlingId={seedlings?.find((it) => it.speciesId === crop.id)?.id}
+        />
       )}
       empty={
         isSearch

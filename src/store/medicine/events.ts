@@ -6,6 +6,7 @@ import type { Sex } from '@/core/records/animal';
 import type { HealthEvent } from '@/core/records/health-event';
 import { fold } from '@/core/text';
 import type { Db } from '../connection';
+import type { Member } from '../herd';
 import { beyond, PAGE_SIZE } from '../page';
 import { getRecord, listOf } from '../records';
 import { dosesGiven, isMedicine, isUnfinished, lastDoseOn } from './course';
@@ -112,12 +113,31 @@ export const dosesOf = (db: Db, eventId: string): Promise<{ id: string; date: Da
     .execute();
 
 /** The events entered together with this one whose animals still wait for a dose. */
-export async function unfinishedInBatch(db: Db, eventId: string): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select event.id from healthEvent own cross join healthEvent event
+export async function unfinishedInBatch(db: Db, eventId: string): Promise<Member[]> {
+  const { rows } = await sql<Member>`
+    select event.id, event.animalId from healthEvent own cross join healthEvent event
       join animal on animal.id = event.animalId
     where own.id = ${eventId} and event.date = own.date and ${batchKey} = own.batchId
       and ${medicinesOnly} and ${sql.raw(isUnfinished('event'))}
       and animal.status not in ('sold', 'deceased')`.execute(db);
-  return rows.map((it) => it.id);
+  return rows;
+}
+
+/** A dose of the same day for each other animal whose course was entered together with this one's. */
+export async function dosesGivenWith(db: Db, doseId: string): Promise<Member[]> {
+  const { rows } = await sql<Member>`
+    select min(other.id) id, event.animalId from dose
+      cross join healthEvent own on own.id = dose.healthEventId cross join healthEvent event
+      cross join dose other on other.healthEventId = event.id and other.date = dose.date
+    where dose.id = ${doseId} and event.date = own.date and ${batchKey} = own.batchId
+      and ${medicinesOnly} and event.id != own.id and event.animalId is not null
+    group by event.id`.execute(db);
+  return rows;
+}
+
+export async function hasDoseBeforeFirst(db: Db, eventIds: string[]): Promise<boolean> {
+  const { rows } = await sql`
+    select 1 from healthEvent event cross join dose on healthEventId = event.id
+    where event.id in ${listOf(eventIds)} and dose.date < event.date limit 1`.execute(db);
+  return rows.length > 0;
 }

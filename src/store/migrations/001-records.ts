@@ -29,6 +29,13 @@ create index plantBySpecies on plant (speciesId) where speciesId is not null and
 create index plantArchived on plant (archivedOn) where archivedOn is not null;
 create index plantPhotos on plant (photo) where photo is not null;
 
+create table plantMove (
+  id text primary key, plantId text not null ${owner('plant')},
+  date text not null, fromBedId text ${link('bed')}
+) without rowid;
+create index plantMoveByPlant on plantMove (plantId, date);
+create index plantMoveByBed on plantMove (fromBedId) where fromBedId is not null;
+
 create table watering (
   id text primary key, plantId text not null ${owner('plant')},
   date text not null, time text, amountL real, byRain integer not null

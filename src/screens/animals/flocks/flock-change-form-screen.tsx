@@ -2,15 +2,12 @@ import { t } from '@lingui/core/macro';
 import { flockReasonLabels } from '@/core/animals/flock';
 import { flockGains, flockLosses } from '@/core/records/flock-change';
 import type { Draft } from '@/core/records/registry';
-import { Refusal } from '@/core/refusal';
 import { deleteFlockChange, saveFlockChange } from '@/engine/animals/flocks';
 import type { Engine } from '@/engine/engine';
-import { toast } from '@/ui/overlays';
 import { WithAnimals } from '../../shared/animals-form';
 import { useToday } from '../../shared/engine-context';
 import { ChoiceField, DateField, NumberField, optionsOf, TextField } from '../../shared/fields';
-import { confirmDelete, RecordForm } from '../../shared/form';
-import { describeFailure } from '../../shared/use-job';
+import { afterAsking, RecordForm } from '../../shared/form';
 import { askBeforeSelling } from '../ask-before-selling';
 
 async function save(engine: Engine, draft: Draft<'flockChange'>) {
@@ -18,18 +15,6 @@ async function save(engine: Engine, draft: Draft<'flockChange'>) {
   const forMeat = animalId && date && (reason === 'sold' || reason === 'slaughtered');
   if (forMeat && !(await askBeforeSelling(engine, [animalId], date, t`Save anyway`))) return false;
   return saveFlockChange(engine, draft);
-}
-
-async function remove(engine: Engine, id: string) {
-  if (!(await confirmDelete())) return false;
-  try {
-    await deleteFlockChange(engine, id);
-    return true;
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    toast(describeFailure(error));
-    return false;
-  }
 }
 
 export function FlockChangeFormScreen() {
@@ -42,7 +27,7 @@ export function FlockChangeFormScreen() {
           title={t`Gain or loss`}
           initial={{ animalId: ids[0], date, ...stored }}
           save={save}
-          remove={remove}
+          remove={afterAsking(deleteFlockChange)}
         >
           <ChoiceField
             name="reason"

@@ -11,8 +11,10 @@ import {
 import type { Engine } from '@/engine/engine';
 import { formatDay } from '@/i18n/format';
 import { departureBefore } from '@/store/livestock/movements';
+import { getRecord } from '@/store/records';
 import { choose } from '@/ui/overlays';
 import { confirmDelete } from '../../shared/form';
+import { askBeforeSelling } from '../ask-before-selling';
 
 /** False if the question was cancelled. Without `standing`, the status stays as it is. */
 type Answer = Promise<false | { standing?: Standing }>;
@@ -40,7 +42,11 @@ async function askWithoutSale(animalId: string): Answer {
   return answer !== null && (answer === 0 ? { standing: { animalId, soldOn: null } } : {});
 }
 
-async function askBeforeEditing({ db }: Engine, { id, direction, date }: MovementValues): Answer {
+async function askBeforeEditing(engine: Engine, { id, direction, date }: MovementValues): Answer {
+  const { db } = engine;
+  const soldId = direction === 'departure' && (await animalSoldBy(db, id ?? ''));
+  if (soldId && date && date !== (await getRecord(db, 'movement', id ?? ''))?.date)
+    return (await askBeforeSelling(engine, [soldId], date, t`Save anyway`)) && {};
   const gone = await departureBefore(db, id ?? '');
   return gone && direction === 'arrival' && date && date < gone.date ? askWithoutReturn(gone) : {};
 }

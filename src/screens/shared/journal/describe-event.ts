@@ -16,6 +16,7 @@ const typeLabels = { ...healthLabels, ...breedingLabels, ...flockReasonLabels, .
 /** `route` is the folder of the form that edits such a record. */
 export const eventLooks: Record<EventKind, { icon: IconName; tone: Tone; route?: string }> = {
   planted: { icon: 'plant', tone: 'leaf' },
+  plantMove: { icon: 'place', tone: 'leaf', route: 'plant-moves' },
   born: { icon: 'birth', tone: 'plum' },
   movement: { icon: 'truck', tone: 'neutral', route: 'movements' },
   flockChange: { icon: 'flock', tone: 'harvest', route: 'flock-changes' },
@@ -43,6 +44,8 @@ export function describeEvent(
   switch (kind) {
     case 'planted':
       return { title: t`Planted` };
+    case 'plantMove':
+      return { title: text ? t`Moved from ${text}` : t`Moved` };
     case 'born':
       return { title: t`Born` };
     case 'archived':
