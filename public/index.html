@@ -79,8 +79,8 @@
       button.box:active {
         opacity: 0.6;
       }
-      /* A tab behind the one in front is neither drawn nor reached by keyboard. */
-      div[aria-hidden='true'] main {
+      /* What lies behind the screen in front is neither drawn nor reached by keyboard. */
+      div[aria-hidden='true'] :is(main, nav) {
         visibility: hidden;
         content-visibility: hidden;
       }

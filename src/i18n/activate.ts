@@ -3,6 +3,7 @@ import { i18n, type Messages } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { getLocales } from 'expo-localization';
 import { isLanguage, type Language } from '@/core/languages';
+import { remembered } from '@/core/remembered';
 import { regionHabits } from './region';
 
 /** English stands beside its code and needs no catalog. */
@@ -31,7 +32,8 @@ function formatLocale(language: Language): string {
   return `${language}${regionCode ? `-${regionCode}` : ''}-u-ca-gregory${clock}`;
 }
 
-i18n.setMessagesCompiler(compileMessage);
+// Lingui would parse an English message anew each time that it is shown.
+i18n.setMessagesCompiler(remembered(compileMessage));
 i18n.loadAndActivate({ locale: 'en', locales: [formatLocale('en')], messages: {} });
 
 let wanted: Language = 'en';

@@ -20,6 +20,7 @@ export const LoadFailure = ({ retry }: { retry: () => void }) => (
 interface ListProps<Item> {
   source: {
     data: Item[] | undefined;
+    isLoading?: boolean;
     error: Error | null;
     retry: () => void;
     loadMore?: () => void;
@@ -66,6 +67,7 @@ export function List<Item extends { id: string }>({
   return (
     <LongList
       items={items}
+      isStale={source.isLoading ?? false}
       draw={draw}
       follow={follow && Math.min(follow, items.length - 1)}
       onNearEnd={loadMore}

@@ -4,6 +4,8 @@ import type { ViewStyle } from 'react-native';
 
 export interface LongListProps<Item> {
   items: Item[];
+  /** Other items are on their way. */
+  isStale: boolean;
   draw: (item: Item, index: number) => ReactElement;
   header: ReactElement;
   footer: ReactElement;

@@ -39,7 +39,13 @@ function AnyCell<Item>({ list, index }: { list: LongListProps<Item>; index: numb
     </div>
   );
 }
-const Cell = memo(AnyCell) as typeof AnyCell;
+/** Rows that are about to be replaced are not worth drawing again. */
+const Cell = memo(
+  AnyCell,
+  (was, { list, index }) =>
+    was.index === index &&
+    (was.list === list || (list.isStale && was.list.items[index] === list.items[index])),
+) as typeof AnyCell;
 
 /**
  * FlashList leaves its rows in any order in the page, which Tab and screen readers then follow.

@@ -17,7 +17,7 @@ test('phases are given in local time: the eclipse of 8 April 2024 at 18:21 UTC',
   expect(melbourne.quartersBetween('2024-04-08', '2024-04-09')).toEqual([
     { quarter: 'new', day: '2024-04-09', time: '04:21' },
   ]);
-  expect(berlin.skyOn('2024-04-08')).toMatchObject({ constellation: 'Psc', part: 'leaf' });
+  expect(berlin.signOn('2024-04-08')).toMatchObject({ constellation: 'Psc', part: 'leaf' });
   expect(berlin.skyOn('2024-04-08').illumination).toBeLessThan(0.01);
   expect(berlin.skyOn('2024-04-24').illumination).toBeGreaterThan(0.99);
 });
@@ -49,7 +49,7 @@ describe('from 1990 to 2050', () => {
 
 test('the moon passes the twelve constellations in order, each change at a time of day', () => {
   const order = Object.keys(constellations);
-  const changes = april.flatMap((day) => berlin.skyOn(day).ingress ?? []);
+  const changes = april.flatMap((day) => berlin.signOn(day).ingress ?? []);
   expect(new Set(changes.map(({ into }) => into)).size).toBe(12);
   for (const { from, into } of changes) expect(into).toBe(order[(order.indexOf(from) + 1) % 12]);
 });
@@ -86,7 +86,7 @@ test.each(['root', 'leaf', 'flower', 'fruit'])(
     const days = berlin.favourableDays(part, '2027-04-01', 3);
     expect(days).toHaveLength(3);
     for (const day of days) {
-      expect(berlin.skyOn(day).part).toBe(part);
+      expect(berlin.signOn(day).part).toBe(part);
       expect(moonOn(day, zone('Europe/Berlin')).phase).toBe(part === 'root' ? 'waning' : 'waxing');
     }
     expect(berlin.favourableDays(part, days[1], 1)).toEqual([days[1]]);

@@ -34,14 +34,18 @@ export function almanacFor(zone: Zone, place: Place | null) {
       ({ quarter, at }) => ({ quarter, ...zone.local(at) }),
     );
 
-  function skyOn(day: Day) {
-    const span = spanOf(day, zone);
-    const ingress = ingressIn(span);
-    const horizon = place && horizonIn(span, place);
+  function signOn(day: Day) {
+    const ingress = ingressIn(spanOf(day, zone));
     return {
       part: partOn(day),
       constellation: constellationAt(noonOf(day)),
       ingress: ingress && { from: ingress.from, into: ingress.into, time: timeOf(ingress.at) },
+    };
+  }
+
+  function skyOn(day: Day) {
+    const horizon = place && horizonIn(spanOf(day, zone), place);
+    return {
       illumination: illuminationAt(noonOf(day)),
       isAscending: isAscendingAt(noonOf(day), place?.lat ?? 0),
       horizon: horizon && {
@@ -66,8 +70,9 @@ export function almanacFor(zone: Zone, place: Place | null) {
     return days;
   }
 
-  return { partOn, quartersBetween, skyOn, favourableDays };
+  return { partOn, quartersBetween, signOn, skyOn, favourableDays };
 }
 
 export type Almanac = ReturnType<typeof almanacFor>;
 export type Sky = ReturnType<Almanac['skyOn']>;
+export type Sign = ReturnType<Almanac['signOn']>;

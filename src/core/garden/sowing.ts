@@ -150,19 +150,19 @@ function harvestOf(crop: Crop, { stage, ...span }: Window<Start>, season: Season
   return [{ stage: 'harvest', from, to: earlierDay(to, lastOn) }];
 }
 
-function windowsOfSeason(crop: Crop, season: Season, year: number): Window[] {
-  const { startsOn, endsOn } = seasonIn(season, year);
-  const windows = (season.hasFrost ? withFrost : withoutFrost)(crop, startsOn, endsOn);
-  return [...windows, ...windows.flatMap((it) => harvestOf(crop, it, season))];
+function startsIn(crop: Crop, season: Season, span: Span): Window<Start>[] {
+  const all: Window<Start>[] = [];
+  const lastYear = Number(span.to.slice(0, 4)) + 1;
+  for (let year = Number(span.from.slice(0, 4)) - 2; year <= lastYear; year++) {
+    const { startsOn, endsOn } = seasonIn(season, year);
+    all.push(...(season.hasFrost ? withFrost : withoutFrost)(crop, startsOn, endsOn));
+  }
+  return all;
 }
 
-/** A crop's windows that touch a span, earliest first. Those of one stage that meet are joined. */
-export function windowsOf(crop: Crop, season: Season, span: Span): Window[] {
-  const all: Window[] = [];
-  const lastYear = Number(span.to.slice(0, 4)) + 1;
-  for (let year = Number(span.from.slice(0, 4)) - 2; year <= lastYear; year++)
-    all.push(...windowsOfSeason(crop, season, year));
-  const joined: Window[] = [];
+/** Those that touch a span, earliest first. Windows of one stage that meet are joined. */
+function joinedIn<It extends Window>(span: Span, all: It[]): It[] {
+  const joined: It[] = [];
   for (const window of all.sort((a, b) => (a.from < b.from ? -1 : 1))) {
     const gap = window.stage === 'harvest' ? HARVEST_GAP_DAYS : 0;
     const open = joined.find(
@@ -174,8 +174,14 @@ export function windowsOf(crop: Crop, season: Season, span: Span): Window[] {
   return joined.filter((it) => overlaps(it, span));
 }
 
+/** When to start a crop and when to harvest it, as far as that touches a span. */
+export function windowsOf(crop: Crop, season: Season, span: Span): Window[] {
+  const windows = startsIn(crop, season, span);
+  return joinedIn(span, [...windows, ...windows.flatMap((it) => harvestOf(crop, it, season))]);
+}
+
 /** The ways in which a crop can be started within the seven days from today. */
-export const startsThisWeek = (crop: Crop, season: Season, today: Day) =>
-  windowsOf(crop, season, { from: today, to: addDays(today, 6) }).filter(
-    (it): it is Window<Start> => it.stage !== 'harvest',
-  );
+export function startsThisWeek(crop: Crop, season: Season, today: Day) {
+  const week = { from: today, to: addDays(today, 6) };
+  return joinedIn(week, startsIn(crop, season, week));
+}

@@ -2,12 +2,13 @@ import { msg } from '@lingui/core/macro';
 import type { Day } from '../days';
 import { hasLeft } from '../records/animal';
 import { refuse } from '../refusal';
+import { remembered } from '../remembered';
 import { isBlank } from './cells';
 import { numberWords } from './header-words';
 import type { Candidate, ParentMention } from './reading';
 import { codeIn, type SheetRow } from './sheet-row';
 import { flagOf, sexOf, speciesIn, statusOf, synelExitOf } from './value-words';
-import { keyOf, meaningfulWords, remembered } from './vocabulary';
+import { keyOf, meaningfulWords } from './vocabulary';
 
 const namesNumber = remembered((header) =>
   meaningfulWords(header).some((it) => numberWords.has(it)),

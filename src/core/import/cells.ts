@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import type { Day } from '../days';
 import { unguardFormula } from '../export/csv';
+import { remembered } from '../remembered';
 import { readAmount } from './amounts';
 import { readDate, readMonth } from './dates';
 import { unitOf } from './unit-words';
@@ -13,7 +14,7 @@ import {
   typeOf,
   unknownWords,
 } from './value-words';
-import { keyOf, meaningfulWords, remembered } from './vocabulary';
+import { keyOf, meaningfulWords } from './vocabulary';
 
 export interface Row {
   /** Where it starts in the file, counted from 1. */

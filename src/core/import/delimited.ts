@@ -2,11 +2,11 @@ import { msg } from '@lingui/core/macro';
 import Papa from 'papaparse';
 import type { Day } from '../days';
 import { refuse } from '../refusal';
+import { remembered } from '../remembered';
 import { cleanCell, shapeOf, type Row } from './cells';
 import { readDate } from './dates';
 import { isKnownHeader } from './header-match';
 import { importKinds } from './roles';
-import { remembered } from './vocabulary';
 
 const separators = ['\t', ';', ',', '|'];
 const LINES_TO_JUDGE = 40;

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import {
   amountWords,
   dateWords,
@@ -11,7 +12,7 @@ import {
 import { holdsDates, rolesOf, type ImportKind, type Role } from './roles';
 import { unitInHeader } from './unit-words';
 import { milkingOf, speciesOf, typeOf } from './value-words';
-import { meaningfulWords, remembered } from './vocabulary';
+import { meaningfulWords } from './vocabulary';
 
 /** From this score on, a header is believed whatever stands below it. */
 export const SURE = 80;

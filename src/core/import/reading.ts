@@ -3,11 +3,11 @@ import { msg } from '@lingui/core/macro';
 import type { Day } from '../days';
 import type { KindName } from '../records/registry';
 import { refuse } from '../refusal';
+import { remembered } from '../remembered';
 import { readAmount, type DecimalMark } from './amounts';
 import { isBlank, type Row } from './cells';
 import { readDate, readDateNumber, readYear, type DateOrder } from './dates';
 import { dateOrderQuestion, decimalMarkQuestion, MustAsk } from './questions';
-import { remembered } from './vocabulary';
 
 /** Another record, as a row names it. */
 export interface Mention {

@@ -1,8 +1,8 @@
 import type { Day } from '../days';
+import { remembered } from '../remembered';
 import { readAmount, type DecimalMark } from './amounts';
 import type { Row } from './cells';
 import { readDate, type DateOrder } from './dates';
-import { remembered } from './vocabulary';
 
 export interface Doubt {
   line: number;

@@ -3,7 +3,8 @@ import type { Species } from '../animals/species';
 import type { Sex, Status } from '../records/animal';
 import type { soilTypes } from '../records/plant';
 import type { ProductionType } from '../records/production';
-import { keyOf, lexicon, phraseSet, remembered, wordsOf } from './vocabulary';
+import { remembered } from '../remembered';
+import { keyOf, lexicon, phraseSet, wordsOf } from './vocabulary';
 
 export const speciesOf = lexicon<Species>({
   cattle: `Milchkuh,cow,cows,bull,calf,heifer,steer,ox,bovine,beef,dairy cow,dairy cattle,beef cattle,vaca,vacas,

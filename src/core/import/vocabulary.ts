@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { fold } from '../text';
 
 const stopWords = new Set(
@@ -24,20 +25,6 @@ export const keyOf = (text: string): string => meaningfulWords(text).join('');
 /** From phrases with commas between. */
 export const phraseSet = (phrases: string): Set<string> =>
   new Set(phrases.split(',').map(keyOf).filter(Boolean));
-
-const MOST_REMEMBERED = 5000;
-
-/** Cells repeat far more than they differ, and a long file must not grow the memory used. */
-export function remembered<Value>(read: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, Value>();
-  return (text) => {
-    if (!known.has(text)) {
-      if (known.size >= MOST_REMEMBERED) known.clear();
-      known.set(text, read(text));
-    }
-    return known.get(text) as Value;
-  };
-}
 
 /** Looks a whole cell up among each value's phrases. The first value that lists a phrase has it. */
 export function lexicon<Value extends string>(

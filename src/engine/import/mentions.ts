@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { Species } from '@/core/animals/species';
 import type { Candidate, Mention } from '@/core/import/reading';
-import { remembered } from '@/core/import/vocabulary';
+import { remembered } from '@/core/remembered';
 import type { Field } from '@/core/records/field';
 import { kinds, type Entry, type KindName } from '@/core/records/registry';
 import { refuse } from '@/core/refusal';

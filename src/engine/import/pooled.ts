@@ -1,4 +1,4 @@
-import { remembered } from '@/core/import/vocabulary';
+import { remembered } from '@/core/remembered';
 import type { Production } from '@/core/records/production';
 import type { Db } from '@/store/connection';
 import { pooledPeriods } from '@/store/medicine/withdrawals';

@@ -17,7 +17,7 @@ import { holdsDates, holdsQuantities } from '@/core/import/roles';
 import { cleanRow, exportedReader, sheetReader, type RowReader } from '@/core/import/rows';
 import type { ImportFile, Sheet } from '@/core/import/sheet';
 import { Spelling } from '@/core/import/spelling';
-import { remembered } from '@/core/import/vocabulary';
+import { remembered } from '@/core/remembered';
 import { kindNames, type KindName } from '@/core/records/registry';
 import { refuse } from '@/core/refusal';
 import { loadEncyclopedia } from '@/i18n/encyclopedia/load';

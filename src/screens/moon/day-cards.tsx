@@ -1,7 +1,7 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
-import type { Almanac, Sky } from '@/core/almanac/almanac';
+import type { Almanac, Sign, Sky } from '@/core/almanac/almanac';
 import { constellations } from '@/core/almanac/tradition';
 import type { Day, Time } from '@/core/days';
 import { moonAdvice, phaseLabels } from '@/core/moon';
@@ -21,8 +21,6 @@ interface DayProps {
   almanac: Almanac;
 }
 
-const useSky = ({ day, almanac }: DayProps) => useMemo(() => almanac.skyOn(day), [almanac, day]);
-
 export function AdviceCard({ day }: { day: Day }) {
   const { phase, advice } = useMoon(day);
   return (
@@ -40,7 +38,7 @@ export function AdviceCard({ day }: { day: Day }) {
   );
 }
 
-function describeConstellation({ constellation, ingress }: Sky): string {
+function describeConstellation({ constellation, ingress }: Sign): string {
   const name = i18n._(zodiacLabels[ingress?.from ?? constellation]);
   if (!ingress) return t`Moon in ${name}`;
   const [time, next] = [formatTime(ingress.time), i18n._(zodiacLabels[ingress.into])];
@@ -49,22 +47,22 @@ function describeConstellation({ constellation, ingress }: Sky): string {
   return t`Moon in ${name} (${kind}) until ${time}, then in ${next} (${nextKind})`;
 }
 
-export function PartCard({ isDated, ...props }: DayProps & { isDated: boolean }) {
-  const sky = useSky(props);
+export function PartCard({ day, almanac, isDated }: DayProps & { isDated: boolean }) {
+  const sign = useMemo(() => almanac.signOn(day), [almanac, day]);
   return (
     <Card>
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: 12 }}>
-        <Tile {...partLooks[sky.part]} />
+        <Tile {...partLooks[sign.part]} />
         <View style={{ flex: 1 }}>
-          {isDated && <Text variant="detail">{formatDay(props.day, 'long')}</Text>}
+          {isDated && <Text variant="detail">{formatDay(day, 'long')}</Text>}
           <Text role="heading" aria-level={2} variant="heading">
-            {i18n._(partDayLabels[sky.part])}
+            {i18n._(partDayLabels[sign.part])}
           </Text>
-          <Text variant="detail">{describeConstellation(sky)}</Text>
+          <Text variant="detail">{describeConstellation(sign)}</Text>
         </View>
       </View>
-      <Text>{i18n._(partAdvice[sky.part])}</Text>
-      <Suited day={props.day} by={{ part: sky.part }} />
+      <Text>{i18n._(partAdvice[sign.part])}</Text>
+      <Suited day={day} by={{ part: sign.part }} />
     </Card>
   );
 }
@@ -85,7 +83,7 @@ function horizonFacts(horizon: Sky['horizon']): Fact[] {
 }
 
 export function SkyCard({ day, almanac }: DayProps) {
-  const { illumination, isAscending, horizon } = useSky({ day, almanac });
+  const { illumination, isAscending, horizon } = useMemo(() => almanac.skyOn(day), [almanac, day]);
   const [exact] = useMemo(() => almanac.quartersBetween(day, day), [almanac, day]);
   return (
     <Card>

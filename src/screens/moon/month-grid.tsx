@@ -1,6 +1,6 @@
 import { i18n } from '@lingui/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View as MeasuredView } from 'react-native';
 import { addDays, addMonths, dayToUtc, eachDay, weekdayOf, type Day } from '@/core/days';
 import { moonAdvice, phaseLabels } from '@/core/moon';
 import { formatDay, joinFacts } from '@/i18n/format';
@@ -8,7 +8,7 @@ import { regionHabits } from '@/i18n/region';
 import { Icon } from '@/ui/icon';
 import type { IconName } from '@/ui/icon-paths';
 import { Inline } from '@/ui/layout';
-import { Touchable } from '@/ui/primitives';
+import { Touchable, View } from '@/ui/primitives';
 import { Badge } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useTheme, type Tone } from '@/ui/theme';
@@ -79,11 +79,11 @@ export function MonthGrid({ first, chosen, onChoose, tags, tagOn }: MonthGridPro
   const start = addDays(first, -((weekdayOf(first) + 7 - regionHabits().firstWeekday) % 7));
   return (
     <>
-      <View
+      <MeasuredView
         style={styles.grid}
         onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
       >
-        <View
+        <MeasuredView
           aria-hidden
           style={styles.gauge}
           onLayout={({ nativeEvent }) => setTagWidth(nativeEvent.layout.width)}
@@ -91,7 +91,7 @@ export function MonthGrid({ first, chosen, onChoose, tags, tagOn }: MonthGridPro
           {tags.map(({ label, tone }) => (
             <Badge small key={label} label={label} tone={tone} />
           ))}
-        </View>
+        </MeasuredView>
         {eachDay(start, addDays(start, 6)).map((day) => (
           <View aria-hidden key={`weekday ${day}`} style={styles.cell}>
             <Text variant="detail">
@@ -113,7 +113,7 @@ export function MonthGrid({ first, chosen, onChoose, tags, tagOn }: MonthGridPro
             />
           ),
         )}
-      </View>
+      </MeasuredView>
       {!inWords && (
         <Inline>
           {tags.map((tag) => (

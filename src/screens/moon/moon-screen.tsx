@@ -123,10 +123,10 @@ export function MoonScreen() {
       </Card>
       {view === 'part' && almanac && <PartCard day={chosen} almanac={almanac} isDated />}
       <AdviceCard day={chosen} />
+      {view === 'phase' && almanac && <PartCard day={chosen} almanac={almanac} isDated={false} />}
       {error && <LoadFailure retry={retry} />}
       {almanac && (
         <BelowFold>
-          {view === 'phase' && <PartCard day={chosen} almanac={almanac} isDated={false} />}
           <SkyCard day={chosen} almanac={almanac} />
           <Quarters almanac={almanac} first={first} onChoose={setTapped} />
         </BelowFold>

@@ -39,7 +39,7 @@ function RotationNote({ id, name, speciesId, plantedOn, location }: Newcomer & P
   const entryOf = (plant: { name?: string | null; speciesId?: string | null }) =>
     book &&
     (plant.speciesId ? book.plants.get(plant.speciesId) : plantNamed(book, plant.name ?? ''));
-  const family = entryOf({ name, speciesId })?.family;
+  const family = others.length > 0 && entryOf({ name, speciesId })?.family;
   const earlier = family && earlierOfFamily(family, day, others, entryOf);
   if (!earlier) return null;
   const [crop, year] = [earlier.name, (earlier.archivedOn ?? earlier.plantedOn).slice(0, 4)];

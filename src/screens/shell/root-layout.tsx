@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { device } from '@/device';
 import type { Engine } from '@/engine/engine';
@@ -19,13 +20,16 @@ import { Shut } from './shut';
 import { useUpkeep } from './upkeep';
 import { useFarm } from './use-farm';
 
+/** In a browser this leaves a covered screen laid out, which makes the way back to it quick. */
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 function Routes() {
   const { paper } = useTheme();
   usePreloadedScreens();
   return useSettings().onboarded ? (
     <Stack
       screenLayout={screenLayout}
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: paper } }}
+      screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor: paper } }}
     />
   ) : (
     <SafeAreaView edges={['bottom']} style={{ flex: 1, backgroundColor: paper }}>
