@@ -22,6 +22,7 @@ export const growing: Projection = {
   ],
   fill: [insert('true')],
   triggers: refreshTriggers(
+    'growing',
     [watch('plant', 'id', ['speciesId', 'searchKey', 'sortKey', 'archivedOn'])],
     (id) => [`delete from growing where plantId = ${id}`, insert(`id = ${id}`)],
   ),

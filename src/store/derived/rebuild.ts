@@ -3,8 +3,9 @@ import { runScript, type Db } from '../connection';
 import { DERIVED_MARK, type Trigger } from './projection';
 import { projections } from './projections';
 
-const createTrigger = ({ event, when, statements }: Trigger, index: number) =>
-  `create trigger keep${index} ${event} ${when ? `when ${when}` : ''}
+const createTrigger = ({ event, view, when, statements }: Trigger, index: number) =>
+  `${view ? `create view ${view} as select null id;` : ''}
+   create trigger keep${index} ${event} ${when ? `when ${when}` : ''}
    begin ${statements.join('; ')}; end`;
 
 const definition = () => [
@@ -18,9 +19,9 @@ const DEFINITION_KEY = 'derivedDefinition';
 export async function dropDerived(db: Db): Promise<void> {
   const { rows } = await sql<{ type: string; name: string }>`
     select type, name from sqlite_schema
-    where type = 'trigger' or (type = 'table' and instr(sql, ${DERIVED_MARK}))
+    where type in ('trigger', 'view') or (type = 'table' and instr(sql, ${DERIVED_MARK}))
     order by type desc`.execute(db);
-  await runScript(db, rows.map(({ type, name }) => `drop ${type} ${name};`).join(''));
+  await runScript(db, rows.map(({ type, name }) => `drop ${type} if exists ${name};`).join(''));
 }
 
 export async function buildDerived(db: Db): Promise<void> {

@@ -15,6 +15,7 @@ export const lastMilked: Projection = {
   create: [derivedTable('lastMilked', 'animalId text primary key, date text not null')],
   fill: [insert('true')],
   triggers: refreshTriggers(
+    'lastMilked',
     [
       {
         ...watch('production', 'animalId', ['date', 'type']),

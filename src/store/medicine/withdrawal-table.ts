@@ -124,6 +124,7 @@ export const withdrawalTable: Projection = {
   ],
   triggers: [
     ...refreshTriggers(
+      'withdrawal',
       [
         watch('healthEvent', 'id', [
           ...['animalId', 'type', 'date', 'name', 'batchId', 'doseCount'],
@@ -135,10 +136,10 @@ export const withdrawalTable: Projection = {
           owners: (row) => `select id from healthEvent where animalId = ${row}.id`,
         },
       ],
-      (events) => [
-        `delete from withdrawal where eventId in (${events})`,
-        `delete from medicineUse where eventId in (${events})`,
-        ...insert(`event.id in (${events})`),
+      (id) => [
+        `delete from withdrawal where eventId = ${id}`,
+        `delete from medicineUse where eventId = ${id}`,
+        ...insert(`event.id = ${id}`),
       ],
     ),
     ...marks,

@@ -41,10 +41,11 @@ export const feedingTimes: Projection = {
   ],
   triggers: [
     ...refreshTriggers(
+      'feedingTime',
       [...watchCare, watch('feeding', 'animalId', ['times', 'active'])],
-      (owners) => [
-        `delete from feedingTime where animalId in (${owners})`,
-        insert(`feeding.animalId in (${owners})`),
+      (id) => [
+        `delete from feedingTime where animalId = ${id}`,
+        insert(`feeding.animalId = ${id}`),
       ],
     ),
     {

@@ -76,9 +76,9 @@ export const taskTable: Projection = {
   fill: [...sources.map((source) => insert(source)), applyMarks],
   triggers: [
     ...sources.flatMap((source) =>
-      refreshTriggers(source.watches, (owners) => [
-        `delete from task where kind = '${source.kind}' and ownerId in (${owners})`,
-        insert(source, `${source.ownerId} in (${owners})`),
+      refreshTriggers(source.kind, source.watches, (owner) => [
+        `delete from task where kind = '${source.kind}' and ownerId = ${owner}`,
+        insert(source, `${source.ownerId} = ${owner}`),
       ]),
     ),
     applyMarksAfter('insert on task', 'new'),
