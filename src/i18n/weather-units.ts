@@ -15,8 +15,10 @@ export const formatWhole = (value: number) => i18n.number(Math.round(value) || 0
 export const formatDegrees = (tempC: number, units: UnitSystem) =>
   `${formatWhole(temperatureIn(tempC, units))}°`;
 
+export const scaleOf = (units: UnitSystem) => (units === 'metric' ? t`°C` : t`°F`);
+
 export const formatTemperature = (tempC: number, units: UnitSystem) =>
-  `${formatWhole(temperatureIn(tempC, units))}\u00a0${units === 'metric' ? '°C' : '°F'}`;
+  `${formatWhole(temperatureIn(tempC, units))}\u00a0${scaleOf(units)}`;
 
 export function formatRain(mm: number, units: UnitSystem): string {
   const amount = i18n.number(rainIn(mm, units), {

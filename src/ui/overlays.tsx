@@ -11,8 +11,8 @@ import { RADIUS, TARGET, useTheme } from './theme';
 interface Question {
   text: string;
   answers: string[];
-  /** The answer loses something. */
-  isGrave: boolean;
+  /** The answers from this index on lose something. */
+  graveFrom: number;
   settle: (index: number | null) => void;
 }
 interface Toast {
@@ -26,25 +26,25 @@ const host = {
 };
 
 /** iOS silently drops a modal that opens over another, or as one closes. Its own alert always shows. */
-const askInAlert = ({ text, answers, isGrave, settle }: Question) =>
+const askInAlert = ({ text, answers, graveFrom, settle }: Question) =>
   Alert.alert('', text, [
     ...answers.map((label, index) => ({
       text: label,
-      style: isGrave ? ('destructive' as const) : undefined,
+      style: index >= graveFrom ? ('destructive' as const) : undefined,
       onPress: () => settle(index),
     })),
     { text: t`Cancel`, style: 'cancel', onPress: () => settle(null) },
   ]);
 
 /** The index of the chosen answer, or null for Cancel. */
-export const choose = (text: string, answers: string[], isGrave = false) =>
+export const choose = (text: string, answers: string[], graveFrom = answers.length) =>
   new Promise<number | null>((settle) =>
-    (Platform.OS === 'ios' ? askInAlert : host.ask)({ text, answers, isGrave, settle }),
+    (Platform.OS === 'ios' ? askInAlert : host.ask)({ text, answers, graveFrom, settle }),
   );
 
 /** Before something that cannot be taken back. */
 export const confirm = async (text: string, answer: string) =>
-  (await choose(text, [answer], true)) === 0;
+  (await choose(text, [answer], 0)) === 0;
 
 export function toast(text: string, undo?: () => void) {
   // iOS has no live regions.
@@ -101,7 +101,7 @@ export function Overlays() {
             <Button
               key={label}
               primary={index === 0}
-              tone={question.isGrave ? 'alarm' : 'leaf'}
+              tone={index >= question.graveFrom ? 'alarm' : 'leaf'}
               label={label}
               onPress={() => answer(index)}
             />

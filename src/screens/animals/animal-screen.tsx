@@ -31,6 +31,7 @@ async function remove(engine: Engine, animal: Animal) {
       ),
       t`Delete animal`,
     ],
+    instead.length,
   );
   if (answer === null) return;
   const status = instead[answer];

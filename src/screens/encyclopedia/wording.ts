@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 import { msg, plural, t } from '@lingui/core/macro';
 import type { PlantFacts, Range } from '@/core/encyclopedia/entries';
 import type { UnitSystem } from '@/core/settings';
-import { temperatureIn } from '@/i18n/weather-units';
+import { scaleOf, temperatureIn } from '@/i18n/weather-units';
 
 export const lifeLabels = {
   annual: msg({ message: 'Annual', context: 'plant' }),
@@ -42,7 +42,7 @@ export function formatLength(cm: number, units: UnitSystem): string {
 
 export function formatBodyTemperature([low, high]: Range, units: UnitSystem): string {
   const range = formatRange([temperatureIn(low, units), temperatureIn(high, units)], 1);
-  return `${range}\u00a0${units === 'metric' ? '°C' : '°F'}`;
+  return `${range}\u00a0${scaleOf(units)}`;
 }
 
 export const formatInterval = (days: number) =>

@@ -40,6 +40,7 @@ function PlantMenu({ plant }: { plant: PlantDetail }) {
     const answer = await choose(
       t`Delete ${name} with its waterings, journal, tasks and photos? It also leaves the history of its location. Its harvests stay under its name.`,
       answers,
+      answers.length - 1,
     );
     if (answer === null) return;
     if (answer < answers.length - 1) return archive();

@@ -21,7 +21,7 @@ export async function askIfForAll(correction: Correction, count: number, name: s
   const answer = await choose(
     questions[correction](count),
     [t`Only ${name}`, plural(count, { one: 'All # animal', other: 'All # animals' })],
-    correction === 'delete',
+    correction === 'delete' ? 0 : undefined,
   );
   return answer === null ? null : answer === 1;
 }

@@ -147,6 +147,7 @@ async function remove(engine: Engine, id: string, isDone: boolean) {
         other: 'This task was done # times. Deleting it also deletes those from the journal.',
       }),
       answers,
+      answers.length - 1,
     );
     if (answer === null) return false;
     if (answer < answers.length - 1) return endRoutine(engine, id, times[0].date).then(() => true);
