@@ -16,7 +16,15 @@ import { openDatabase } from './open-database';
  * `damage`: a statement found the database file damaged.
  */
 export type EngineEvent =
-  'write' | 'localState' | 'day' | 'minute' | 'foreground' | 'language' | 'permission' | 'damage';
+  | 'write'
+  | 'localState'
+  | 'day'
+  | 'minute'
+  | 'foreground'
+  | 'background'
+  | 'language'
+  | 'permission'
+  | 'damage';
 
 export { OWN_FARM };
 

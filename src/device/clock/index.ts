@@ -20,6 +20,7 @@ export const clock: Clock = {
     let timer = waitForMinute();
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') listener('foreground');
+      if (state === 'background') listener('background');
     });
     return () => {
       clearTimeout(timer);

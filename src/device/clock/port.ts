@@ -6,6 +6,6 @@ export interface Clock {
   /** What a wall clock in the device's time zone shows at an instant. */
   local(at: number): { day: Day; time: Time };
   instant(day: Day, time: Time): number;
-  /** At the start of each minute, and on each return to the foreground. */
-  watch(listener: (cause: 'minute' | 'foreground') => void): () => void;
+  /** At the start of each minute, and when the app leaves the foreground or returns to it. */
+  watch(listener: (cause: 'minute' | 'foreground' | 'background') => void): () => void;
 }

@@ -21,6 +21,7 @@ export function keepRemindersCurrent(engine: Engine): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let permission: Permission | undefined;
   let isStopped = false;
+  let isInFront = true;
   let isBusy = false;
   let isOutdated = false;
   let hasFailed = false;
@@ -30,10 +31,14 @@ export function keepRemindersCurrent(engine: Engine): () => void {
     isOutdated = true;
     if (isBusy || isStopped) return;
     isBusy = true;
-    timer = setTimeout(run, SETTLE_MS);
+    // A phone runs no timers for an app that is not in front.
+    if (isInFront) timer = setTimeout(run, SETTLE_MS);
+    else void run();
   }
 
   async function run() {
+    clearTimeout(timer);
+    timer = undefined;
     isOutdated = false;
     try {
       permission = await notifications.permission();
@@ -54,6 +59,8 @@ export function keepRemindersCurrent(engine: Engine): () => void {
   }
 
   const unsubscribe = engine.subscribe((event) => {
+    if (event === 'foreground' || event === 'background') isInFront = event === 'foreground';
+    if (event === 'background' && timer !== undefined) void run();
     if (causes.includes(event)) ask();
     if (event === 'minute') checkUp().catch(console.warn);
   });

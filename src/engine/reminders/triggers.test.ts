@@ -39,6 +39,13 @@ describe('while the app runs', () => {
     expect(first().title).toBe('3 tasks due');
   });
 
+  test('leaving the app straight after a write sets its reminders without a timer', async () => {
+    await addPlants(farm, 2);
+    clock.leaveForeground();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(first().title).toBe('3 tasks due');
+  });
+
   test('a launch sets every alarm again, and a return to the front only those missing', async () => {
     const all = notifications.changes;
     stop();

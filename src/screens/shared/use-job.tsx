@@ -1,6 +1,7 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { isDiskFull } from '@/core/failures';
 import { Refusal } from '@/core/refusal';
 import { Cancelled, startJob, type Job } from '@/engine/job';
@@ -33,6 +34,12 @@ export interface JobRunner {
   ): Promise<Result | undefined>;
   /** Render this: it holds the progress bar, Cancel, and the reason for a failure. */
   dialog: ReactNode;
+}
+
+/** A phone that goes to sleep would stop the job. */
+function Working(props: ComponentProps<typeof Progress>) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <Progress {...props} />;
 }
 
 export function useJob(): JobRunner {
@@ -69,7 +76,7 @@ export function useJob(): JobRunner {
       {shown.failure ? (
         <ErrorText>{shown.failure}</ErrorText>
       ) : (
-        <Progress percent={percent} label={shown.title} />
+        <Working percent={percent} label={shown.title} />
       )}
       {(shown.failure || shown.cancellable) && (
         <Button quiet tone="neutral" label={shown.failure ? t`Close` : t`Cancel`} onPress={close} />
