@@ -45,5 +45,13 @@ export function searchNeedles(query: string): [whole: string, start: string, par
   return [`\n${folded}\n`, `\n${folded}`, folded];
 }
 
+const MOST_PARTS = 8;
+
+/** What a match holds, in any order. A number stays with its neighbours: `cow 2` is no `cow 12`. */
+export const searchParts = (query: string): string[] =>
+  fold(query)
+    .replace(/(\D) (?=\D)/g, '$1\n')
+    .split('\n', MOST_PARTS);
+
 /** For days, times and sort keys. On a phone, each `localeCompare` is a call into the system. */
 export const compareKeys = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

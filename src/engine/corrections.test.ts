@@ -100,3 +100,21 @@ test('search finds a tag typed with spaces, and names the group of an entry', as
   await saveProduction(engine, { ...milk, groupId: goats[0].groupId, note: 'Frothy' });
   expect(await searchNotes(engine.db, 'froth')).toMatchObject([{ subject: 'Does' }]);
 });
+
+test('search finds words in any order, and a medicine by its name', async () => {
+  for (const name of ['Red Rose', 'Cow 2', 'Cow 12'])
+    await saveAnimal(engine, { name, species: 'goat' });
+  const labels = async (query) => (await listAnimals(engine.db, { query })).map((it) => it.label);
+  expect([await labels('rose red'), await labels('cow 2')]).toEqual([['Red Rose'], ['Cow 2']]);
+
+  const shot = { animalId: goats[0].id, type: 'vaccination', name: 'Bovilis BVD', date };
+  await saveRecord(engine, 'healthEvent', { ...shot, notes: 'Bovilis, left side' });
+  await saveRecord(engine, 'healthEvent', shot);
+  await saveRecord(engine, 'healthEvent', { ...shot, name: 'Heptavac' });
+  const found = await searchNotes(engine.db, 'bovil');
+  expect(found.map((it) => it.text).sort()).toEqual([
+    'Bovilis BVD',
+    'Bovilis BVD · Bovilis, left side',
+  ]);
+  expect(await searchNotes(engine.db, 'bovil', found[0])).toEqual([found[1]]);
+});

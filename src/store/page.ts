@@ -1,5 +1,5 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import { searchNeedles } from '@/core/text';
+import { searchNeedles, searchParts } from '@/core/text';
 
 export const PAGE_SIZE = 40;
 
@@ -14,8 +14,10 @@ export function beyond(
 }
 
 /** `instr` rather than `like`, so that `%` and `_` in a query are only text. */
-export const matches = (keyColumn: string, query: string): RawBuilder<SqlBool> =>
-  sql`instr(${sql.ref(keyColumn)}, ${searchNeedles(query)[2]}) > 0`;
+export function matches(keyColumn: string, query: string): RawBuilder<SqlBool> {
+  const found = searchParts(query).map((part) => sql`instr(${sql.ref(keyColumn)}, ${part}) > 0`);
+  return sql`(${sql.join(found, sql` and `)})`;
+}
 
 /** 0 for a whole match, 1 for a start, 2 for any other. */
 export function matchRank(keyColumn: string, query: string): RawBuilder<number> {

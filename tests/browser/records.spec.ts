@@ -24,6 +24,15 @@ test('eggs take two taps, bad input is named, and the export holds them', async 
   );
 });
 
+test('another type and back leaves an entry’s unit as it was', async ({ page }) => {
+  await press(page, 'Milk');
+  await fill(page, { Quantity: '40' });
+  for (const choice of ['lb', 'Eggs', 'Milk']) await pick(page, choice);
+  await save(page);
+  await openTab(page, 'Production');
+  await expect(shown(page, '40 lb')).toBeVisible();
+});
+
 test('a task is snoozed, ticked and brought back, and all data can be deleted', async ({
   page,
 }) => {

@@ -58,8 +58,8 @@ function peakTitle(engine: Engine, alert: Warning, readOn: Day): string {
         : t`Heat on ${weekday}, ${figure} at ${time}`;
     case 'heavyRain':
       return isToday
-        ? t`Heavy rain today, ${figure} in 6 hours from ${time}`
-        : t`Heavy rain on ${weekday}, ${figure} in 6 hours from ${time}`;
+        ? t`Heavy rain today, ${figure} over 6 hours from ${time}`
+        : t`Heavy rain on ${weekday}, ${figure} over 6 hours from ${time}`;
     case 'wind':
       return isToday
         ? t`Strong wind today, ${figure} at ${time}`

@@ -10,6 +10,7 @@ import { List } from '@/ui/list';
 import { View } from '@/ui/primitives';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-size';
 import { useTheme } from '@/ui/theme';
 import { useSettings, useToday } from '../shared/engine-context';
 import { optionsOf } from '../shared/fields';
@@ -22,6 +23,7 @@ export function Charts({ header, firstType }: { header: ReactNode; firstType: Pr
   const [type, setType] = useState(firstType);
   const [range, setRange] = useState<Range>('week');
   const sources = usePaged(listSourceTotals, { type, range, today: useToday() });
+  const scale = useTextScale();
   const backgroundColor = useTheme()[productionLooks[type].tone].fill;
   return (
     <List
@@ -47,7 +49,7 @@ export function Charts({ header, firstType }: { header: ReactNode; firstType: Pr
                 }}
               />
             </View>
-            <Text variant="strong" align="end" style={{ minWidth: 76, paddingStart: 8 }}>
+            <Text variant="strong" align="end" style={{ minWidth: 76 * scale, paddingStart: 8 }}>
               {formatQuantity(quantity, unit)}
             </Text>
           </Row>

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import {
   productionLabels,
@@ -63,11 +64,19 @@ function EntryFields({ defaultsFor }: { defaultsFor: Defaults }) {
   // An earlier day's entry may be of an animal that has left since.
   const gone = date === useToday() ? false : undefined;
 
-  /** A stored quantity keeps its unit wherever it can, and a chosen source stays if it fits. */
+  const left = useRef<Partial<Record<ProductionType, Pick<ProductionValues, 'unit' | 'animalId'>>>>(
+    {},
+  );
+  /** A type comes back as it was left. Otherwise a stored unit, and any source, stay if they fit. */
   function followType(from: ProductionType, to: ProductionType) {
-    if (!(id && unit && unitsByType[to].includes(unit))) setValue('unit', defaultsFor(to).unit);
-    if ([from, to].includes('eggs'))
-      setValue('animalId', (!id && defaultsFor(to).animalId) || null);
+    left.current[from] = { unit, animalId };
+    const usual = defaultsFor(to);
+    const next = left.current[to] ?? {
+      unit: id && unit && unitsByType[to].includes(unit) ? unit : usual.unit,
+      animalId: [from, to].includes('eggs') ? (id ? null : usual.animalId) : animalId,
+    };
+    setValue('unit', next.unit);
+    setValue('animalId', next.animalId ?? null);
   }
   return (
     <>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { parseNumber } from '@/core/numbers';
 import type { Settings, UnitSystem } from '@/core/settings';
 import { saveSettings } from '@/engine/records';
-import { formatNumber, joinFacts } from '@/i18n/format';
+import { formatNumber, joinFacts, writeNumber } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Input } from '@/ui/input';
@@ -50,6 +50,13 @@ export function LocationChoice() {
   const [typed, setTyped] = useState<Typed | null>(null);
   const [error, setError] = useState('');
 
+  const written = (degrees?: number) => (degrees === undefined ? '' : writeNumber(degrees));
+  const shown = typed ?? {
+    lat: written(location?.lat),
+    lon: written(location?.lon),
+    before: location,
+  };
+
   async function locate() {
     const found = await engine.device.locate();
     setError(found ? '' : t`Your location is not available. You can type it instead.`);
@@ -57,7 +64,7 @@ export function LocationChoice() {
   }
   /** Kept as soon as both are valid, so that going on never drops them. Half of a number is not. */
   function type(change: Partial<Typed>) {
-    const now = { lat: '', lon: '', before: location, ...typed, ...change };
+    const now = { ...shown, ...change };
     setTyped(now);
     const [lat, lon] = [readDegrees(now.lat, 90), readDegrees(now.lon, 180)];
     if (lat === null) setError(t`Enter a latitude from -90 to 90.`);
@@ -93,14 +100,14 @@ export function LocationChoice() {
           <Labelled label={t`Latitude`}>
             <Input
               label={t`Latitude`}
-              value={typed?.lat}
+              value={shown.lat}
               onChange={(text) => type({ lat: text ?? '' })}
             />
           </Labelled>
           <Labelled label={t`Longitude`}>
             <Input
               label={t`Longitude`}
-              value={typed?.lon}
+              value={shown.lon}
               onChange={(text) => type({ lon: text ?? '' })}
             />
           </Labelled>

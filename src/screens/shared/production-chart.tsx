@@ -105,7 +105,7 @@ function Totals({ read: { type, range, today, lastYear, previous }, chart, byYea
         </Text>
         {change !== null && (
           <Text variant="detail" tone={change < 0 ? 'harvest' : 'leaf'}>
-            {changeText(change, against)}
+            {joinFacts(changeText(change, against), range !== 'year' && t`not counting today`)}
           </Text>
         )}
         {chart.withheld > 0 && <Badge tone="alarm" label={withheldText(chart.withheld, unit)} />}

@@ -12,6 +12,7 @@ import {
   windIn,
 } from '@/i18n/weather-units';
 import { Card, Stack } from '@/ui/layout';
+import { useTextScale } from '@/ui/text-size';
 import { useEngine, useSettings } from '../../shared/engine-context';
 import { hourLabel } from './hour-label';
 import { HourlyChart } from './hourly-chart';
@@ -29,10 +30,11 @@ const fromZero = (values: number[], step: number): [number, number] => [
 export function ForecastCharts({ hours }: { hours: ForecastHour[] }) {
   const { clock } = useEngine().device;
   const { units } = useSettings();
+  const hasRoomForNoon = useTextScale() < 1.5;
   const marks = hours.slice(0, -LABEL_HOURS).flatMap((hour, index) => {
     const { day, time } = clock.local(startOf(hour));
     if (time.startsWith('00')) return { index, label: formatDay(day, 'weekday') };
-    return time.startsWith('12') ? { index, label: hourLabel(time) } : [];
+    return hasRoomForNoon && time.startsWith('12') ? { index, label: hourLabel(time) } : [];
   });
   const temperatures = hours.map((it) => temperatureIn(it.tempC, units));
   const rains = hours.map((it) => rainIn(it.precipMm, units));
@@ -61,7 +63,7 @@ export function ForecastCharts({ hours }: { hours: ForecastHour[] }) {
         <HourlyChart
           bars
           title={t`Rain`}
-          summary={t`${rain} in all`}
+          summary={t`Total: ${rain}`}
           values={rains}
           span={fromZero(rains, units === 'metric' ? 2 : 0.1)}
           format={formatNumber}
