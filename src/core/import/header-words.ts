@@ -178,7 +178,7 @@ export const otherFigureWords =
   gallinas,vacas,promedio,prix,vendus,cassés,aliment,jours,poules,vaches,moyenne,moyen,durée,travail,
   contrôle,Preis,verkauft,kaputt,Futter,Fett,Eiweiß,Tage,Hennen,Hühner,Kühe,Tiere,Durchschnitt,preço,
   quebrados,ração,gordura,galinhas,média,prezzo,vendute,rotte,mangime,grasso,giorni,galline,fiyat,satılan,
-  kırık,yem,yağ,ortalama,سعر,مباع,مكسور,علف,دهن,متوسط,eaten,used,given,consumed,comidos,consumidos,partidos,
+  kırık,yem,yağ,ortalama,سعر,مباع,مكسور,علف,دهن,متوسط,eaten,used,consumed,comidos,consumidos,partidos,
   mangés,donnés,gegessen,verschenkt,consumate,yenen`);
 
 /** A date under these is not the day of production. */

@@ -4,7 +4,7 @@ import type { Species } from '../animals/species';
 import type { Day } from '../days';
 import type { ProductionType } from '../records/production';
 import { readAmount } from './amounts';
-import { isBlank, isComment, isFiller, type Row } from './cells';
+import { isBlank, isComment, isFiller, mentionsTotal, type Row } from './cells';
 import { headerScore, SURE } from './header-match';
 import { cattleRegisterHeaders } from './header-words';
 import { findLayout, type Layout } from './layout';
@@ -55,6 +55,7 @@ function proposeType({ titles }: Layout, columns: SampleColumn[], roles: Roles) 
     quantities.flatMap((it) => it.filled.slice(0, 50)),
     used.map((it) => it.header),
     titles,
+    quantities.some((it) => mentionsTotal(it.header)) ? columns.map((it) => it.header) : [],
     logNames.slice(0, 50),
     used.filter((it) => roles[it.index] === 'variety').map(() => 'crop'),
   ].reduce<ProductionType | undefined>(

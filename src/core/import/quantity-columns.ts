@@ -99,30 +99,30 @@ const isTotal = (column: SampleColumn) => mentionsTotal(column.header);
 function isSumOf(sum: SampleColumn, parts: SampleColumn[]): boolean {
   const columns = parts.map(valuesOf);
   const added = (row: number) => columns.reduce((total, it) => total + (it[row] ?? 0), 0);
-  return valuesOf(sum).every((value, row) => near(value, added(row)));
+  const fitting = valuesOf(sum).filter((value, row) => near(value, added(row)));
+  return fitting.length >= sum.cells.length * 0.8;
 }
 
-/** Whole dozens, beside a column of the eggs that were left over. */
+/** Whole dozens, before a column of the eggs that were left over. */
 const addsDozens = (rest: SampleColumn, other: SampleColumn) =>
+  other.index < rest.index &&
   unitInHeader(other.header)?.factor === 12 &&
   labelOf(other.header).length === 0 &&
   valuesOf(rest).every((count) => count < 12) &&
   !restates(rest, other);
 
-/** `Eggs, Duck eggs` or `Kale (kg), Sweet corn (ears)`: no header says which of them counts. */
+/**
+ * `Kale (kg), Sweet corn (ears)`: no header says which of them counts. Beside a plain `Eggs`, only
+ * another species or house adds to it; `Dirty eggs` are among them.
+ */
 function competes(best: Scored, other: Scored): boolean {
   if (other.score < 2 || isTotal(other) || typeIn(best.header) !== typeIn(other.header))
     return false;
-  const [measure, otherMeasure] = [best, other].map((it) => {
-    const unit = unitInHeader(it.header)?.unit;
-    return unit && unitFacts[unit].measure;
-  });
-  const [isLabelled, isOtherLabelled] = [best, other].map((it) => labelOf(it.header).length > 0);
-  const areAlike = !measure || !otherMeasure || measure === otherMeasure || isLabelled;
-  return (
-    Boolean(isOtherLabelled && areAlike) &&
-    labelOf(best.header).join() !== labelOf(other.header).join()
-  );
+  const [label, otherLabel] = [labelOf(best.header), labelOf(other.header)];
+  return label.length === 0
+    ? otherLabel.some((word) => speciesOf(word) || /^\d$/.test(word)) &&
+        typeIn(best.header) === 'eggs'
+    : otherLabel.length > 0 && label.join() !== otherLabel.join();
 }
 
 /** Of columns that name one type at most, the likeliest first. */
@@ -132,15 +132,16 @@ function columnsOfOneType(candidates: Scored[]): Scored[] {
 
   const [best, ...others] = candidates;
   if (!best) return [];
-  const total = others.filter(isTotal).slice(0, 1);
+  const totalOf = (parts: Scored[]) =>
+    others.filter((it) => isTotal(it) && isSumOf(it, parts)).slice(0, 1);
   const parts = others.filter((it) => competes(best, it));
-  if (parts.length > 0 && !isTotal(best) && !isSumOf(best, parts)) return total;
+  if (parts.length > 0 && !isTotal(best) && !isSumOf(best, parts)) return totalOf([best, ...parts]);
   const rivals = others.filter((it) => it.score === best.score);
   if (rivals.every((it) => restates(best, it)))
     return [best, ...others.filter((it) => addsDozens(best, it))];
   // Pounds in one column and ounces in the next, or each row in the unit that suited it.
   const tied = [best, ...rivals];
-  return allDiffer(tied.map((it) => unitInHeader(it.header)?.unit)) ? tied : total;
+  return allDiffer(tied.map((it) => unitInHeader(it.header)?.unit)) ? tied : totalOf(tied);
 }
 
 /** The columns that hold what was produced. None, if the file leaves it open. */

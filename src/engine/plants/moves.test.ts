@@ -5,7 +5,7 @@ import { openFarm, openTasks } from '../../../tests/support/farm';
 import { saveCustomTask } from '../tasks/custom';
 import { savePlant } from './actions';
 import { mergeBeds } from './beds';
-import { saveMove } from './moves';
+import { deleteMove, saveMove } from './moves';
 
 async function openGarden() {
   const engine = await openFarm();
@@ -63,6 +63,17 @@ test('planting, moves and archiving stay in order', async () => {
   await expect(edit({ plantedOn: '2026-05-21' })).rejects.toThrow('plantedOn');
   await expect(edit({ archivedOn: '2026-06-30' })).rejects.toThrow('archivedOn');
   await edit({ plantedOn: '2026-05-20', archivedOn: '2026-07-01' });
+});
+
+test('a deleted move leaves the plant where it was', async () => {
+  const { engine, move, history } = await openGarden();
+  await move('Bed A', '2026-05-15', 'first');
+  await move('Bed B', '2026-07-01', 'second');
+  await deleteMove(engine, 'first');
+  expect(await history('Sill')).toEqual(['2026 Tomato 2026-03-01 2026-07-01']);
+  await deleteMove(engine, 'second');
+  expect((await history('Sill'))[0]).toBe('2027 Tomato 2026-03-01 null');
+  expect([await history('Bed A'), await history('Bed B')]).toEqual([[], []]);
 });
 
 test('a plan that was given up never grew there', async () => {

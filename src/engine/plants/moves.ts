@@ -41,5 +41,18 @@ export const saveMove = (
     const bedId = await bedNamed(changes, { location, cover });
     if (bedId === plant.bedId) refuse('location', msg`Choose another location.`);
     await putMove(changes, plant, { ...draft, fromBedId: plant.bedId });
-    await changes.patch('plant', [plant.id], { bedId });
+    await changes.patch('plant', [plant.id], { bedId, planned: false });
+  });
+
+/** The plant then stayed where it was, until its next move or to this day. */
+export const deleteMove = (engine: Engine, id: string) =>
+  engine.write(async (changes) => {
+    const move = await getRecord(changes.db, 'plantMove', id);
+    if (!move) return;
+    const { plantId, fromBedId } = move;
+    const ids = [...(await moveDaysOf(changes.db, plantId)).keys()];
+    const nextId = ids[ids.indexOf(id) + 1];
+    await changes.remove('plantMove', [id]);
+    if (nextId) await changes.patch('plantMove', [nextId], { fromBedId });
+    else await changes.patch('plant', [plantId], { bedId: fromBedId });
   });
