@@ -4,6 +4,7 @@ import type { Day } from '@/core/days';
 import { animalLabelSql } from './animal-label';
 import type { Db } from './connection';
 import { matches, PAGE_SIZE } from './page';
+import { listOf } from './records';
 
 const animal = (id: string) => `(select ${animalLabelSql()} from animal where id = ${id})`;
 const plant = (id: string) => `(select name from plant where id = ${id})`;
@@ -35,7 +36,7 @@ export interface FoundNote {
 /** The latest uses of each medicine of that name. It steps from name to name, never through their uses. */
 const usesOf = (query: string) => sql`
   with recursive product (kind, key) as (
-    select value, '' from json_each(${JSON.stringify(species)})
+    select value, '' from ${listOf(species)}
     union all select kind, (select min(nameKey) from medicineUse where species = kind and nameKey > key)
     from product where key is not null)
   select used.id from product cross join healthEvent used on used.id in (

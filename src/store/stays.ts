@@ -2,10 +2,13 @@ import { sql, type Expression } from 'kysely';
 import type { Day } from '@/core/days';
 import type { Db } from './connection';
 
-/** A plan that nothing shows to have been carried out. */
-export const isUnsown = (plant: string) => `(${plant}.planned
-  and not exists (select 1 from watering where plantId = ${plant}.id)
-  and not exists (select 1 from production where plantId = ${plant}.id))`;
+/** What has been watered is in the ground. */
+export const isPlan = (plant: string) =>
+  `(${plant}.planned and not exists (select 1 from watering where plantId = ${plant}.id))`;
+
+/** A plan that not even a harvest shows to have been carried out. */
+export const isUnsown = (plant: string) =>
+  `(${isPlan(plant)} and not exists (select 1 from production where plantId = ${plant}.id))`;
 
 /** The day on which a plant came to where it now stands. */
 export const standsSince = (plant: string) =>

@@ -57,7 +57,8 @@ const labelOf = (header: string) =>
 
 /** Negative for a column that is surely something else. */
 export function quantityScore(header: string): number {
-  const has = (set: Set<string>) => wordsBeforeRate(header).some((word) => set.has(word));
+  const words = wordsBeforeRate(header);
+  const has = (set: Set<string>) => words.some((word) => set.has(word));
   const [type, unit] = [typeIn(header), unitInHeader(header)];
   const isWeight = has(weightWords) || (unit && unitFacts[unit.unit].measure === 'mass');
   if (has(otherFigureWords) || has(runningWords) || (type === 'eggs' && isWeight)) return -1;

@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysBetween, laterDay, type Day } from '../days';
+import { addDays, addMonths, daysBetween, laterDay, monthOf, type Day } from '../days';
 import type { CustomTask } from '../records/custom-task';
 
 type Repeat = Pick<
@@ -25,17 +25,18 @@ export const joinMonths = (months: number[]): string | null =>
 export const isInSeason = (day: Day, months: string | null) =>
   months === null || splitMonths(months).includes(Number(day.slice(5, 7)));
 
+const firstOf = (day: Day): Day => `${monthOf(day)}-01`;
+
 /** The day itself, or else the first day of the next chosen month. */
 export function nextInSeason(day: Day, months: string | null): Day {
   let next = day;
-  while (!isInSeason(next, months)) next = addMonths(`${next.slice(0, 7)}-01`, 1);
+  while (!isInSeason(next, months)) next = addMonths(firstOf(next), 1);
   return next;
 }
 
 /** A long interval that just misses its months falls at their end, and waits no whole year. */
 function nearestInSeason(day: Day, doneOn: Day, months: string | null): Day {
   const opensOn = nextInSeason(day, months);
-  const firstOf = (it: Day) => `${it.slice(0, 7)}-01`;
   let closedOn = day;
   while (!isInSeason(closedOn, months)) closedOn = addDays(firstOf(closedOn), -1);
   let restsOn = doneOn;

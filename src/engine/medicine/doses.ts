@@ -10,10 +10,8 @@ export const markWithheld = (changes: Changes, entryIds: string[]) =>
   changes.patch('production', entryIds, { withheld: true });
 
 interface WithDose {
-  /** Other health events whose animals got a new dose on the same day. */
-  alsoFor?: string[];
-  /** Other doses that take the same date. */
-  alike?: string[];
+  /** Other animals' doses, new or stored, that take the same date. */
+  alike?: Draft<'dose'>[];
   /** Pooled entries that its period now covers. */
   withhold?: string[];
 }
@@ -26,15 +24,15 @@ async function checkOrder({ db }: Changes, eventIds: string[]) {
 export const saveDose = (
   engine: Engine,
   draft: Draft<'dose'>,
-  { alsoFor = [], alike = [], withhold = [] }: WithDose = {},
+  { alike = [], withhold = [] }: WithDose = {},
 ) =>
   engine.writeUndoable(async (changes) => {
     const { date, healthEventId } = await changes.save('dose', draft);
     await checkOrder(changes, [healthEventId]);
-    await changes.saveAll('dose', [
-      ...alsoFor.map((id) => ({ healthEventId: id, date })),
-      ...alike.map((id) => ({ id, date })),
-    ]);
+    await changes.saveAll(
+      'dose',
+      alike.map((it) => ({ ...it, date })),
+    );
     await markWithheld(changes, withhold);
   });
 

@@ -17,7 +17,6 @@ import { damsAmong } from '@/store/breeding';
 import type { Db } from '@/store/connection';
 import { describeAnimals } from '@/store/herd';
 import { NumberInput } from '@/ui/input';
-import { confirm } from '@/ui/overlays';
 import { Text } from '@/ui/text';
 import { AnimalsForm, WithAnimals, type ForAnimals } from '../shared/animals-form';
 import { useToday } from '../shared/engine-context';
@@ -109,12 +108,6 @@ function StepFields() {
   );
 }
 
-const askToDeleteBirth = () =>
-  confirm(
-    t`Delete this birth or hatch? Young with a record of their own stay. A flock loses the gain.`,
-    t`Delete`,
-  );
-
 function StepForm({ ids, stored }: { ids: string[]; stored: Draft<'breeding'> }) {
   const date = useToday();
   async function afterSave(changes: Changes, steps: Breeding[]) {
@@ -131,7 +124,11 @@ function StepForm({ ids, stored }: { ids: string[]; stored: Draft<'breeding'> })
           initial={{ type: typesFor(dams.species[0])[0], date, ...stored }}
           prepare={prepare}
           afterSave={afterSave}
-          askToDelete={stored.type === 'birth' ? askToDeleteBirth : undefined}
+          deleteQuestion={
+            stored.type === 'birth'
+              ? t`Delete this birth or hatch? Young with a record of their own stay. A flock loses the gain.`
+              : undefined
+          }
           removeAll={removeSteps}
         >
           <StepFields />

@@ -6,8 +6,9 @@ import { validate } from '@/core/records/kind';
 import type { Draft } from '@/core/records/registry';
 import type { Engine } from '@/engine/engine';
 import { deleteDoses, saveDose } from '@/engine/medicine/doses';
-import { describeAnimals, type Member } from '@/store/herd';
+import type { Member } from '@/store/herd';
 import { dosesGivenWith, unfinishedInBatch } from '@/store/medicine/events';
+import { labelOf } from '@/store/named';
 import { getRecord } from '@/store/records';
 import { choose } from '@/ui/overlays';
 import { savedFor } from '../shared/animals-form';
@@ -33,9 +34,10 @@ async function askForWhom({ db }: Engine, eventId: string) {
 /** The other animals' doses that a correction reaches. Undefined if there are none, null for Cancel. */
 async function askReach({ db }: Engine, id: string, eventId: string, correction: Correction) {
   const others = await dosesGivenWith(db, id);
+  if (others.length === 0) return undefined;
   const animalId = (await getRecord(db, 'healthEvent', eventId))?.animalId;
-  const { label } = await describeAnimals(db, animalId ? [animalId] : []);
-  if (others.length === 0 || !label) return undefined;
+  const label = await labelOf(db, 'animal', animalId ?? '');
+  if (!label) return undefined;
   const isForAll = await askIfForAll(correction, others.length + 1, label);
   return isForAll === null ? null : isForAll ? others : [];
 }
@@ -52,13 +54,12 @@ async function askAboutDose(
   return askAboutPooled(engine, event, animalIds, change);
 }
 
-const idsOf = (members: Member[]) => members.map((it) => it.id);
-
 async function remove(engine: Engine, id: string, eventId = '') {
   const reached = await askReach(engine, id, eventId, 'delete');
   if (reached === null || !(reached ?? (await confirmDelete()))) return false;
-  const withhold = await askAboutDose(engine, eventId, reached ?? [], { id });
-  if (withhold) await deleteDoses(engine, [id, ...idsOf(reached ?? [])], withhold);
+  const others = reached ?? [];
+  const withhold = await askAboutDose(engine, eventId, others, { id });
+  if (withhold) await deleteDoses(engine, [id, ...others.map((it) => it.id)], withhold);
   return Boolean(withhold);
 }
 
@@ -73,10 +74,8 @@ async function save(engine: Engine, draft: Draft<'dose'>, storedOn?: Day) {
   const others = asked ?? [];
   const withhold = await askAboutDose(engine, healthEventId, others, given);
   if (!withhold) return false;
-  const undo = await saveDose(engine, given, {
-    [storedOn ? 'alike' : 'alsoFor']: idsOf(others),
-    withhold,
-  });
+  const alike = others.map((it) => (storedOn ? { id: it.id } : { healthEventId: it.id }));
+  const undo = await saveDose(engine, given, { alike, withhold });
   if (others.length > 0) savedFor(others.length + 1, undo);
 }
 

@@ -3,14 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import type { Day } from '@/core/days';
 import type { Plant } from '@/core/records/plant';
-import type { Engine } from '@/engine/engine';
 import { deleteMove, saveMove } from '@/engine/plants/moves';
 import { getRecord } from '@/store/records';
-import { confirm } from '@/ui/overlays';
 import { Text } from '@/ui/text';
 import { useToday } from '../shared/engine-context';
 import { DateField } from '../shared/fields';
-import { RecordForm } from '../shared/form';
+import { afterAsking, RecordForm } from '../shared/form';
 import { useLive } from '../shared/use-live';
 import { Loaded, WithDraft } from '../shared/with-record';
 import { LocationFields } from './location-fields';
@@ -18,12 +16,6 @@ import { LocationFields } from './location-fields';
 function Destination({ plant: { id, name, speciesId } }: { plant: Plant }) {
   const { date } = useWatch<{ date: Day }>();
   return <LocationFields plant={{ id, name, speciesId, plantedOn: date }} />;
-}
-
-async function remove(engine: Engine, id: string) {
-  const isSure = await confirm(t`Delete this move? The plant then stayed where it was.`, t`Delete`);
-  if (isSure) await deleteMove(engine, id);
-  return isSure;
 }
 
 function MoveForm({ stored }: { stored: { id?: string; plantId?: string } }) {
@@ -39,7 +31,7 @@ function MoveForm({ stored }: { stored: { id?: string; plantId?: string } }) {
           title={t`Move to another location`}
           initial={{ plantId, date, ...place, ...stored }}
           save={saveMove}
-          remove={remove}
+          remove={afterAsking(deleteMove, t`Delete this move? The plant then stayed where it was.`)}
         >
           <Text variant="heading">{plant.name}</Text>
           {place && <Destination plant={plant} />}

@@ -73,7 +73,7 @@ interface AnimalsFormProps<Name extends BatchKind, Values> {
   prepare?: (values: ForAnimals<Values>, engine: Engine) => Promise<Draft<Name> | false>;
   /** More work within the same transaction and the same Undo. */
   afterSave?: (changes: Changes, entries: Entry<Name>[]) => Promise<unknown>;
-  askToDelete?: () => Promise<boolean>;
+  deleteQuestion?: string;
   /** For records whose effects go with them. */
   removeAll?: (changes: Changes, ids: string[]) => Promise<unknown>;
   children: ReactNode;
@@ -96,7 +96,7 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
   initial,
   prepare,
   afterSave,
-  askToDelete = confirmDelete,
+  deleteQuestion,
   removeAll = (changes, ids) => changes.remove(kind, ids),
   children,
 }: AnimalsFormProps<Name, Values>) {
@@ -140,7 +140,7 @@ export function AnimalsForm<Name extends BatchKind, Values extends Draft<Name>>(
 
   async function remove(engine: Engine, id: string) {
     const reached = await reach(engine, 'delete');
-    if (reached === null || !(reached ?? (await askToDelete()))) return false;
+    if (reached === null || !(reached ?? (await confirmDelete(deleteQuestion)))) return false;
     const ids = reached?.map((it) => it.id) ?? [id];
     await engine.write((changes) => removeAll(changes, ids));
     return true;

@@ -21,14 +21,14 @@ import { describeFailure, useJob, type JobRunner } from './use-job';
 
 const RefusedContext = createContext(false);
 
-export const confirmDelete = () =>
-  confirm(t`Delete this record? It cannot be brought back.`, t`Delete`);
+export const confirmDelete = (question = t`Delete this record? It cannot be brought back.`) =>
+  confirm(question, t`Delete`);
 
-/** For a form's `remove`, where a kind has its own way to delete but asks nothing else. */
+/** For a form's `remove`, where a kind has its own way to delete and asks one question. */
 export const afterAsking =
-  (remove: (engine: Engine, id: string) => Promise<unknown>) =>
+  (remove: (engine: Engine, id: string) => Promise<unknown>, question?: string) =>
   async (engine: Engine, id: string) => {
-    const isSure = await confirmDelete();
+    const isSure = await confirmDelete(question);
     if (isSure) await remove(engine, id);
     return isSure;
   };
